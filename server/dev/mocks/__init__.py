@@ -1,0 +1,1 @@
+"""Mock SMTP, Expo push and Shopify servers for development and tests."""

@@ -1,0 +1,1 @@
+"""Email, push and Socket.IO delivery through a transactional outbox."""
