@@ -1,0 +1,1 @@
+"""The signed-in customer's cart and the discount rule."""
