@@ -1,0 +1,462 @@
+import { baseApi as api } from "./baseApi";
+export const addTagTypes = [
+  "health",
+  "session",
+  "account",
+  "addresses",
+  "addressRules",
+  "storefront",
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: ["health"],
+      }),
+      requestSignInCode: build.mutation<
+        RequestSignInCodeApiResponse,
+        RequestSignInCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/code`,
+          method: "POST",
+          body: queryArg.signInCodeRequest,
+        }),
+        invalidatesTags: ["session"],
+      }),
+      verifySignInCode: build.mutation<
+        VerifySignInCodeApiResponse,
+        VerifySignInCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/verify`,
+          method: "POST",
+          body: queryArg.signInRequest,
+        }),
+        invalidatesTags: ["session"],
+      }),
+      deleteSession: build.mutation<
+        DeleteSessionApiResponse,
+        DeleteSessionApiArg
+      >({
+        query: () => ({ url: `/auth/session`, method: "DELETE" }),
+        invalidatesTags: ["session"],
+      }),
+      registerPushToken: build.mutation<
+        RegisterPushTokenApiResponse,
+        RegisterPushTokenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/session/push-token`,
+          method: "PUT",
+          body: queryArg.pushTokenRequest,
+        }),
+        invalidatesTags: ["session"],
+      }),
+      getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+        query: () => ({ url: `/account` }),
+        providesTags: ["account"],
+      }),
+      updateAccount: build.mutation<
+        UpdateAccountApiResponse,
+        UpdateAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account`,
+          method: "PATCH",
+          body: queryArg.accountUpdate,
+        }),
+        invalidatesTags: ["account"],
+      }),
+      listAddresses: build.query<ListAddressesApiResponse, ListAddressesApiArg>(
+        {
+          query: () => ({ url: `/addresses` }),
+          providesTags: ["addresses"],
+        },
+      ),
+      createAddress: build.mutation<
+        CreateAddressApiResponse,
+        CreateAddressApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/addresses`,
+          method: "POST",
+          body: queryArg.addressInput,
+        }),
+        invalidatesTags: ["addresses"],
+      }),
+      updateAddress: build.mutation<
+        UpdateAddressApiResponse,
+        UpdateAddressApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/addresses/${encodeURIComponent(String(queryArg.addressId))}`,
+          method: "PUT",
+          body: queryArg.addressInput,
+        }),
+        invalidatesTags: ["addresses"],
+      }),
+      deleteAddress: build.mutation<
+        DeleteAddressApiResponse,
+        DeleteAddressApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/addresses/${encodeURIComponent(String(queryArg.addressId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["addresses"],
+      }),
+      getAddressRules: build.query<
+        GetAddressRulesApiResponse,
+        GetAddressRulesApiArg
+      >({
+        query: () => ({ url: `/address-rules` }),
+        providesTags: ["addressRules"],
+      }),
+      getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
+        query: () => ({ url: `/home` }),
+        providesTags: ["storefront"],
+      }),
+      getShop: build.query<GetShopApiResponse, GetShopApiArg>({
+        query: () => ({ url: `/shop` }),
+        providesTags: ["storefront"],
+      }),
+      listCategories: build.query<
+        ListCategoriesApiResponse,
+        ListCategoriesApiArg
+      >({
+        query: () => ({ url: `/categories` }),
+        providesTags: ["storefront"],
+      }),
+      getRug: build.query<GetRugApiResponse, GetRugApiArg>({
+        query: (queryArg) => ({
+          url: `/rugs/${encodeURIComponent(String(queryArg.rugId))}`,
+        }),
+        providesTags: ["storefront"],
+      }),
+      listSimilarRugs: build.query<
+        ListSimilarRugsApiResponse,
+        ListSimilarRugsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rugs/${encodeURIComponent(String(queryArg.rugId))}/similar`,
+        }),
+        providesTags: ["storefront"],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type GetHealthApiResponse = /** status 200 OK */ Health;
+export type GetHealthApiArg = void;
+export type RequestSignInCodeApiResponse = unknown;
+export type RequestSignInCodeApiArg = {
+  signInCodeRequest: SignInCodeRequest;
+};
+export type VerifySignInCodeApiResponse = /** status 200 OK */ SignInResult;
+export type VerifySignInCodeApiArg = {
+  signInRequest: SignInRequest;
+};
+export type DeleteSessionApiResponse = unknown;
+export type DeleteSessionApiArg = void;
+export type RegisterPushTokenApiResponse = unknown;
+export type RegisterPushTokenApiArg = {
+  pushTokenRequest: PushTokenRequest;
+};
+export type GetAccountApiResponse = /** status 200 OK */ Account;
+export type GetAccountApiArg = void;
+export type UpdateAccountApiResponse = /** status 200 OK */ Account;
+export type UpdateAccountApiArg = {
+  accountUpdate: AccountUpdate;
+};
+export type ListAddressesApiResponse = /** status 200 OK */ SavedAddressList;
+export type ListAddressesApiArg = void;
+export type CreateAddressApiResponse = /** status 200 OK */ SavedAddress;
+export type CreateAddressApiArg = {
+  addressInput: AddressInput;
+};
+export type UpdateAddressApiResponse = /** status 200 OK */ SavedAddress;
+export type UpdateAddressApiArg = {
+  addressId: string;
+  addressInput: AddressInput;
+};
+export type DeleteAddressApiResponse = unknown;
+export type DeleteAddressApiArg = {
+  addressId: string;
+};
+export type GetAddressRulesApiResponse = /** status 200 OK */ AddressRules;
+export type GetAddressRulesApiArg = void;
+export type GetHomeApiResponse = /** status 200 OK */ Home;
+export type GetHomeApiArg = void;
+export type GetShopApiResponse = /** status 200 OK */ Shop;
+export type GetShopApiArg = void;
+export type ListCategoriesApiResponse = /** status 200 OK */ CategoryList;
+export type ListCategoriesApiArg = void;
+export type GetRugApiResponse = /** status 200 OK */ RugDetail;
+export type GetRugApiArg = {
+  /** The rug's id or slug. */
+  rugId: string;
+};
+export type ListSimilarRugsApiResponse = /** status 200 OK */ SimilarRugs;
+export type ListSimilarRugsApiArg = {
+  /** The rug's id or slug. */
+  rugId: string;
+};
+export type Health = {
+  status: string;
+};
+export type ErrorBody = {
+  code: string;
+  message: string;
+  details: {
+    [key: string]: any;
+  };
+};
+export type ErrorResponse = {
+  error: ErrorBody;
+};
+export type SignInCodeRequest = {
+  email: string;
+};
+export type Account = {
+  id: string;
+  email: string;
+  displayName: string;
+  orderPushEnabled: boolean;
+  orderEmailEnabled: boolean;
+  createdAt: string;
+  deletionRequestedAt: string | null;
+  deletionScheduledAt: string | null;
+};
+export type SignInResult = {
+  token: string;
+  user: Account;
+};
+export type SignInRequest = {
+  email: string;
+  code: string;
+};
+export type PushTokenRequest = {
+  token: string;
+};
+export type AccountUpdate = {
+  displayName?: string | null;
+  orderPushEnabled?: boolean | null;
+  orderEmailEnabled?: boolean | null;
+};
+export type SavedAddress = {
+  id: string;
+  recipientName: string;
+  phone: string;
+  line1: string;
+  line2: string | null;
+  city: string;
+  region: string;
+  postalCode: string;
+  country: string;
+  isDefault: boolean;
+};
+export type SavedAddressList = {
+  items: SavedAddress[];
+  totalCount: number;
+  nextCursor: string | null;
+};
+export type AddressInput = {
+  recipientName: string;
+  phone: string;
+  line1: string;
+  line2?: string | null;
+  city: string;
+  region?: string;
+  postalCode?: string;
+  country: string;
+  isDefault?: boolean;
+};
+export type Region = {
+  code: string;
+  name: string;
+};
+export type CountryRules = {
+  code: string;
+  name: string;
+  regionType: "state" | "province" | "county" | "emirate";
+  /** Empty where addresses have no region. */
+  regions: Region[];
+  postalCodeType: "zip" | "postal" | "eircode";
+  /** Matches an upper-case postal code. Null where addresses have none. */
+  postalCodePattern: string | null;
+  postalCodeExample: string;
+};
+export type AddressRules = {
+  countries: CountryRules[];
+  maxTextLength: number;
+  maxAddressCount: number;
+};
+export type HomeHero = {
+  rugId: string;
+  rugName: string;
+  imageUrl: string;
+  imagePlaceholder: string;
+  isVisualization: boolean;
+};
+export type CategoryTile = {
+  id: string;
+  name: string;
+  sortOrder: number;
+  heroImageUrl: string;
+  relatedCategoryIds: string[];
+  rugCount: number;
+};
+export type ColorFamily =
+  | "blue"
+  | "teal"
+  | "green"
+  | "red"
+  | "orange"
+  | "yellow"
+  | "pink"
+  | "purple"
+  | "brown"
+  | "beige"
+  | "white"
+  | "grey"
+  | "black"
+  | "multi";
+export type Material = "wool" | "silk" | "jute";
+export type Shape = "rectangle" | "round" | "runner" | "square";
+export type RugCard = {
+  id: string;
+  slug: string;
+  name: string;
+  imageUrl: string;
+  imagePlaceholder: string;
+  imageAspectRatio: number;
+  fromPriceCents: number;
+  variantCount: number;
+  colorFamily: ColorFamily;
+  materials: Material[];
+  shape: Shape;
+  ratingAvg: number;
+  ratingCount: number;
+};
+export type Home = {
+  hero: HomeHero | null;
+  categories: CategoryTile[];
+  newRugs: RugCard[];
+  topRatedRugs: RugCard[];
+  rugCount: number;
+  ratingAvg: number;
+  ratingCount: number;
+};
+export type ShopDiscountTier = {
+  minSubtotalCents: number;
+  discountPct: number;
+};
+export type Shop = {
+  supportEmail: string;
+  shippingCents: number;
+  dispatchMinDays: number;
+  dispatchMaxDays: number;
+  transitMinDays: number;
+  transitMaxDays: number;
+  returnWindowDays: number;
+  shippingPolicy: string;
+  returnsPolicy: string;
+  privacyPolicy: string;
+  discountTiers: ShopDiscountTier[];
+};
+export type CategoryList = {
+  items: CategoryTile[];
+  totalCount: number;
+  nextCursor: string | null;
+};
+export type RugCategory = {
+  id: string;
+  name: string;
+};
+export type ColorShare = {
+  hex: string;
+  share: number;
+};
+export type Variant = {
+  id: string;
+  sku: string;
+  widthCm: number;
+  lengthCm: number;
+  priceCents: number;
+  currency: "USD";
+  stock: number;
+  leadTimeWeeks: number;
+};
+export type RoomType =
+  | "living_room"
+  | "bedroom"
+  | "dining_room"
+  | "hallway"
+  | "entryway"
+  | "kitchen"
+  | "office"
+  | "nursery";
+export type GalleryImage = {
+  kind: "top_down" | "photo" | "room" | "close_up";
+  url: string;
+  isVisualization: boolean;
+  roomType: RoomType | null;
+  variantId: string | null;
+};
+export type RugDetail = {
+  id: string;
+  slug: string;
+  name: string;
+  imageUrl: string;
+  imagePlaceholder: string;
+  imageAspectRatio: number;
+  fromPriceCents: number;
+  variantCount: number;
+  colorFamily: ColorFamily;
+  materials: Material[];
+  shape: Shape;
+  ratingAvg: number;
+  ratingCount: number;
+  active: boolean;
+  description: string;
+  categories: RugCategory[];
+  colors: ColorShare[];
+  knotsPerSqIn: number | null;
+  origin: string;
+  careNotes: string;
+  variants: Variant[];
+  gallery: GalleryImage[];
+  imageUrls: string[];
+  textureUrl: string;
+  reelVideoUrls: string[];
+  shareUrl: string;
+};
+export type SimilarRugs = {
+  items: RugCard[];
+  totalCount: number;
+  nextCursor: string | null;
+};
+export const {
+  useGetHealthQuery,
+  useRequestSignInCodeMutation,
+  useVerifySignInCodeMutation,
+  useDeleteSessionMutation,
+  useRegisterPushTokenMutation,
+  useGetAccountQuery,
+  useUpdateAccountMutation,
+  useListAddressesQuery,
+  useCreateAddressMutation,
+  useUpdateAddressMutation,
+  useDeleteAddressMutation,
+  useGetAddressRulesQuery,
+  useGetHomeQuery,
+  useGetShopQuery,
+  useListCategoriesQuery,
+  useGetRugQuery,
+  useListSimilarRugsQuery,
+} = injectedRtkApi;
