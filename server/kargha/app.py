@@ -1,0 +1,118 @@
+"""The application factory: the one place that lists the routes, commands and scheduled tasks."""
+
+from datetime import timedelta
+from pathlib import Path
+
+from flask import Blueprint, Response
+from flask_compress import Compress
+from flask_jwt_extended import JWTManager
+from flask_migrate import Migrate
+from flask_openapi3.models import Info
+from flask_openapi3.openapi import OpenAPI
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from kargha.accounts import address_routes
+from kargha.accounts import commands as staff_commands
+from kargha.accounts import routes as account_routes
+from kargha.accounts.rate_limits import init_rate_limits
+from kargha.accounts.sessions import find_session_user_id
+from kargha.cart import routes as cart_routes
+from kargha.cart.reservations import init_reservations
+from kargha.core import health
+from kargha.core.database import db, init_database
+from kargha.core.errors import ErrorResponse, handle_validation_error, register_error_handlers
+from kargha.core.routing import BEARER_SECURITY_SCHEME, ApiBlueprint
+from kargha.core.settings import Settings
+from kargha.core.task_queue import init_task_queue
+from kargha.media import routes as media_routes
+from kargha.notifications.mail import init_mail
+from kargha.notifications.sockets import init_sockets
+from kargha.services import Services
+from kargha.storefront import routes as storefront_routes
+from kargha.wishlist import routes as wishlist_routes
+
+MIGRATIONS_DIRECTORY = Path(__file__).parents[1] / "migrations"
+# An upload route raises the limit for its own request.
+MAX_JSON_BODY_BYTES = 256 * 1024
+
+API_BLUEPRINTS: list[ApiBlueprint] = [
+    health.blueprint,
+    account_routes.sign_in_blueprint,
+    account_routes.session_blueprint,
+    account_routes.account_blueprint,
+    address_routes.blueprint,
+    address_routes.rules_blueprint,
+    storefront_routes.blueprint,
+    cart_routes.blueprint,
+    cart_routes.guest_blueprint,
+    wishlist_routes.blueprint,
+    wishlist_routes.guest_blueprint,
+]
+
+# Pages, files, webhooks and commands, which the OpenAPI file does not describe.
+OTHER_BLUEPRINTS: list[Blueprint] = [
+    media_routes.blueprint,
+    staff_commands.blueprint,
+]
+
+TASK_MODULES: list[str] = [
+    "kargha.notifications.tasks",
+    "kargha.accounts.tasks",
+]
+
+TASK_SCHEDULE: dict[str, timedelta] = {
+    "notifications.enqueue_due_notifications": timedelta(seconds=10),
+    "notifications.check_push_receipts": timedelta(minutes=5),
+    "notifications.delete_old_notifications": timedelta(hours=1),
+    "accounts.enqueue_unsent_codes": timedelta(seconds=10),
+    "accounts.delete_expired_credentials": timedelta(hours=1),
+}
+
+
+def create_app(settings: Settings, services: Services) -> OpenAPI:
+    app = OpenAPI(
+        "kargha",
+        info=Info(title="Kargha API", version="1"),
+        security_schemes={BEARER_SECURITY_SCHEME: {"type": "http", "scheme": "bearer"}},
+        validation_error_model=ErrorResponse,
+        validation_error_callback=handle_validation_error,
+        doc_ui=False,
+    )
+    app.config.update(
+        SETTINGS=settings,
+        SECRET_KEY=settings.secret_key.get_secret_value(),
+        MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
+        COMPRESS_ALGORITHM="gzip",
+        COMPRESS_LEVEL=4,
+        COMPRESS_STREAMS=False,
+    )
+    app.extensions.update(vars(services))
+    _init_extensions(app, settings)
+
+    for api_blueprint in API_BLUEPRINTS:
+        app.register_api(api_blueprint.flask_blueprint)
+    for blueprint in OTHER_BLUEPRINTS:
+        app.register_blueprint(blueprint)
+    register_error_handlers(app)
+    app.after_request(_forbid_content_sniffing)
+
+    proxy_count = settings.trusted_proxy_count
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    return app
+
+
+def _init_extensions(app: OpenAPI, settings: Settings) -> None:
+    init_database(app, settings)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    Compress(app)
+    init_reservations(app, lambda _user_id: {})
+    JWTManager(app)
+    init_rate_limits(app, settings)
+    init_mail(app, settings)
+    init_sockets(app, settings, find_session_user_id)
+    init_task_queue(app, settings, TASK_MODULES, TASK_SCHEDULE)
+
+
+def _forbid_content_sniffing(response: Response) -> Response:
+    response.headers["X-Content-Type-Options"] = "nosniff"
+    return response
