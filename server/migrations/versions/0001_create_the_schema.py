@@ -102,6 +102,7 @@ def upgrade() -> None:
             postgresql.TSVECTOR(),
             sa.Computed(
                 "to_tsvector('english', name || ' ' || description || ' ' || origin)",
+                persisted=True,
             ),
             nullable=False,
         ),
@@ -169,6 +170,112 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_shop_settings")),
     )
     op.create_table(
+        "sign_in_codes",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("remaining_attempts", sa.Integer(), nullable=False),
+        sa.Column("send_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_index(op.f("ix_sign_in_codes_email"), "sign_in_codes", ["email"], unique=False)
+    op.create_index(
+        "ix_sign_in_codes_unsent",
+        "sign_in_codes",
+        ["send_at"],
+        unique=False,
+        postgresql_where=sa.text("send_at IS NOT NULL"),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), server_default="", nullable=False),
+        sa.Column("is_staff", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column(
+            "order_push_enabled", sa.Boolean(), server_default=sa.text("true"), nullable=False
+        ),
+        sa.Column(
+            "order_email_enabled", sa.Boolean(), server_default=sa.text("true"), nullable=False
+        ),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("email = lower(email)", name=op.f("ck_users_lower_case_email")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(
+        "ix_users_deletion_requested_at",
+        "users",
+        ["deletion_requested_at"],
+        unique=False,
+        postgresql_where=sa.text("deletion_requested_at IS NOT NULL"),
+    )
+    op.create_table(
+        "addresses",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("recipient_name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("line1", sa.Text(), nullable=False),
+        sa.Column("line2", sa.Text(), nullable=True),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("region", sa.Text(), nullable=False),
+        sa.Column("postal_code", sa.Text(), nullable=False),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("is_default", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_addresses_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_addresses")),
+    )
+    op.create_index(op.f("ix_addresses_user_id"), "addresses", ["user_id"], unique=False)
+    op.create_index(
+        "uq_addresses_default",
+        "addresses",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("is_default"),
+    )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("actor_id", sa.BigInteger(), nullable=True),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("subject_type", sa.Text(), nullable=False),
+        sa.Column("subject_id", sa.Text(), nullable=False),
+        sa.Column("changes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_audit_entries_actor_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(op.f("ix_audit_entries_actor_id"), "audit_entries", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_audit_entries_subject_type_subject_id"),
+        "audit_entries",
+        ["subject_type", "subject_id"],
+        unique=False,
+    )
+    op.create_table(
         "rug_variants",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("rug_id", sa.BigInteger(), nullable=False),
@@ -197,11 +304,216 @@ def upgrade() -> None:
         ),
         sa.UniqueConstraint("sku", name=op.f("uq_rug_variants_sku")),
     )
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "cart_items",
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("variant_id", sa.BigInteger(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column(
+            "added_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
+        ),
+        sa.CheckConstraint("qty BETWEEN 1 AND 10", name=op.f("ck_cart_items_valid_qty")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_cart_items_user_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["variant_id"],
+            ["rug_variants.id"],
+            name=op.f("fk_cart_items_variant_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "variant_id", name=op.f("pk_cart_items")),
+    )
+    op.create_index(op.f("ix_cart_items_variant_id"), "cart_items", ["variant_id"], unique=False)
+    op.create_table(
+        "push_tokens",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_push_tokens_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_push_tokens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_tokens")),
+        sa.UniqueConstraint("session_id", name=op.f("uq_push_tokens_session_id")),
+        sa.UniqueConstraint("token", name=op.f("uq_push_tokens_token")),
+    )
+    op.create_index(op.f("ix_push_tokens_user_id"), "push_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "wishlist_items",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("rug_id", sa.BigInteger(), nullable=False),
+        sa.Column("variant_id", sa.BigInteger(), nullable=True),
+        sa.Column(
+            "added_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["rug_id"], ["rugs.id"], name=op.f("fk_wishlist_items_rug_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_wishlist_items_user_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["variant_id"],
+            ["rug_variants.id"],
+            name=op.f("fk_wishlist_items_variant_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_wishlist_items")),
+        sa.UniqueConstraint("user_id", "rug_id", name=op.f("uq_wishlist_items_user_id_rug_id")),
+    )
+    op.create_index(op.f("ix_wishlist_items_rug_id"), "wishlist_items", ["rug_id"], unique=False)
+    op.create_index(
+        op.f("ix_wishlist_items_variant_id"), "wishlist_items", ["variant_id"], unique=False
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum(
+                "email",
+                "push",
+                "socket",
+                name="notificationchannel",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("push_token_id", sa.BigInteger(), nullable=True),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "awaiting_receipt",
+                "sent",
+                "failed",
+                name="notificationstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("last_error", sa.Text(), nullable=True),
+        sa.Column("ticket_id", sa.Text(), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "(channel = 'email') = (email IS NOT NULL)",
+            name=op.f("ck_notifications_email_destination"),
+        ),
+        sa.CheckConstraint(
+            "(channel = 'push') = (push_token_id IS NOT NULL)",
+            name=op.f("ck_notifications_push_destination"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["push_token_id"],
+            ["push_tokens.id"],
+            name=op.f("fk_notifications_push_token_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_push_token_id"), "notifications", ["push_token_id"], unique=False
+    )
+    op.create_index(
+        "ix_notifications_unfinished",
+        "notifications",
+        ["status", "due_at"],
+        unique=False,
+        postgresql_where=sa.text("status <> 'sent'"),
+    )
+    op.create_index(op.f("ix_notifications_user_id"), "notifications", ["user_id"], unique=False)
     op.execute("INSERT INTO shop_settings DEFAULT VALUES")
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_notifications_user_id"), table_name="notifications")
+    op.drop_index(
+        "ix_notifications_unfinished",
+        table_name="notifications",
+        postgresql_where=sa.text("status <> 'sent'"),
+    )
+    op.drop_index(op.f("ix_notifications_push_token_id"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_wishlist_items_variant_id"), table_name="wishlist_items")
+    op.drop_index(op.f("ix_wishlist_items_rug_id"), table_name="wishlist_items")
+    op.drop_table("wishlist_items")
+    op.drop_index(op.f("ix_push_tokens_user_id"), table_name="push_tokens")
+    op.drop_table("push_tokens")
+    op.drop_index(op.f("ix_cart_items_variant_id"), table_name="cart_items")
+    op.drop_table("cart_items")
+    op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
+    op.drop_table("user_sessions")
     op.drop_table("rug_variants")
+    op.drop_index(op.f("ix_audit_entries_subject_type_subject_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_actor_id"), table_name="audit_entries")
+    op.drop_table("audit_entries")
+    op.drop_index(
+        "uq_addresses_default", table_name="addresses", postgresql_where=sa.text("is_default")
+    )
+    op.drop_index(op.f("ix_addresses_user_id"), table_name="addresses")
+    op.drop_table("addresses")
+    op.drop_index(
+        "ix_users_deletion_requested_at",
+        table_name="users",
+        postgresql_where=sa.text("deletion_requested_at IS NOT NULL"),
+    )
+    op.drop_table("users")
+    op.drop_index(
+        "ix_sign_in_codes_unsent",
+        table_name="sign_in_codes",
+        postgresql_where=sa.text("send_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_sign_in_codes_email"), table_name="sign_in_codes")
+    op.drop_table("sign_in_codes")
     op.drop_table("shop_settings")
     op.drop_index("ix_rugs_price", table_name="rugs", postgresql_where=sa.text("active"))
     op.drop_index("ix_rugs_newest", table_name="rugs", postgresql_where=sa.text("active"))
