@@ -21,6 +21,53 @@ def upgrade() -> None:
         sa.UniqueConstraint("name", name=op.f("uq_categories_name")),
     )
     op.create_table(
+        "room_scenes",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "room_type",
+            sa.Enum(
+                "living_room",
+                "bedroom",
+                "dining_room",
+                "hallway",
+                "entryway",
+                "kitchen",
+                "office",
+                "nursery",
+                name="roomtype",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("photo_key", sa.Text(), nullable=False),
+        sa.Column("floor_mask_key", sa.Text(), nullable=True),
+        sa.Column("shading_key", sa.Text(), nullable=True),
+        sa.Column("floor_points", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("floor_width_cm", sa.Integer(), nullable=False),
+        sa.Column("floor_depth_cm", sa.Integer(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column(
+            "content_hash",
+            sa.Text(),
+            sa.Computed(
+                "md5(photo_key || coalesce(floor_mask_key, '') || coalesce(shading_key, '') || floor_points::text || floor_width_cm::text || 'x' || floor_depth_cm::text)",
+            ),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "floor_width_cm > 0 AND floor_depth_cm > 0",
+            name=op.f("ck_room_scenes_positive_floor_size"),
+        ),
+        sa.CheckConstraint(
+            "jsonb_array_length(floor_points) = 4", name=op.f("ck_room_scenes_four_floor_points")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_room_scenes")),
+    )
+    op.create_table(
         "rugs",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("slug", sa.Text(), nullable=False),
@@ -276,6 +323,22 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "clip_requests",
+        sa.Column("rug_id", sa.BigInteger(), nullable=False),
+        sa.Column("scene_id", sa.BigInteger(), nullable=False),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["rug_id"], ["rugs.id"], name=op.f("fk_clip_requests_rug_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["scene_id"],
+            ["room_scenes.id"],
+            name=op.f("fk_clip_requests_scene_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("rug_id", "scene_id", name=op.f("pk_clip_requests")),
+    )
+    op.create_table(
         "rug_variants",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("rug_id", sa.BigInteger(), nullable=False),
@@ -493,6 +556,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_table("rug_variants")
+    op.drop_table("clip_requests")
     op.drop_index(op.f("ix_audit_entries_subject_type_subject_id"), table_name="audit_entries")
     op.drop_index(op.f("ix_audit_entries_actor_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
@@ -519,4 +583,5 @@ def downgrade() -> None:
     op.drop_index("ix_rugs_newest", table_name="rugs", postgresql_where=sa.text("active"))
     op.drop_index("ix_rugs_featured", table_name="rugs", postgresql_where=sa.text("active"))
     op.drop_table("rugs")
+    op.drop_table("room_scenes")
     op.drop_table("categories")
