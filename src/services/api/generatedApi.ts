@@ -6,6 +6,9 @@ export const addTagTypes = [
   "addresses",
   "addressRules",
   "storefront",
+  "scenes",
+  "cart",
+  "wishlist",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -147,6 +150,103 @@ const injectedRtkApi = api
         }),
         providesTags: ["storefront"],
       }),
+      getReel: build.query<GetReelApiResponse, GetReelApiArg>({
+        query: (queryArg) => ({
+          url: `/rugs/${encodeURIComponent(String(queryArg.rugId))}/reel`,
+        }),
+        providesTags: ["scenes"],
+      }),
+      listVariantScenes: build.query<
+        ListVariantScenesApiResponse,
+        ListVariantScenesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/variants/${encodeURIComponent(String(queryArg.variantId))}/scenes`,
+        }),
+        providesTags: ["scenes"],
+      }),
+      getCart: build.query<GetCartApiResponse, GetCartApiArg>({
+        query: () => ({ url: `/cart` }),
+        providesTags: ["cart"],
+      }),
+      setCartLine: build.mutation<SetCartLineApiResponse, SetCartLineApiArg>({
+        query: (queryArg) => ({
+          url: `/cart/items/${encodeURIComponent(String(queryArg.variantId))}`,
+          method: "PUT",
+          body: queryArg.cartLineRequest,
+        }),
+        invalidatesTags: ["cart"],
+      }),
+      deleteCartLine: build.mutation<
+        DeleteCartLineApiResponse,
+        DeleteCartLineApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/cart/items/${encodeURIComponent(String(queryArg.variantId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["cart"],
+      }),
+      mergeCart: build.mutation<MergeCartApiResponse, MergeCartApiArg>({
+        query: (queryArg) => ({
+          url: `/cart/merge`,
+          method: "POST",
+          body: queryArg.guestCart,
+        }),
+        invalidatesTags: ["cart"],
+      }),
+      quoteCart: build.mutation<QuoteCartApiResponse, QuoteCartApiArg>({
+        query: (queryArg) => ({
+          url: `/cart/quote`,
+          method: "POST",
+          body: queryArg.guestCart,
+        }),
+        invalidatesTags: ["cart"],
+      }),
+      getWishlist: build.query<GetWishlistApiResponse, GetWishlistApiArg>({
+        query: () => ({ url: `/wishlist` }),
+        providesTags: ["wishlist"],
+      }),
+      setSavedRug: build.mutation<SetSavedRugApiResponse, SetSavedRugApiArg>({
+        query: (queryArg) => ({
+          url: `/wishlist/items/${encodeURIComponent(String(queryArg.rugId))}`,
+          method: "PUT",
+          body: queryArg.savedRugRequest,
+        }),
+        invalidatesTags: ["wishlist"],
+      }),
+      deleteSavedRug: build.mutation<
+        DeleteSavedRugApiResponse,
+        DeleteSavedRugApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/wishlist/items/${encodeURIComponent(String(queryArg.rugId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["wishlist"],
+      }),
+      mergeWishlist: build.mutation<
+        MergeWishlistApiResponse,
+        MergeWishlistApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/wishlist/merge`,
+          method: "POST",
+          body: queryArg.guestWishlist,
+        }),
+        invalidatesTags: ["wishlist"],
+      }),
+      quoteWishlist: build.mutation<
+        QuoteWishlistApiResponse,
+        QuoteWishlistApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/wishlist/quote`,
+          method: "POST",
+          body: queryArg.guestWishlist,
+        }),
+        invalidatesTags: ["wishlist"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -205,6 +305,54 @@ export type ListSimilarRugsApiResponse = /** status 200 OK */ SimilarRugs;
 export type ListSimilarRugsApiArg = {
   /** The rug's id or slug. */
   rugId: string;
+};
+export type GetReelApiResponse = /** status 200 OK */ Reel;
+export type GetReelApiArg = {
+  /** The rug's id or slug. */
+  rugId: string;
+};
+export type ListVariantScenesApiResponse =
+  /** status 200 OK */ VariantSceneList;
+export type ListVariantScenesApiArg = {
+  variantId: string;
+};
+export type GetCartApiResponse = /** status 200 OK */ Cart;
+export type GetCartApiArg = void;
+export type SetCartLineApiResponse = /** status 200 OK */ CartLine;
+export type SetCartLineApiArg = {
+  variantId: string;
+  cartLineRequest: CartLineRequest;
+};
+export type DeleteCartLineApiResponse = unknown;
+export type DeleteCartLineApiArg = {
+  variantId: string;
+};
+export type MergeCartApiResponse = /** status 200 OK */ MergedCart;
+export type MergeCartApiArg = {
+  guestCart: GuestCart;
+};
+export type QuoteCartApiResponse = /** status 200 OK */ Cart;
+export type QuoteCartApiArg = {
+  guestCart: GuestCart;
+};
+export type GetWishlistApiResponse = /** status 200 OK */ Wishlist;
+export type GetWishlistApiArg = void;
+export type SetSavedRugApiResponse = /** status 200 OK */ SavedRug;
+export type SetSavedRugApiArg = {
+  rugId: string;
+  savedRugRequest: SavedRugRequest;
+};
+export type DeleteSavedRugApiResponse = unknown;
+export type DeleteSavedRugApiArg = {
+  rugId: string;
+};
+export type MergeWishlistApiResponse = /** status 200 OK */ MergedWishlist;
+export type MergeWishlistApiArg = {
+  guestWishlist: GuestWishlist;
+};
+export type QuoteWishlistApiResponse = /** status 200 OK */ Wishlist;
+export type QuoteWishlistApiArg = {
+  guestWishlist: GuestWishlist;
 };
 export type Health = {
   status: string;
@@ -441,6 +589,88 @@ export type SimilarRugs = {
   totalCount: number;
   nextCursor: string | null;
 };
+export type ReelItem = {
+  id: string;
+  videoUrl: string | null;
+  pictureUrl: string;
+  isVisualization: boolean;
+  roomType: RoomType | null;
+  variantId: string | null;
+};
+export type Reel = {
+  items: ReelItem[];
+  totalCount: number;
+  nextCursor: string | null;
+};
+export type VariantScene = {
+  id: string;
+  name: string;
+  roomType: RoomType;
+  imageUrl: string;
+  isFitting: boolean;
+};
+export type VariantSceneList = {
+  items: VariantScene[];
+  totalCount: number;
+  nextCursor: string | null;
+};
+export type CartLine = {
+  variantId: string;
+  qty: number;
+  rug: RugCard;
+  widthCm: number;
+  lengthCm: number;
+  unitPriceCents: number;
+  /** Stock plus the customer's own reservation. Further units are made to order. */
+  availableQty: number;
+  leadTimeWeeks: number;
+  isRetired: boolean;
+  addedAt: string;
+};
+export type Cart = {
+  items: CartLine[];
+};
+export type CartLineRequest = {
+  qty: number;
+};
+export type MergedCart = {
+  items: CartLine[];
+  /** Guest lines that were over the limit or unknown. */
+  omittedCount: number;
+};
+export type GuestCartLine = {
+  variantId: string;
+  qty: number;
+};
+export type GuestCart = {
+  items: GuestCartLine[];
+};
+export type SavedRug = {
+  rug: RugCard;
+  /** The chosen size, while it is sold. */
+  variant: Variant | null;
+  shareUrl: string;
+  isRetired: boolean;
+  addedAt: string;
+};
+export type Wishlist = {
+  items: SavedRug[];
+};
+export type SavedRugRequest = {
+  variantId?: string | null;
+};
+export type MergedWishlist = {
+  items: SavedRug[];
+  /** Guest rugs that were over the limit or unknown. */
+  omittedCount: number;
+};
+export type GuestSavedRug = {
+  rugId: string;
+  variantId?: string | null;
+};
+export type GuestWishlist = {
+  items: GuestSavedRug[];
+};
 export const {
   useGetHealthQuery,
   useRequestSignInCodeMutation,
@@ -459,4 +689,16 @@ export const {
   useListCategoriesQuery,
   useGetRugQuery,
   useListSimilarRugsQuery,
+  useGetReelQuery,
+  useListVariantScenesQuery,
+  useGetCartQuery,
+  useSetCartLineMutation,
+  useDeleteCartLineMutation,
+  useMergeCartMutation,
+  useQuoteCartMutation,
+  useGetWishlistQuery,
+  useSetSavedRugMutation,
+  useDeleteSavedRugMutation,
+  useMergeWishlistMutation,
+  useQuoteWishlistMutation,
 } = injectedRtkApi;
