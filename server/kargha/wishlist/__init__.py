@@ -1,0 +1,1 @@
+"""The rugs that a signed-in customer has saved."""

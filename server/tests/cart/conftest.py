@@ -1,0 +1,13 @@
+import pytest
+
+from tests.accounts.factories import create_auth_headers, create_customer
+
+
+@pytest.fixture
+def customer(app):
+    return create_customer()
+
+
+@pytest.fixture
+def headers(customer):
+    return create_auth_headers(customer)
