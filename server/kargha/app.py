@@ -7,7 +7,7 @@ from flask import Blueprint, Response
 from flask_compress import Compress
 from flask_jwt_extended import JWTManager
 from flask_migrate import Migrate
-from flask_openapi3.models import Info
+from flask_openapi3.models.info import Info
 from flask_openapi3.openapi import OpenAPI
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -18,6 +18,7 @@ from kargha.accounts.rate_limits import init_rate_limits
 from kargha.accounts.sessions import find_session_user_id
 from kargha.cart import routes as cart_routes
 from kargha.cart.reservations import init_reservations
+from kargha.checkout import routes as checkout_routes
 from kargha.core import health
 from kargha.core.database import db, init_database
 from kargha.core.errors import ErrorResponse, handle_validation_error, register_error_handlers
@@ -27,6 +28,10 @@ from kargha.core.task_queue import init_task_queue
 from kargha.media import routes as media_routes
 from kargha.notifications.mail import init_mail
 from kargha.notifications.sockets import init_sockets
+from kargha.orders import routes as order_routes
+from kargha.orders.queries import get_reserved_quantities
+from kargha.scenes import file_routes as scene_file_routes
+from kargha.scenes import routes as scene_routes
 from kargha.services import Services
 from kargha.storefront import routes as storefront_routes
 from kargha.wishlist import routes as wishlist_routes
@@ -43,24 +48,37 @@ API_BLUEPRINTS: list[ApiBlueprint] = [
     address_routes.blueprint,
     address_routes.rules_blueprint,
     storefront_routes.blueprint,
+    scene_routes.blueprint,
     cart_routes.blueprint,
     cart_routes.guest_blueprint,
     wishlist_routes.blueprint,
     wishlist_routes.guest_blueprint,
+    order_routes.blueprint,
+    checkout_routes.blueprint,
 ]
 
 # Pages, files, webhooks and commands, which the OpenAPI file does not describe.
 OTHER_BLUEPRINTS: list[Blueprint] = [
     media_routes.blueprint,
+    scene_file_routes.blueprint,
     staff_commands.blueprint,
+    checkout_routes.webhook_blueprint,
 ]
 
 TASK_MODULES: list[str] = [
     "kargha.notifications.tasks",
     "kargha.accounts.tasks",
+    "kargha.scenes.tasks",
+    "kargha.orders.tasks",
+    "kargha.checkout.tasks",
 ]
 
 TASK_SCHEDULE: dict[str, timedelta] = {
+    "checkout.sweep_webhooks": timedelta(seconds=30),
+    "checkout.synchronize_payments": timedelta(minutes=1),
+    "checkout.expire_pending_orders": timedelta(minutes=5),
+    "orders.erase_payment_customers": timedelta(hours=1),
+    "scenes.delete_stale_files": timedelta(hours=6),
     "notifications.enqueue_due_notifications": timedelta(seconds=10),
     "notifications.check_push_receipts": timedelta(minutes=5),
     "notifications.delete_old_notifications": timedelta(hours=1),
@@ -105,7 +123,7 @@ def _init_extensions(app: OpenAPI, settings: Settings) -> None:
     init_database(app, settings)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     Compress(app)
-    init_reservations(app, lambda _user_id: {})
+    init_reservations(app, get_reserved_quantities)
     JWTManager(app)
     init_rate_limits(app, settings)
     init_mail(app, settings)

@@ -85,3 +85,14 @@ def mocks(session_mocks):
 @pytest.fixture
 def client(app):
     return app.test_client()
+
+
+@pytest.fixture
+def override_settings(app, monkeypatch):
+    """A function that changes, for one test, the settings that get_settings returns."""
+
+    def override(**values):
+        changed_settings = app.config["SETTINGS"].model_copy(update=values)
+        monkeypatch.setitem(app.config, "SETTINGS", changed_settings)
+
+    return override

@@ -24,3 +24,8 @@ class OrderNotification(BaseModel):
     title: str
     body: str
     email: EmailContent | None = None
+
+    @property
+    def event_data(self) -> dict[str, str]:
+        """The data of the push and of the socket event."""
+        return {"orderId": str(self.order_id), "status": self.status}

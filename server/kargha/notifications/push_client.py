@@ -2,12 +2,13 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Literal, Protocol, TypeVar
+from typing import Literal, Protocol, TypeVar, cast
 
 import httpx
+from flask import current_app
 from pydantic import AliasPath, BaseModel, Field, ValidationError
 
-from kargha.notifications.errors import DeliveryError
+from kargha.notifications.errors import DeliveryError, UnregisteredDeviceError
 
 MAX_RECEIPT_IDS_PER_REQUEST = 1000
 TIMEOUT_SECONDS = 10
@@ -29,19 +30,16 @@ class PushResult(BaseModel):
     """A ticket or a receipt. Expo's `message` field is dropped, because it quotes the token."""
 
     status: Literal["ok", "error"]
-    ticket_id: str | None = Field(default=None, validation_alias="id")
+    ticket_id: str = Field(default="", validation_alias="id")
     error_code: str = Field(default="Unknown", validation_alias=AliasPath("details", "error"))
 
-    @property
-    def is_device_unregistered(self) -> bool:
-        return self.error_code == "DeviceNotRegistered"
-
-    def raise_for_error(self) -> None:
-        if self.status == "error":
-            raise DeliveryError(
-                f"Expo reported {self.error_code}",
-                is_retryable=self.error_code == "MessageRateExceeded",
-            )
+    def get_error(self) -> DeliveryError | None:
+        if self.status == "ok":
+            return None
+        if self.error_code == "DeviceNotRegistered":
+            return UnregisteredDeviceError()
+        is_retryable = self.error_code == "MessageRateExceeded"
+        return DeliveryError(f"Expo reported {self.error_code}", is_retryable=is_retryable)
 
 
 class TicketResponse(BaseModel):
@@ -53,8 +51,8 @@ class ReceiptsResponse(BaseModel):
 
 
 class PushClient(Protocol):
-    def send_message(self, message: PushMessage) -> PushResult:
-        """Return the message's ticket, or raise DeliveryError if the request fails."""
+    def send_message(self, message: PushMessage) -> str:
+        """Return the id of the message's ticket, or raise DeliveryError."""
 
     def get_receipts(self, ticket_ids: Sequence[str]) -> dict[str, PushResult]:
         """Return receipts by ticket id. A receipt that is not ready or has expired is absent."""
@@ -70,7 +68,7 @@ class ExpoPushClient:
             timeout=timeout_seconds,
         )
 
-    def send_message(self, message: PushMessage) -> PushResult:
+    def send_message(self, message: PushMessage) -> str:
         body = {
             "to": message.token,
             "title": message.title,
@@ -80,7 +78,10 @@ class ExpoPushClient:
             "priority": "high",
             "channelId": ANDROID_CHANNEL_ID,
         }
-        return self._post_json("send", body, TicketResponse).data
+        ticket = self._post_json("send", body, TicketResponse).data
+        if error := ticket.get_error():
+            raise error
+        return ticket.ticket_id
 
     def get_receipts(self, ticket_ids: Sequence[str]) -> dict[str, PushResult]:
         return self._post_json("getReceipts", {"ids": list(ticket_ids)}, ReceiptsResponse).data
@@ -103,3 +104,7 @@ class ExpoPushClient:
             return response_model.model_validate_json(response.content)
         except ValidationError:
             raise DeliveryError(f"Expo {path} returned an unexpected body") from None
+
+
+def get_push_client() -> PushClient:
+    return cast(PushClient, current_app.extensions["push_client"])

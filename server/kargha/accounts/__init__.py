@@ -1,0 +1,1 @@
+"""Customers and staff: sign-in, sessions, profile, addresses and the audit log."""
