@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '../App';
+import { standInServices } from './standIns';
+
+registerRootComponent(() => createElement(App, { services: standInServices }));

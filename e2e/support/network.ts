@@ -1,0 +1,25 @@
+import type { Page, Route } from '@playwright/test';
+
+import { API_URL } from './environment';
+
+type RestoreRequests = () => Promise<void>;
+
+async function interceptRequests(
+  page: Page,
+  pathPrefix: string,
+  handleRoute: (route: Route) => unknown,
+): Promise<RestoreRequests> {
+  const matchesUrl = (url: URL) => url.href.startsWith(`${API_URL}${pathPrefix}`);
+  await page.route(matchesUrl, handleRoute);
+  return () => page.unroute(matchesUrl, handleRoute);
+}
+
+/** Fails API requests under `pathPrefix` with a network error, until the result is called. */
+export function failRequests(page: Page, pathPrefix = '/'): Promise<RestoreRequests> {
+  return interceptRequests(page, pathPrefix, (route) => route.abort('internetdisconnected'));
+}
+
+/** Leaves API requests under `pathPrefix` unanswered, until the result is called. */
+export function stallRequests(page: Page, pathPrefix = '/'): Promise<RestoreRequests> {
+  return interceptRequests(page, pathPrefix, () => undefined);
+}

@@ -1,0 +1,22 @@
+import { View, type ViewProps } from 'react-native';
+
+import { useScreenInsets } from '@/hooks/useScreenInsets';
+import { createStyles, spacing } from '@/theme';
+
+/** Holds a screen's main action, clear of the tab bar or home bar. */
+export function BottomBar({ style, ...props }: ViewProps) {
+  const styles = useStyles();
+  const { bottom } = useScreenInsets();
+  return <View style={[styles.bar, { paddingBottom: bottom + spacing.md }, style]} {...props} />;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  bar: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.page,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,12 @@
+import { View, type ViewProps } from 'react-native';
+
+import { createStyles } from '@/theme';
+
+export function Divider({ style }: Pick<ViewProps, 'style'>) {
+  const styles = useStyles();
+  return <View style={[styles.divider, style]} />;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  divider: { height: 1, backgroundColor: colors.border },
+}));

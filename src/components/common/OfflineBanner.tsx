@@ -1,0 +1,47 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+
+import { announce } from '@/hooks/useAnnouncement';
+import { useScreenInsets } from '@/hooks/useScreenInsets';
+import { t } from '@/i18n';
+import { createStyles, spacing } from '@/theme';
+
+import { Icon } from './Icon';
+import { LinkButton } from './LinkButton';
+import { Text } from './Text';
+
+interface OfflineBannerProps {
+  onRetry: () => void;
+  retrying?: boolean;
+}
+
+export function OfflineBanner({ onRetry, retrying = false }: OfflineBannerProps) {
+  const styles = useStyles();
+  const { top } = useScreenInsets();
+
+  useEffect(() => {
+    announce(t('common.offlineBanner'));
+  }, []);
+
+  return (
+    <View role="alert" style={[styles.banner, { paddingTop: top }]}>
+      <Icon icon={WifiOff} size={16} color="warning" />
+      <Text variant="caption" style={styles.message}>
+        {t('common.offlineBanner')}
+      </Text>
+      <LinkButton label={t('common.retry')} disabled={retrying} onPress={onRetry} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    backgroundColor: colors.surfaceRaised,
+  },
+  message: { flex: 1 },
+}));

@@ -1,0 +1,32 @@
+import { createContext, useContext } from 'react';
+
+import type { RequestError } from '@/services/api/errors';
+
+export interface ToastOptions {
+  message: string;
+  actionLabel?: string;
+  onActionPress?: () => void;
+}
+
+export interface RetryPrompt {
+  error: RequestError;
+  retrying: boolean;
+  onRetry: () => void;
+  onBack: () => void;
+}
+
+/** Controls what `FeedbackLayer` shows above the current screen or sheet. */
+export interface FeedbackActions {
+  setToast: (toast: ToastOptions | null) => void;
+  setRetryPrompt: (prompt: RetryPrompt | null) => void;
+  /** Makes a layer the topmost one, until the returned function is called. */
+  registerLayer: (layerId: string) => () => void;
+}
+
+export const FeedbackActionsContext = createContext<FeedbackActions | null>(null);
+
+export function useFeedback(): FeedbackActions {
+  const actions = useContext(FeedbackActionsContext);
+  if (!actions) throw new Error('useFeedback requires a FeedbackProvider');
+  return actions;
+}

@@ -1,0 +1,9 @@
+import { useRefetchTriggers } from '@/hooks/useRefetchTriggers';
+import { useSignInOnExpiry } from '@/hooks/useSignInOnExpiry';
+
+/** Runs the hooks that last as long as the app. It mounts once navigation is ready. */
+export function AppEffects() {
+  useRefetchTriggers();
+  useSignInOnExpiry();
+  return null;
+}

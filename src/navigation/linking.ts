@@ -1,0 +1,40 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { RootStackParamList } from './types';
+
+const parseList = (value: string) => value.split(',');
+
+export const linking: LinkingOptions<RootStackParamList> = {
+  // The operating system delivers only https links of the host in app.config.ts.
+  prefixes: ['kargha://', 'https://*'],
+  config: {
+    // A link opened from a cold start gets Home beneath it, so Back stays in the app.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Home: '',
+          Search: 'search',
+          Studio: { path: 'studio', parse: { palette: parseList } },
+          Wishlist: 'wishlist',
+          Account: 'account',
+        },
+      },
+      Product: 'products/:rugId',
+      RoomPreview: 'products/:rugId/room',
+      Reel: 'products/:rugId/reel',
+      Reviews: 'products/:rugId/reviews',
+      MeasureFloor: 'measure',
+      RoomSnap: 'snap',
+      Cart: 'cart',
+      Orders: 'orders',
+      OrderDetail: 'orders/:orderId',
+      OrderSuccess: 'orders/:orderId/success',
+      WriteReview: 'reviews/new',
+      Compare: { path: 'compare', parse: { rugIds: parseList } },
+      SignIn: 'sign-in',
+      Addresses: 'addresses',
+      AddressForm: 'addresses/edit',
+    },
+  },
+};

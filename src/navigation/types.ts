@@ -1,0 +1,48 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Home: undefined;
+  Search: { categoryId?: string; query?: string } | undefined;
+  Studio: { palette?: string[] } | undefined;
+  Wishlist: undefined;
+  Account: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  /** `rugId` is an id or a slug. */
+  Product: { rugId: string; variantId?: string };
+  RoomPreview: { rugId: string; variantId?: string };
+  MeasureFloor: undefined;
+  RoomSnap: undefined;
+  Reel: { rugId: string };
+  Cart: undefined;
+  OrderSuccess: { orderId: string };
+  Orders: undefined;
+  OrderDetail: { orderId: string };
+  Reviews: { rugId: string };
+  WriteReview: { orderLineId: string; rugId: string };
+  Compare: { rugIds: string[] };
+  SignIn: undefined;
+  Addresses: undefined;
+  AddressForm: { addressId?: string } | undefined;
+};
+
+export type RootStackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  RootStackScreenProps<'Tabs'>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends RootStackParamList {}
+  }
+}

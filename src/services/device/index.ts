@@ -1,0 +1,16 @@
+import type { Services } from '../types';
+import { getApiUrl } from './apiUrl';
+import { ar } from './ar';
+import { cameraPermission } from './cameraPermission';
+import { gallery } from './gallery';
+import { photoPicker } from './photoPicker';
+import { screenshots } from './screenshots';
+
+export const deviceServices: Services = {
+  apiUrl: getApiUrl(),
+  ar,
+  cameraPermission,
+  gallery,
+  photoPicker,
+  screenshots,
+};

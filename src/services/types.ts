@@ -1,0 +1,18 @@
+import type { ArService } from './ar';
+import type {
+  CameraPermissionService,
+  GalleryService,
+  PhotoPickerService,
+  ScreenshotService,
+} from './photos';
+
+/** Everything that the app takes from its surroundings. The entry point supplies it. */
+export interface Services {
+  /** Base URL of the shop's API, without a trailing slash. */
+  apiUrl: string;
+  ar: ArService;
+  cameraPermission: CameraPermissionService;
+  gallery: GalleryService;
+  photoPicker: PhotoPickerService;
+  screenshots: ScreenshotService;
+}

@@ -1,0 +1,21 @@
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  TypedStartListening,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+import type { AxiosInstance } from 'axios';
+
+import type { Services } from '@/services/types';
+
+import type { rootReducer } from './rootReducer';
+
+export interface StoreExtra {
+  services: Services;
+  httpClient: AxiosInstance;
+}
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, StoreExtra, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, StoreExtra, UnknownAction>;
+export type AppStartListening = TypedStartListening<RootState, AppDispatch, StoreExtra>;
