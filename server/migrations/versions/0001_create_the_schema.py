@@ -21,6 +21,36 @@ def upgrade() -> None:
         sa.UniqueConstraint("name", name=op.f("uq_categories_name")),
     )
     op.create_table(
+        "payment_sync_cursor",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("synced_until", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("id = 1", name=op.f("ck_payment_sync_cursor_single_row")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_sync_cursor")),
+    )
+    op.create_table(
+        "payment_webhooks",
+        sa.Column("delivery_id", sa.Text(), nullable=False),
+        sa.Column("payment_id", sa.Text(), nullable=False),
+        sa.Column(
+            "received_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("processed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("delivery_id", name=op.f("pk_payment_webhooks")),
+    )
+    op.create_index(
+        op.f("ix_payment_webhooks_processed_at"), "payment_webhooks", ["processed_at"], unique=False
+    )
+    op.create_index(
+        "ix_payment_webhooks_unprocessed",
+        "payment_webhooks",
+        ["received_at"],
+        unique=False,
+        postgresql_where=sa.text("processed_at IS NULL"),
+    )
+    op.create_table(
         "room_scenes",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -339,6 +369,144 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("rug_id", "scene_id", name=op.f("pk_clip_requests")),
     )
     op.create_table(
+        "orders",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "order_number",
+            sa.Text(),
+            sa.Computed(
+                "'K-' || (10000 + id)::text",
+            ),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.BigInteger(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending_payment",
+                "paid",
+                "weaving",
+                "finishing",
+                "shipped",
+                "delivered",
+                "cancelled",
+                "refunded",
+                name="orderstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "cancellation_reason",
+            sa.Enum(
+                "expired",
+                "replaced",
+                "address_rejected",
+                "account_deleted",
+                "staff",
+                name="cancellationreason",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "flag",
+            sa.Enum(
+                "wrong_amount",
+                "test_payment",
+                "duplicate_payment",
+                "refund_unconfirmed",
+                name="orderflag",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "address", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("subtotal_cents", sa.BigInteger(), nullable=False),
+        sa.Column("discount_pct", sa.Integer(), nullable=False),
+        sa.Column("discount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("total_cents", sa.BigInteger(), nullable=False),
+        sa.Column("shipping_cents", sa.BigInteger(), nullable=False),
+        sa.Column("tax_cents", sa.BigInteger(), nullable=False),
+        sa.Column("received_cents", sa.BigInteger(), nullable=False),
+        sa.Column("refunded_cents", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "reference", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False
+        ),
+        sa.Column("checkout_session_id", sa.Text(), nullable=True),
+        sa.Column("checkout_url", sa.Text(), nullable=True),
+        sa.Column("payment_ref", sa.Text(), nullable=True),
+        sa.Column("payment_customer_id", sa.Text(), nullable=True),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("refund_note", sa.Text(), nullable=True),
+        sa.Column("carrier", sa.Text(), nullable=True),
+        sa.Column("tracking_number", sa.Text(), nullable=True),
+        sa.Column("estimated_delivery_from", sa.Date(), nullable=False),
+        sa.Column("estimated_delivery_to", sa.Date(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "status <> 'shipped' OR user_id IS NULL OR (carrier IS NOT NULL AND tracking_number IS NOT NULL)",
+            name=op.f("ck_orders_shipped_has_tracking"),
+        ),
+        sa.CheckConstraint(
+            "status IN ('pending_payment', 'cancelled') OR (paid_at IS NOT NULL AND payment_ref IS NOT NULL)",
+            name=op.f("ck_orders_paid_has_payment"),
+        ),
+        sa.CheckConstraint(
+            "discount_cents BETWEEN 0 AND subtotal_cents", name=op.f("ck_orders_discount_range")
+        ),
+        sa.CheckConstraint(
+            "estimated_delivery_from <= estimated_delivery_to",
+            name=op.f("ck_orders_estimate_range"),
+        ),
+        sa.CheckConstraint(
+            "refunded_cents BETWEEN 0 AND received_cents", name=op.f("ck_orders_refund_range")
+        ),
+        sa.CheckConstraint(
+            "total_cents = subtotal_cents - discount_cents", name=op.f("ck_orders_total")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_orders_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint("order_number", name=op.f("uq_orders_order_number")),
+        sa.UniqueConstraint("payment_ref", name=op.f("uq_orders_payment_ref")),
+        sa.UniqueConstraint("reference", name=op.f("uq_orders_reference")),
+    )
+    op.create_index(
+        "ix_orders_flag",
+        "orders",
+        ["flag"],
+        unique=False,
+        postgresql_where=sa.text("flag IS NOT NULL"),
+    )
+    op.create_index("ix_orders_paid_at", "orders", ["paid_at"], unique=False)
+    op.create_index(
+        "ix_orders_payment_customer_id", "orders", ["payment_customer_id"], unique=False
+    )
+    op.create_index("ix_orders_status", "orders", ["status", "estimated_delivery_to"], unique=False)
+    op.create_index("ix_orders_user_id", "orders", ["user_id", "id"], unique=False)
+    op.create_index(
+        "uq_orders_pending_user_id",
+        "orders",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending_payment'"),
+    )
+    op.create_table(
         "rug_variants",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("rug_id", sa.BigInteger(), nullable=False),
@@ -405,6 +573,131 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "variant_id", name=op.f("pk_cart_items")),
     )
     op.create_index(op.f("ix_cart_items_variant_id"), "cart_items", ["variant_id"], unique=False)
+    op.create_table(
+        "checkout_attempts",
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column("request_hash", sa.Text(), nullable=False),
+        sa.Column("order_id", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_id"],
+            ["orders.id"],
+            name=op.f("fk_checkout_attempts_order_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_checkout_attempts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "idempotency_key", name=op.f("pk_checkout_attempts")),
+    )
+    op.create_index(
+        op.f("ix_checkout_attempts_order_id"), "checkout_attempts", ["order_id"], unique=False
+    )
+    op.create_table(
+        "order_events",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("order_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "status_change",
+                "estimate_revision",
+                "partial_refund",
+                name="ordereventkind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending_payment",
+                "paid",
+                "weaving",
+                "finishing",
+                "shipped",
+                "delivered",
+                "cancelled",
+                "refunded",
+                name="orderstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "occurred_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("photo_key", sa.Text(), nullable=True),
+        sa.Column("refund_cents", sa.BigInteger(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_order_events_order_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_events")),
+    )
+    op.create_index(op.f("ix_order_events_order_id"), "order_events", ["order_id"], unique=False)
+    op.create_index(
+        "uq_order_events_status_change",
+        "order_events",
+        ["order_id", "status"],
+        unique=True,
+        postgresql_where=sa.text("kind = 'status_change' AND status <> 'cancelled'"),
+    )
+    op.create_table(
+        "order_lines",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("order_id", sa.BigInteger(), nullable=False),
+        sa.Column("rug_id", sa.BigInteger(), nullable=False),
+        sa.Column("variant_id", sa.BigInteger(), nullable=False),
+        sa.Column("rug_name", sa.Text(), nullable=False),
+        sa.Column("sku", sa.Text(), nullable=False),
+        sa.Column(
+            "shape",
+            sa.Enum(
+                "rectangle",
+                "round",
+                "runner",
+                "square",
+                name="shape",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("width_cm", sa.Integer(), nullable=False),
+        sa.Column("length_cm", sa.Integer(), nullable=False),
+        sa.Column("lead_time_weeks", sa.Integer(), nullable=False),
+        sa.Column("unit_price_cents", sa.Integer(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("reserved_qty", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "qty > 0 AND unit_price_cents > 0", name=op.f("ck_order_lines_positive_amounts")
+        ),
+        sa.CheckConstraint(
+            "reserved_qty BETWEEN 0 AND qty", name=op.f("ck_order_lines_reservation_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_order_lines_order_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["rug_id"], ["rugs.id"], name=op.f("fk_order_lines_rug_id")),
+        sa.ForeignKeyConstraint(
+            ["variant_id"], ["rug_variants.id"], name=op.f("fk_order_lines_variant_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_lines")),
+        sa.UniqueConstraint(
+            "order_id", "variant_id", name=op.f("uq_order_lines_order_id_variant_id")
+        ),
+    )
+    op.create_index(op.f("ix_order_lines_rug_id"), "order_lines", ["rug_id"], unique=False)
+    op.create_index(op.f("ix_order_lines_variant_id"), "order_lines", ["variant_id"], unique=False)
     op.create_table(
         "push_tokens",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -551,11 +844,36 @@ def downgrade() -> None:
     op.drop_table("wishlist_items")
     op.drop_index(op.f("ix_push_tokens_user_id"), table_name="push_tokens")
     op.drop_table("push_tokens")
+    op.drop_index(op.f("ix_order_lines_variant_id"), table_name="order_lines")
+    op.drop_index(op.f("ix_order_lines_rug_id"), table_name="order_lines")
+    op.drop_table("order_lines")
+    op.drop_index(
+        "uq_order_events_status_change",
+        table_name="order_events",
+        postgresql_where=sa.text("kind = 'status_change' AND status <> 'cancelled'"),
+    )
+    op.drop_index(op.f("ix_order_events_order_id"), table_name="order_events")
+    op.drop_table("order_events")
+    op.drop_index(op.f("ix_checkout_attempts_order_id"), table_name="checkout_attempts")
+    op.drop_table("checkout_attempts")
     op.drop_index(op.f("ix_cart_items_variant_id"), table_name="cart_items")
     op.drop_table("cart_items")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_table("rug_variants")
+    op.drop_index(
+        "uq_orders_pending_user_id",
+        table_name="orders",
+        postgresql_where=sa.text("status = 'pending_payment'"),
+    )
+    op.drop_index("ix_orders_user_id", table_name="orders")
+    op.drop_index("ix_orders_status", table_name="orders")
+    op.drop_index("ix_orders_payment_customer_id", table_name="orders")
+    op.drop_index("ix_orders_paid_at", table_name="orders")
+    op.drop_index(
+        "ix_orders_flag", table_name="orders", postgresql_where=sa.text("flag IS NOT NULL")
+    )
+    op.drop_table("orders")
     op.drop_table("clip_requests")
     op.drop_index(op.f("ix_audit_entries_subject_type_subject_id"), table_name="audit_entries")
     op.drop_index(op.f("ix_audit_entries_actor_id"), table_name="audit_entries")
@@ -584,4 +902,12 @@ def downgrade() -> None:
     op.drop_index("ix_rugs_featured", table_name="rugs", postgresql_where=sa.text("active"))
     op.drop_table("rugs")
     op.drop_table("room_scenes")
+    op.drop_index(
+        "ix_payment_webhooks_unprocessed",
+        table_name="payment_webhooks",
+        postgresql_where=sa.text("processed_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_payment_webhooks_processed_at"), table_name="payment_webhooks")
+    op.drop_table("payment_webhooks")
+    op.drop_table("payment_sync_cursor")
     op.drop_table("categories")
