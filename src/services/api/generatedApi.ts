@@ -9,6 +9,8 @@ export const addTagTypes = [
   "scenes",
   "cart",
   "wishlist",
+  "orders",
+  "checkout",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -247,6 +249,36 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["wishlist"],
       }),
+      listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
+        query: (queryArg) => ({
+          url: `/orders`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["orders"],
+      }),
+      getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.orderId))}`,
+        }),
+        providesTags: ["orders"],
+      }),
+      createCheckout: build.mutation<
+        CreateCheckoutApiResponse,
+        CreateCheckoutApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/checkout`,
+          method: "POST",
+          body: queryArg.checkoutRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["checkout", "orders"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -353,6 +385,20 @@ export type MergeWishlistApiArg = {
 export type QuoteWishlistApiResponse = /** status 200 OK */ Wishlist;
 export type QuoteWishlistApiArg = {
   guestWishlist: GuestWishlist;
+};
+export type ListOrdersApiResponse = /** status 200 OK */ OrderPage;
+export type ListOrdersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetOrderApiResponse = /** status 200 OK */ OrderDetail;
+export type GetOrderApiArg = {
+  orderId: string;
+};
+export type CreateCheckoutApiResponse = /** status 200 OK */ CheckoutResponse;
+export type CreateCheckoutApiArg = {
+  "Idempotency-Key": string;
+  checkoutRequest: CheckoutRequest;
 };
 export type Health = {
   status: string;
@@ -671,6 +717,126 @@ export type GuestSavedRug = {
 export type GuestWishlist = {
   items: GuestSavedRug[];
 };
+export type OrderStatus =
+  | "pending_payment"
+  | "paid"
+  | "weaving"
+  | "finishing"
+  | "shipped"
+  | "delivered"
+  | "cancelled"
+  | "refunded";
+export type OrderItem = {
+  id: string;
+  rugId: string;
+  variantId: string;
+  rugName: string;
+  shape: Shape;
+  widthCm: number;
+  lengthCm: number;
+  unitPriceCents: number;
+  qty: number;
+  madeToOrderQty: number;
+  leadTimeWeeks: number;
+  imageUrl: string;
+  imagePlaceholder: string;
+  imageAspectRatio: number;
+};
+export type OrderSummary = {
+  id: string;
+  orderNumber: string;
+  status: OrderStatus;
+  createdAt: string;
+  subtotalCents: number;
+  discountPct: number;
+  discountCents: number;
+  /** The subtotal minus the discount. */
+  totalCents: number;
+  shippingCents: number;
+  taxCents: number;
+  /** What was charged, with shipping and tax. */
+  receivedCents: number;
+  refundedCents: number;
+  estimatedDeliveryFrom: string;
+  estimatedDeliveryTo: string;
+  items: OrderItem[];
+};
+export type OrderPage = {
+  items: OrderSummary[];
+  totalCount: number;
+  nextCursor: string | null;
+};
+export type OrderAddress = {
+  recipientName: string;
+  phone: string;
+  line1: string;
+  line2: string | null;
+  city: string;
+  region: string;
+  postalCode: string;
+  country: string;
+};
+export type CancellationReason =
+  "expired" | "replaced" | "address_rejected" | "account_deleted" | "staff";
+export type OrderEventKind =
+  "status_change" | "estimate_revision" | "partial_refund";
+export type OrderTimelineEvent = {
+  id: string;
+  kind: OrderEventKind;
+  /** The order's status after the event. */
+  status: OrderStatus;
+  occurredAt: string;
+  note: string | null;
+  photoUrl: string | null;
+  refundCents: number | null;
+};
+export type OrderDetail = {
+  id: string;
+  orderNumber: string;
+  status: OrderStatus;
+  createdAt: string;
+  subtotalCents: number;
+  discountPct: number;
+  discountCents: number;
+  /** The subtotal minus the discount. */
+  totalCents: number;
+  shippingCents: number;
+  taxCents: number;
+  /** What was charged, with shipping and tax. */
+  receivedCents: number;
+  refundedCents: number;
+  estimatedDeliveryFrom: string;
+  estimatedDeliveryTo: string;
+  items: OrderItem[];
+  address: OrderAddress | null;
+  paymentRef: string | null;
+  /** Set while the payment can be resumed. */
+  checkoutUrl: string | null;
+  /** Money arrived, but staff must check it. */
+  isPaymentUnderReview: boolean;
+  cancellationReason: CancellationReason | null;
+  carrier: string | null;
+  trackingNumber: string | null;
+  trackingUrl: string | null;
+  /** Oldest first. */
+  events: OrderTimelineEvent[];
+};
+export type CheckoutResponse = {
+  orderId: string;
+  checkoutUrl: string;
+};
+export type CheckoutItem = {
+  variantId: string;
+  qty: number;
+  /** The price that the shopper saw. */
+  unitPriceCents: number;
+  /** The units that the shopper saw as made to order. Omit it to accept any. */
+  madeToOrderQty?: number | null;
+};
+export type CheckoutRequest = {
+  addressId: string;
+  items: CheckoutItem[];
+};
 export const {
   useGetHealthQuery,
   useRequestSignInCodeMutation,
@@ -701,4 +867,7 @@ export const {
   useDeleteSavedRugMutation,
   useMergeWishlistMutation,
   useQuoteWishlistMutation,
+  useListOrdersQuery,
+  useGetOrderQuery,
+  useCreateCheckoutMutation,
 } = injectedRtkApi;
