@@ -178,7 +178,7 @@ def upgrade() -> None:
             "search_vector",
             postgresql.TSVECTOR(),
             sa.Computed(
-                "to_tsvector('english', name || ' ' || description || ' ' || origin)",
+                "setweight(to_tsvector('english', name), 'A') || to_tsvector('english', description || ' ' || origin)",
                 persisted=True,
             ),
             nullable=False,
@@ -205,6 +205,17 @@ def upgrade() -> None:
         postgresql_where=sa.text("active"),
     )
     op.create_index(
+        "ix_rugs_lowercase_name", "rugs", [sa.literal_column("lower(name)")], unique=False
+    )
+    op.create_index(
+        "ix_rugs_name_trigrams",
+        "rugs",
+        ["name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"name": "gin_trgm_ops"},
+    )
+    op.create_index(
         "ix_rugs_newest",
         "rugs",
         ["published_at", "id"],
@@ -217,6 +228,9 @@ def upgrade() -> None:
         ["from_price_cents", "id"],
         unique=False,
         postgresql_where=sa.text("active"),
+    )
+    op.create_index(
+        "ix_rugs_search_vector", "rugs", ["search_vector"], unique=False, postgresql_using="gin"
     )
     op.create_table(
         "shop_settings",
@@ -535,6 +549,13 @@ def upgrade() -> None:
         ),
         sa.UniqueConstraint("sku", name=op.f("uq_rug_variants_sku")),
     )
+    op.create_index(
+        "ix_rug_variants_lowercase_sku",
+        "rug_variants",
+        [sa.literal_column("lower(sku)")],
+        unique=False,
+    )
+    op.create_index("ix_rug_variants_size", "rug_variants", ["length_cm", "width_cm"], unique=False)
     op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -860,6 +881,8 @@ def downgrade() -> None:
     op.drop_table("cart_items")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index("ix_rug_variants_size", table_name="rug_variants")
+    op.drop_index("ix_rug_variants_lowercase_sku", table_name="rug_variants")
     op.drop_table("rug_variants")
     op.drop_index(
         "uq_orders_pending_user_id",
@@ -897,8 +920,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sign_in_codes_email"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
     op.drop_table("shop_settings")
+    op.drop_index("ix_rugs_search_vector", table_name="rugs", postgresql_using="gin")
     op.drop_index("ix_rugs_price", table_name="rugs", postgresql_where=sa.text("active"))
     op.drop_index("ix_rugs_newest", table_name="rugs", postgresql_where=sa.text("active"))
+    op.drop_index(
+        "ix_rugs_name_trigrams",
+        table_name="rugs",
+        postgresql_using="gin",
+        postgresql_ops={"name": "gin_trgm_ops"},
+    )
+    op.drop_index("ix_rugs_lowercase_name", table_name="rugs")
     op.drop_index("ix_rugs_featured", table_name="rugs", postgresql_where=sa.text("active"))
     op.drop_table("rugs")
     op.drop_table("room_scenes")
