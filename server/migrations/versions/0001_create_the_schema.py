@@ -85,6 +85,7 @@ def upgrade() -> None:
             sa.Text(),
             sa.Computed(
                 "md5(photo_key || coalesce(floor_mask_key, '') || coalesce(shading_key, '') || floor_points::text || floor_width_cm::text || 'x' || floor_depth_cm::text)",
+                persisted=True,
             ),
             nullable=False,
         ),
