@@ -6,6 +6,7 @@ export const addTagTypes = [
   "addresses",
   "addressRules",
   "storefront",
+  "search",
   "scenes",
   "cart",
   "wishlist",
@@ -151,6 +152,57 @@ const injectedRtkApi = api
           url: `/rugs/${encodeURIComponent(String(queryArg.rugId))}/similar`,
         }),
         providesTags: ["storefront"],
+      }),
+      listRugs: build.query<ListRugsApiResponse, ListRugsApiArg>({
+        query: (queryArg) => ({
+          url: `/rugs`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            color: queryArg.color,
+            shape: queryArg.shape,
+            material: queryArg.material,
+            sizeBand: queryArg.sizeBand,
+            categoryId: queryArg.categoryId,
+            minPriceCents: queryArg.minPriceCents,
+            maxPriceCents: queryArg.maxPriceCents,
+            inStock: queryArg.inStock,
+            sort: queryArg.sort,
+          },
+        }),
+        providesTags: ["search"],
+      }),
+      searchRugs: build.query<SearchRugsApiResponse, SearchRugsApiArg>({
+        query: (queryArg) => ({
+          url: `/search`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            color: queryArg.color,
+            shape: queryArg.shape,
+            material: queryArg.material,
+            sizeBand: queryArg.sizeBand,
+            categoryId: queryArg.categoryId,
+            minPriceCents: queryArg.minPriceCents,
+            maxPriceCents: queryArg.maxPriceCents,
+            inStock: queryArg.inStock,
+            sort: queryArg.sort,
+            q: queryArg.q,
+          },
+        }),
+        providesTags: ["search"],
+      }),
+      listSuggestions: build.query<
+        ListSuggestionsApiResponse,
+        ListSuggestionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/search/suggestions`,
+          params: {
+            q: queryArg.q,
+          },
+        }),
+        providesTags: ["search"],
       }),
       getReel: build.query<GetReelApiResponse, GetReelApiArg>({
         query: (queryArg) => ({
@@ -337,6 +389,39 @@ export type ListSimilarRugsApiResponse = /** status 200 OK */ SimilarRugs;
 export type ListSimilarRugsApiArg = {
   /** The rug's id or slug. */
   rugId: string;
+};
+export type ListRugsApiResponse = /** status 200 OK */ RugListPage;
+export type ListRugsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  color?: ColorFamily[];
+  shape?: Shape[];
+  material?: Material[];
+  sizeBand?: SizeBand[];
+  categoryId?: string[];
+  minPriceCents?: number | null;
+  maxPriceCents?: number | null;
+  inStock?: boolean;
+  sort?: SortOrder;
+};
+export type SearchRugsApiResponse = /** status 200 OK */ SearchResults;
+export type SearchRugsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  color?: ColorFamily[];
+  shape?: Shape[];
+  material?: Material[];
+  sizeBand?: SizeBand[];
+  categoryId?: string[];
+  minPriceCents?: number | null;
+  maxPriceCents?: number | null;
+  inStock?: boolean;
+  sort?: SortOrder;
+  q?: string;
+};
+export type ListSuggestionsApiResponse = /** status 200 OK */ Suggestions;
+export type ListSuggestionsApiArg = {
+  q: string;
 };
 export type GetReelApiResponse = /** status 200 OK */ Reel;
 export type GetReelApiArg = {
@@ -635,6 +720,105 @@ export type SimilarRugs = {
   totalCount: number;
   nextCursor: string | null;
 };
+export type MatchedVariant = {
+  id: string;
+  widthCm: number;
+  lengthCm: number;
+};
+export type RugListItem = {
+  id: string;
+  slug: string;
+  name: string;
+  imageUrl: string;
+  imagePlaceholder: string;
+  imageAspectRatio: number;
+  fromPriceCents: number;
+  variantCount: number;
+  colorFamily: ColorFamily;
+  materials: Material[];
+  shape: Shape;
+  ratingAvg: number;
+  ratingCount: number;
+  matchedVariant: MatchedVariant | null;
+};
+export type RugListPage = {
+  items: RugListItem[];
+  totalCount: number;
+  nextCursor: string | null;
+};
+export type SizeBand = "small" | "medium" | "large" | "oversize";
+export type SortOrder = "relevance" | "price_asc" | "price_desc" | "newest";
+export type FacetCount = {
+  value: string;
+  count: number;
+};
+export type Facets = {
+  colors: FacetCount[];
+  shapes: FacetCount[];
+  materials: FacetCount[];
+  sizeBands: FacetCount[];
+  categoryIds: FacetCount[];
+  inStockCount: number;
+};
+export type TermKind =
+  | "color"
+  | "shape"
+  | "material"
+  | "category"
+  | "size_band"
+  | "size"
+  | "price"
+  | "low_price"
+  | "in_stock"
+  | "room"
+  | "need"
+  | "keyword";
+export type TermStatus = "applied" | "dropped" | "overridden";
+export type QueryTerm = {
+  kind: TermKind;
+  /** Empty for the size, price, low_price and in_stock kinds. */
+  value: string;
+  isNegated: boolean;
+  status: TermStatus;
+  queryWithoutTerm: string;
+};
+export type SpellingCorrection = {
+  original: string;
+  corrected: string;
+};
+export type QueryInterpretation = {
+  colors: ColorFamily[];
+  shapes: Shape[];
+  materials: Material[];
+  categoryIds: string[];
+  roomType: RoomType | null;
+  widthCm: number | null;
+  lengthCm: number | null;
+  minPriceCents: number | null;
+  maxPriceCents: number | null;
+  keywords: string[];
+  terms: QueryTerm[];
+  corrections: SpellingCorrection[];
+};
+export type SoldSize = {
+  widthCm: number | null;
+  lengthCm: number;
+};
+export type SearchResults = {
+  items: RugListItem[];
+  totalCount: number;
+  nextCursor: string | null;
+  facets: Facets;
+  parsedQuery: QueryInterpretation;
+  /** Replaces a requested size that is not sold. */
+  nearestSize: SoldSize | null;
+  /** Empty unless no rug matches. */
+  nearbyCategories: CategoryTile[];
+};
+export type Suggestions = {
+  queries: string[];
+  rugs: RugCard[];
+};
 export type ReelItem = {
   id: string;
   videoUrl: string | null;
@@ -855,6 +1039,9 @@ export const {
   useListCategoriesQuery,
   useGetRugQuery,
   useListSimilarRugsQuery,
+  useListRugsQuery,
+  useSearchRugsQuery,
+  useListSuggestionsQuery,
   useGetReelQuery,
   useListVariantScenesQuery,
   useGetCartQuery,
