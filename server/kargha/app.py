@@ -30,8 +30,12 @@ from kargha.notifications.mail import init_mail
 from kargha.notifications.sockets import init_sockets
 from kargha.orders import routes as order_routes
 from kargha.orders.queries import get_reserved_quantities
+from kargha.product_pages import app_links
+from kargha.product_pages import routes as product_page_routes
 from kargha.scenes import file_routes as scene_file_routes
 from kargha.scenes import routes as scene_routes
+from kargha.search import commands as search_commands
+from kargha.search import routes as search_routes
 from kargha.services import Services
 from kargha.storefront import routes as storefront_routes
 from kargha.wishlist import routes as wishlist_routes
@@ -48,6 +52,7 @@ API_BLUEPRINTS: list[ApiBlueprint] = [
     address_routes.blueprint,
     address_routes.rules_blueprint,
     storefront_routes.blueprint,
+    search_routes.blueprint,
     scene_routes.blueprint,
     cart_routes.blueprint,
     cart_routes.guest_blueprint,
@@ -61,7 +66,10 @@ API_BLUEPRINTS: list[ApiBlueprint] = [
 OTHER_BLUEPRINTS: list[Blueprint] = [
     media_routes.blueprint,
     scene_file_routes.blueprint,
+    product_page_routes.blueprint,
+    app_links.blueprint,
     staff_commands.blueprint,
+    search_commands.blueprint,
     checkout_routes.webhook_blueprint,
 ]
 

@@ -88,7 +88,9 @@ class Rug(Base):
     search_vector: Mapped[str] = mapped_column(
         TSVECTOR,
         Computed(
-            "to_tsvector('english', name || ' ' || description || ' ' || origin)", persisted=True
+            "setweight(to_tsvector('english', name), 'A')"
+            " || to_tsvector('english', description || ' ' || origin)",
+            persisted=True,
         ),
         deferred=True,
     )

@@ -1,0 +1,19 @@
+"""Search has no table of its own, only indexes, so an edit is searchable when it commits."""
+
+from sqlalchemy import Index, func
+
+from kargha.catalog.models import Rug, RugVariant
+
+LOWERCASE_NAME = func.lower(Rug.name)
+LOWERCASE_SKU = func.lower(RugVariant.sku)
+
+Index("ix_rugs_search_vector", Rug.search_vector, postgresql_using="gin")
+Index("ix_rugs_lowercase_name", LOWERCASE_NAME)
+Index(
+    "ix_rugs_name_trigrams",
+    Rug.name,
+    postgresql_using="gin",
+    postgresql_ops={"name": "gin_trgm_ops"},
+)
+Index("ix_rug_variants_lowercase_sku", LOWERCASE_SKU)
+Index("ix_rug_variants_size", RugVariant.length_cm, RugVariant.width_cm)
