@@ -522,6 +522,24 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending_payment'"),
     )
     op.create_table(
+        "review_photo_uploads",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_review_photo_uploads_user_id")
+        ),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_review_photo_uploads")),
+    )
+    op.create_index(
+        op.f("ix_review_photo_uploads_user_id"), "review_photo_uploads", ["user_id"], unique=False
+    )
+    op.create_table(
         "rug_variants",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("rug_id", sa.BigInteger(), nullable=False),
@@ -849,10 +867,71 @@ def upgrade() -> None:
         postgresql_where=sa.text("status <> 'sent'"),
     )
     op.create_index(op.f("ix_notifications_user_id"), "notifications", ["user_id"], unique=False)
+    op.create_table(
+        "reviews",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("rug_id", sa.BigInteger(), nullable=False),
+        sa.Column("order_line_id", sa.BigInteger(), nullable=False),
+        sa.Column("author_name", sa.Text(), nullable=False),
+        sa.Column("stars", sa.Integer(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("photo_keys", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("verified", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "published",
+                "rejected",
+                name="reviewstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("moderated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("cardinality(photo_keys) <= 4", name=op.f("ck_reviews_photo_count")),
+        sa.CheckConstraint(
+            "char_length(body) BETWEEN 20 AND 2000", name=op.f("ck_reviews_body_length")
+        ),
+        sa.CheckConstraint("stars BETWEEN 1 AND 5", name=op.f("ck_reviews_stars_range")),
+        sa.ForeignKeyConstraint(
+            ["order_line_id"], ["order_lines.id"], name=op.f("fk_reviews_order_line_id")
+        ),
+        sa.ForeignKeyConstraint(["rug_id"], ["rugs.id"], name=op.f("fk_reviews_rug_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_reviews_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reviews")),
+        sa.UniqueConstraint("order_line_id", name=op.f("uq_reviews_order_line_id")),
+    )
+    op.create_index(
+        "ix_reviews_published",
+        "reviews",
+        ["rug_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'published'"),
+    )
+    op.create_index(op.f("ix_reviews_status_id"), "reviews", ["status", "id"], unique=False)
+    op.create_index(op.f("ix_reviews_user_id"), "reviews", ["user_id"], unique=False)
     op.execute("INSERT INTO shop_settings DEFAULT VALUES")
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_reviews_user_id"), table_name="reviews")
+    op.drop_index(op.f("ix_reviews_status_id"), table_name="reviews")
+    op.drop_index(
+        "ix_reviews_published",
+        table_name="reviews",
+        postgresql_where=sa.text("status = 'published'"),
+    )
+    op.drop_table("reviews")
     op.drop_index(op.f("ix_notifications_user_id"), table_name="notifications")
     op.drop_index(
         "ix_notifications_unfinished",
@@ -885,6 +964,8 @@ def downgrade() -> None:
     op.drop_index("ix_rug_variants_size", table_name="rug_variants")
     op.drop_index("ix_rug_variants_lowercase_sku", table_name="rug_variants")
     op.drop_table("rug_variants")
+    op.drop_index(op.f("ix_review_photo_uploads_user_id"), table_name="review_photo_uploads")
+    op.drop_table("review_photo_uploads")
     op.drop_index(
         "uq_orders_pending_user_id",
         table_name="orders",
