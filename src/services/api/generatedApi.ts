@@ -12,6 +12,9 @@ export const addTagTypes = [
   "wishlist",
   "orders",
   "checkout",
+  "reviews",
+  "ownReviews",
+  "reviewUploads",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -329,7 +332,56 @@ const injectedRtkApi = api
             "Idempotency-Key": queryArg["Idempotency-Key"],
           },
         }),
-        invalidatesTags: ["checkout", "orders"],
+        invalidatesTags: ["orders", "checkout"],
+      }),
+      listReviews: build.query<ListReviewsApiResponse, ListReviewsApiArg>({
+        query: (queryArg) => ({
+          url: `/rugs/${encodeURIComponent(String(queryArg.rugId))}/reviews`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            sort: queryArg.sort,
+            stars: queryArg.stars,
+            hasPhotos: queryArg.hasPhotos,
+          },
+        }),
+        providesTags: ["reviews"],
+      }),
+      listReviewableLines: build.query<
+        ListReviewableLinesApiResponse,
+        ListReviewableLinesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reviews/lines`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            rugId: queryArg.rugId,
+            orderId: queryArg.orderId,
+          },
+        }),
+        providesTags: ["ownReviews"],
+      }),
+      createReview: build.mutation<CreateReviewApiResponse, CreateReviewApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reviews`,
+            method: "POST",
+            body: queryArg.reviewRequest,
+          }),
+          invalidatesTags: ["ownReviews"],
+        },
+      ),
+      uploadReviewPhotos: build.mutation<
+        UploadReviewPhotosApiResponse,
+        UploadReviewPhotosApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reviews/photos`,
+          method: "POST",
+          body: queryArg.reviewPhotoForm,
+        }),
+        invalidatesTags: ["reviewUploads"],
       }),
     }),
     overrideExisting: false,
@@ -484,6 +536,34 @@ export type CreateCheckoutApiResponse = /** status 200 OK */ CheckoutResponse;
 export type CreateCheckoutApiArg = {
   "Idempotency-Key": string;
   checkoutRequest: CheckoutRequest;
+};
+export type ListReviewsApiResponse = /** status 200 OK */ ReviewPage;
+export type ListReviewsApiArg = {
+  /** The rug's id or slug. */
+  rugId: string;
+  cursor?: string | null;
+  limit?: number;
+  sort?: ReviewSort;
+  stars?: number | null;
+  /** True keeps only reviews with photos. */
+  hasPhotos?: boolean;
+};
+export type ListReviewableLinesApiResponse =
+  /** status 200 OK */ ReviewableLinePage;
+export type ListReviewableLinesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  rugId?: string | null;
+  orderId?: string | null;
+};
+export type CreateReviewApiResponse = /** status 200 OK */ OwnReview;
+export type CreateReviewApiArg = {
+  reviewRequest: ReviewRequest;
+};
+export type UploadReviewPhotosApiResponse =
+  /** status 200 OK */ UploadedReviewPhotos;
+export type UploadReviewPhotosApiArg = {
+  reviewPhotoForm: ReviewPhotoForm;
 };
 export type Health = {
   status: string;
@@ -1021,6 +1101,81 @@ export type CheckoutRequest = {
   addressId: string;
   items: CheckoutItem[];
 };
+export type ReviewPhoto = {
+  thumbnailUrl: string;
+  url: string;
+};
+export type PublicReview = {
+  id: string;
+  stars: number;
+  body: string;
+  /** Empty when the customer gave no name. */
+  authorName: string;
+  verified: boolean;
+  shape: Shape;
+  widthCm: number;
+  lengthCm: number;
+  photos: ReviewPhoto[];
+  createdAt: string;
+};
+export type StarCount = {
+  stars: number;
+  reviewCount: number;
+};
+export type RatingSummary = {
+  ratingAvg: number;
+  ratingCount: number;
+  /** Five entries, most stars first. */
+  distribution: StarCount[];
+  photoReviewCount: number;
+};
+export type ReviewPage = {
+  items: PublicReview[];
+  totalCount: number;
+  nextCursor: string | null;
+  /** Covers all published reviews, whatever the filter. */
+  summary: RatingSummary;
+};
+export type ReviewSort = "newest" | "highest" | "lowest";
+export type ReviewStatus = "pending" | "published" | "rejected";
+export type OwnReview = {
+  id: string;
+  status: ReviewStatus;
+  stars: number;
+  body: string;
+  photos: ReviewPhoto[];
+  createdAt: string;
+};
+export type ReviewableLine = {
+  orderLineId: string;
+  rugId: string;
+  rugName: string;
+  shape: Shape;
+  widthCm: number;
+  lengthCm: number;
+  imageUrl: string;
+  imagePlaceholder: string;
+  imageAspectRatio: number;
+  /** Null until the customer writes one. */
+  review: OwnReview | null;
+};
+export type ReviewableLinePage = {
+  items: ReviewableLine[];
+  totalCount: number;
+  nextCursor: string | null;
+};
+export type ReviewRequest = {
+  orderLineId: string;
+  stars: number;
+  body: string;
+  photoKeys?: string[];
+};
+export type UploadedReviewPhotos = {
+  photoKeys: string[];
+};
+export type ReviewPhotoForm = {
+  photos: Blob[];
+};
 export const {
   useGetHealthQuery,
   useRequestSignInCodeMutation,
@@ -1057,4 +1212,8 @@ export const {
   useListOrdersQuery,
   useGetOrderQuery,
   useCreateCheckoutMutation,
+  useListReviewsQuery,
+  useListReviewableLinesQuery,
+  useCreateReviewMutation,
+  useUploadReviewPhotosMutation,
 } = injectedRtkApi;
