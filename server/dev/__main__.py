@@ -37,6 +37,7 @@ def build_commands(stack: Stack, *, should_reload: bool) -> list[list[str]]:
     celery = ["celery", "--quiet", "--app=dev.worker"]
     worker = [*celery, "worker", "--concurrency=1", "--without-mingle", "--without-gossip"]
     mocks = ["dev.mocks", f"--host={stack.host}", f"--port={stack.mock_port}"]
+    mocks += [f"--shopify-state={stack.shopify_state_path}"]
     return [
         [*gunicorn, "--reload"] if should_reload else gunicorn,
         [*mocks, f"--smtp-port={stack.smtp_port}", f"--api-url={stack.api_url}"],

@@ -8,9 +8,11 @@ from sqlalchemy import exists, make_url, select
 from sqlalchemy.exc import DBAPIError
 
 from dev.app import create_app
+from dev.seed.payments import register_seeded_payments
+from dev.seed.shop import seed_shop
 from dev.settings import Stack, build_settings
 from dev.storage import connect_to_redis, create_database, delete_redis_keys, drop_database
-from kargha.catalog.models import Rug
+from kargha.accounts.models import User
 from kargha.core.database import db
 from kargha.core.settings import Settings
 
@@ -25,10 +27,9 @@ def prepare_stack(stack: Stack, rug_count: int, *, should_reset: bool) -> None:
     stack.directory.mkdir(parents=True, exist_ok=True)
     with create_app(stack).app_context():
         upgrade()
-        if not db.session.scalar(select(exists(Rug))):
-            from dev.seed import seed_shop
-
+        if not db.session.scalar(select(exists(User))):
             seed_shop(rug_count)
+            register_seeded_payments(stack)
         db.engine.dispose()
 
 

@@ -8,6 +8,7 @@ from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
+from dev.mocks.shopify.credentials import CLIENT_ID, CLIENT_SECRET
 from kargha.core.settings import Settings
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
@@ -42,6 +43,10 @@ class Stack(BaseSettings):
         return SERVER_DIRECTORY / "var" / self.name
 
     @property
+    def shopify_state_path(self) -> Path:
+        return self.directory / "shopify.sqlite3"
+
+    @property
     def database_url(self) -> str:
         """DATABASE_URL with this stack's database name, so that no other database is touched."""
         server_url = make_url(os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL))
@@ -61,6 +66,10 @@ def build_settings(stack: Stack) -> Settings:
         smtp_security="none",
         mail_sender="Kargha <hello@example.com>",
         expo_push_url=f"{stack.mock_url}/expo",
+        shopify_store_url=stack.mock_url,
+        shopify_client_id=CLIENT_ID,
+        shopify_client_secret=SecretStr(CLIENT_SECRET),
+        shopify_accepts_test_payments=True,
         # Browser tests sign in repeatedly from one client.
         sign_in_address_limit="1000 per 15 minutes",
         sign_in_client_limit="10000 per 15 minutes",

@@ -32,6 +32,7 @@ from kargha.orders import routes as order_routes
 from kargha.orders.queries import get_reserved_quantities
 from kargha.product_pages import app_links
 from kargha.product_pages import routes as product_page_routes
+from kargha.reviews import routes as review_routes
 from kargha.scenes import file_routes as scene_file_routes
 from kargha.scenes import routes as scene_routes
 from kargha.search import commands as search_commands
@@ -60,6 +61,9 @@ API_BLUEPRINTS: list[ApiBlueprint] = [
     wishlist_routes.guest_blueprint,
     order_routes.blueprint,
     checkout_routes.blueprint,
+    review_routes.public_blueprint,
+    review_routes.customer_blueprint,
+    review_routes.upload_blueprint,
 ]
 
 # Pages, files, webhooks and commands, which the OpenAPI file does not describe.
@@ -68,6 +72,7 @@ OTHER_BLUEPRINTS: list[Blueprint] = [
     scene_file_routes.blueprint,
     product_page_routes.blueprint,
     app_links.blueprint,
+    review_routes.photo_blueprint,
     staff_commands.blueprint,
     search_commands.blueprint,
     checkout_routes.webhook_blueprint,
@@ -78,6 +83,7 @@ TASK_MODULES: list[str] = [
     "kargha.accounts.tasks",
     "kargha.scenes.tasks",
     "kargha.orders.tasks",
+    "kargha.reviews.tasks",
     "kargha.checkout.tasks",
 ]
 
@@ -86,6 +92,7 @@ TASK_SCHEDULE: dict[str, timedelta] = {
     "checkout.synchronize_payments": timedelta(minutes=1),
     "checkout.expire_pending_orders": timedelta(minutes=5),
     "orders.erase_payment_customers": timedelta(hours=1),
+    "reviews.delete_abandoned_uploads": timedelta(hours=1),
     "scenes.delete_stale_files": timedelta(hours=6),
     "notifications.enqueue_due_notifications": timedelta(seconds=10),
     "notifications.check_push_receipts": timedelta(minutes=5),

@@ -18,6 +18,7 @@ from kargha.services import IMAGE_THREAD_COUNT, create_services
 from tests.support.client import IsolatedClient
 from tests.support.database import delete_all_rows
 from tests.support.ports import find_free_port_pair
+from tests.support.shopper import Shopper
 
 hypothesis_settings.register_profile(
     "seeded",
@@ -85,6 +86,11 @@ def mocks(session_mocks):
 @pytest.fixture
 def client(app):
     return app.test_client()
+
+
+@pytest.fixture
+def shopper(client, mocks):
+    return Shopper(client, mocks.shop)
 
 
 @pytest.fixture

@@ -11,6 +11,7 @@ from dev.mocks.app import create_mock_app
 from dev.mocks.faults import FaultRegistry
 from dev.mocks.mail import Inbox
 from dev.mocks.push import PushService
+from dev.mocks.shopify.shop import MockShop
 
 SMTP_START_TIMEOUT_SECONDS = 30
 
@@ -24,12 +25,18 @@ class MockServers:
     """A context manager that serves HTTP and SMTP. A port of 0 selects a free one."""
 
     def __init__(
-        self, api_url: str, host: str = "127.0.0.1", port: int = 0, smtp_port: int = 0
+        self,
+        api_url: str,
+        host: str = "127.0.0.1",
+        port: int = 0,
+        smtp_port: int = 0,
+        shop: MockShop | None = None,
     ) -> None:
         self.faults = FaultRegistry()
         self.inbox = Inbox(self.faults)
         self.push = PushService()
-        self.app = create_mock_app(api_url, self.inbox, self.push, self.faults)
+        self.shop = shop or MockShop()
+        self.app = create_mock_app(api_url, self.inbox, self.push, self.shop, self.faults)
 
         self._http_server = make_server(host, port, self.app, threaded=True)
         self.url = f"http://{host}:{self._http_server.port}"
@@ -57,3 +64,4 @@ class MockServers:
         self.faults.clear()
         self.inbox.clear()
         self.push.clear()
+        self.shop.reset()

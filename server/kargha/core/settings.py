@@ -9,6 +9,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 # An absolute HTTP address without a trailing slash, so that a path can be appended.
 BaseUrl = Annotated[str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
+Sha256Fingerprint = Annotated[str, Field(pattern=r"^([0-9A-F]{2}:){31}[0-9A-F]{2}$")]
 
 
 class Settings(BaseSettings):
@@ -37,6 +38,24 @@ class Settings(BaseSettings):
     # In Flask-Limiter's notation. A window of the address limit can be at most one day.
     sign_in_address_limit: str = "5 per 15 minutes; 20 per day"
     sign_in_client_limit: str = "60 per 15 minutes"
+
+    # A shared link opens the installed app only on a platform whose identity is set here.
+    # The team id, a dot and the bundle id.
+    apple_app_id: str | None = Field(default=None, pattern=r"^[A-Z0-9]{10}\.[A-Za-z0-9.-]+$")
+    android_package_name: str = "com.kargha.app"
+    android_certificate_fingerprints: list[Sha256Fingerprint] = []
+    app_store_url: BaseUrl | None = None
+    play_store_url: BaseUrl | None = None
+
+    shopify_store_url: BaseUrl
+    shopify_client_id: str = Field(min_length=1)
+    shopify_client_secret: SecretStr = Field(min_length=1)
+    # Webhooks can be signed with the old secret for an hour after a rotation.
+    shopify_previous_client_secret: SecretStr | None = None
+    # The permanent token of an app created before 2026; other apps request their own tokens.
+    shopify_access_token: SecretStr | None = None
+    shopify_api_version: str = Field(default="2027-01", pattern=r"^\d{4}-\d{2}$")
+    shopify_accepts_test_payments: bool = False
 
 
 def load_settings() -> Settings:

@@ -1,0 +1,53 @@
+from datetime import timedelta
+
+from dev.mocks.shopify.records import generate_id
+from kargha.cart.pricing import compute_cart_pricing
+from kargha.core.database import get_current_time
+from kargha.orders.enums import OrderStatus
+from kargha.orders.models import Order, OrderEvent, OrderLine
+from tests.accounts.factories import ADDRESS_FIELDS
+from tests.factories.catalog import create_variant
+from tests.support.database import save
+
+
+def build_order_line(variant, qty=1):
+    return OrderLine(
+        rug_id=variant.rug_id,
+        variant_id=variant.id,
+        rug_name=variant.rug.name,
+        sku=variant.sku,
+        shape=variant.rug.shape,
+        width_cm=variant.width_cm,
+        length_cm=variant.length_cm,
+        lead_time_weeks=variant.lead_time_weeks,
+        unit_price_cents=variant.price_cents,
+        qty=qty,
+    )
+
+
+def create_order(user, status=OrderStatus.PAID, variants=None, **fields):
+    """An order that holds no stock and that the mock Shopify store does not know.
+
+    Tests of money go through tests.support.shopper instead.
+    """
+    lines = [build_order_line(variant) for variant in variants or [create_variant()]]
+    pricing = compute_cart_pricing(sum(line.unit_price_cents for line in lines))
+    now = get_current_time()
+    defaults = {
+        "user_id": user.id,
+        "address": {"line2": None, **ADDRESS_FIELDS},
+        "subtotal_cents": pricing.subtotal_cents,
+        "discount_pct": pricing.discount_pct,
+        "discount_cents": pricing.discount_cents,
+        "total_cents": pricing.total_cents,
+        "estimated_delivery_from": now.date() + timedelta(days=8),
+        "estimated_delivery_to": now.date() + timedelta(days=15),
+        "events": [OrderEvent(status=status)],
+    }
+    if status is not OrderStatus.PENDING_PAYMENT:
+        defaults.update(
+            payment_ref=generate_id("Order"), paid_at=now, received_cents=pricing.total_cents
+        )
+    if status in (OrderStatus.SHIPPED, OrderStatus.DELIVERED):
+        defaults.update(carrier="DHL Express", tracking_number="4820193765")
+    return save(Order(**{**defaults, **fields}, status=status, lines=lines))
