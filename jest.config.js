@@ -7,6 +7,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@shopify/flash-list',
+  '@reactvision/react-viro',
   '@reduxjs/toolkit',
   'immer',
   'react-redux',

@@ -5,6 +5,8 @@ import type {
   PhotoPickerService,
   ScreenshotService,
 } from './photos';
+import type { SharingService } from './sharing';
+import type { CheckoutBrowser } from './checkoutBrowser';
 
 /** Everything that the app takes from its surroundings. The entry point supplies it. */
 export interface Services {
@@ -12,7 +14,9 @@ export interface Services {
   apiUrl: string;
   ar: ArService;
   cameraPermission: CameraPermissionService;
+  checkoutBrowser: CheckoutBrowser;
   gallery: GalleryService;
   photoPicker: PhotoPickerService;
   screenshots: ScreenshotService;
+  sharing: SharingService;
 }

@@ -6,15 +6,19 @@ import {
   createFakePhotoPicker,
   createFakeScreenshots,
 } from './fakes/photos';
+import { createFakeSharing } from './fakes/sharing';
+import { createFakeCheckoutBrowser } from './fakes/checkoutBrowser';
 
 export function createFakeServices(overrides: Partial<Services> = {}): Services {
   return {
     apiUrl: 'https://api.kargha.test',
     ar: createFakeAr(),
     cameraPermission: createFakeCameraPermission(),
+    checkoutBrowser: createFakeCheckoutBrowser(),
     gallery: createFakeGallery(),
     photoPicker: createFakePhotoPicker(),
     screenshots: createFakeScreenshots(),
+    sharing: createFakeSharing(),
     ...overrides,
   };
 }

@@ -1,0 +1,2 @@
+export { checkArSupport } from './checkArSupport';
+export { ViroArView } from './ViroArView';
