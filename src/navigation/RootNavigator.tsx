@@ -1,6 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { renderScreenLayout } from './screenOptions';
+import { MeasureFloorScreen } from '@/screens/MeasureFloorScreen';
+import { RoomPreviewScreen } from '@/screens/RoomPreviewScreen';
+
+import { renderScreenLayout, SLIDE_UP } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -10,6 +13,8 @@ export function RootNavigator() {
   return (
     <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="RoomPreview" component={RoomPreviewScreen} options={SLIDE_UP} />
+      <Stack.Screen name="MeasureFloor" component={MeasureFloorScreen} options={SLIDE_UP} />
     </Stack.Navigator>
   );
 }

@@ -1,0 +1,147 @@
+import type { Page } from '@playwright/test';
+
+import { expect } from '../support/fixtures';
+import { failRequests, stallRequests } from '../support/network';
+import { setPreviewOverrides } from '../support/preview';
+import { chooseRoomPhoto, openRoomPreview, pressButton, tapViewport } from '../support/roomPreview';
+import type { ScreenState } from '../support/screenState';
+
+async function startCamera(page: Page, ar?: 'noFloor') {
+  await openRoomPreview(page, { ar });
+  await pressButton(page, 'Start camera');
+  await page.getByText(ar ? 'Point at the floor and' : 'Tap the floor to lay').waitFor();
+}
+
+async function placeRug(page: Page) {
+  await startCamera(page);
+  await tapViewport(page, 0.5, 0.52);
+  await page.getByRole('button', { name: 'Place again' }).waitFor();
+}
+
+async function markSegment(page: Page) {
+  await tapViewport(page, 0.15, 0.44);
+  await tapViewport(page, 0.8, 0.48);
+}
+
+async function openPhoto(page: Page) {
+  await openRoomPreview(page, { ar: 'unsupported' });
+  await chooseRoomPhoto(page);
+}
+
+async function openSampleRooms(page: Page) {
+  await openRoomPreview(page);
+  await page.getByRole('tab', { name: 'Sample rooms' }).click();
+}
+
+async function openPicker(page: Page) {
+  await placeRug(page);
+  await pressButton(page, /^Change rug/);
+}
+
+async function openMeasureFloor(page: Page, overrides = {}) {
+  await setPreviewOverrides(page, overrides);
+  await page.goto('/measure');
+}
+
+const OPEN_STEPS: Record<string, ScreenState['open']> = {
+  async loading(page) {
+    await stallRequests(page, '/rugs/');
+    await openRoomPreview(page);
+    await page.getByRole('button', { name: 'Close' }).waitFor();
+  },
+  async retry(page) {
+    await failRequests(page, '/rugs/');
+    await openRoomPreview(page);
+    await page.getByRole('button', { name: 'Retry' }).waitFor();
+  },
+  async guide(page) {
+    await openRoomPreview(page);
+    await page.getByText('See it on your floor').waitFor();
+  },
+  async denied(page) {
+    await openRoomPreview(page, { cameraPermission: 'denied' });
+    await page.getByText('Camera access is off').waitFor();
+  },
+  'ar-scanning': (page) => startCamera(page, 'noFloor'),
+  async 'ar-timeout'(page) {
+    await page.clock.install();
+    await startCamera(page, 'noFloor');
+    await page.clock.fastForward('00:20');
+    await page.getByText('We can’t find the floor').waitFor();
+  },
+  'ar-aiming': (page) => startCamera(page),
+  'ar-placed': placeRug,
+  async 'ar-measured'(page) {
+    await placeRug(page);
+    await pressButton(page, 'Measure the floor');
+    await markSegment(page);
+    await page.getByText('Measure again').waitFor();
+  },
+  async 'ar-captured'(page) {
+    await placeRug(page);
+    await pressButton(page, 'Save a picture');
+    await page.getByText('Saved to your gallery').waitFor();
+  },
+  async picker(page) {
+    await openPicker(page);
+    await page
+      .getByText(/^From \$/)
+      .first()
+      .waitFor();
+  },
+  async 'picker-empty'(page) {
+    await openPicker(page);
+    await page.getByRole('radio', { name: 'Wishlist' }).click();
+  },
+  async 'photo-chooser'(page) {
+    await openRoomPreview(page, { ar: 'unsupported' });
+    await page.getByText('Try it on a photo').waitFor();
+  },
+  photo: openPhoto,
+  async 'photo-move'(page) {
+    await openPhoto(page);
+    await pressButton(page, 'Move');
+  },
+  async 'photo-perspective'(page) {
+    await openPhoto(page);
+    await pressButton(page, 'Perspective');
+  },
+  async 'photo-known-length'(page) {
+    await openPhoto(page);
+    await pressButton(page, 'True size');
+    await markSegment(page);
+  },
+  async 'photo-known-length-error'(page) {
+    await openPhoto(page);
+    await pressButton(page, 'True size');
+    await markSegment(page);
+    await pressButton(page, 'Enter length');
+    await pressButton(page, 'Set the size');
+    await page.getByText('Enter a number').waitFor();
+  },
+  async rooms(page) {
+    await openSampleRooms(page);
+    await expect(page.getByRole('button', { name: 'Save a picture' })).toBeEnabled();
+  },
+  async 'rooms-retry'(page) {
+    await failRequests(page, '/variants/');
+    await openSampleRooms(page);
+    await page.getByText('The rooms didn’t load').waitFor();
+  },
+  async 'measure-floor'(page) {
+    await openMeasureFloor(page);
+    await page.getByText('Mark point').waitFor();
+    await tapViewport(page, 0.1, 0.62);
+    await tapViewport(page, 0.9, 0.66);
+    await page.getByText('Next: length').waitFor();
+  },
+  async 'measure-floor-unsupported'(page) {
+    await openMeasureFloor(page, { ar: 'unsupported' });
+    await page.getByText('This phone can’t measure').waitFor();
+  },
+};
+
+export const states: ScreenState[] = Object.entries(OPEN_STEPS).map(([name, open]) => ({
+  name: `preview-${name}`,
+  open,
+}));

@@ -1,0 +1,26 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import { useScreenInsets } from '@/hooks/useScreenInsets';
+import { createStyles, radii, spacing } from '@/theme';
+
+export function PreviewPanel({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  const insets = useScreenInsets();
+
+  return (
+    <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  panel: {
+    gap: spacing.xs,
+    paddingTop: spacing.xs,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+}));

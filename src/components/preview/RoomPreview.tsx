@@ -1,0 +1,118 @@
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { useAddToCart } from '@/hooks/useAddToCart';
+import { useArSupport } from '@/hooks/useArSupport';
+import { usePreviewCapture, type CaptureSource } from '@/hooks/usePreviewCapture';
+import { usePreviewSelection, type PreviewSelection } from '@/hooks/usePreviewSelection';
+import { useUnitSystem } from '@/hooks/useUnitSystem';
+import { t } from '@/i18n';
+import type { Photo } from '@/services/photos';
+import { spacing } from '@/theme';
+import { formatSize } from '@/utils/sizes';
+
+import { ArMode } from './ar/ArMode';
+import { ChangeRugButton } from './ChangeRugButton';
+import { ChipRow } from './ChipRow';
+import { layoutStyles } from './layout';
+import { ModeTabs } from './ModeTabs';
+import { PhotoChooser } from './photo/PhotoChooser';
+import { PhotoEditor } from './photo/PhotoEditor';
+import { RugPickerSheet } from './picker/RugPickerSheet';
+import { PreviewPanel } from './PreviewPanel';
+import { SampleRoomMode } from './rooms/SampleRoomMode';
+import { ShutterButton } from './ShutterButton';
+import type { PreviewMode } from './types';
+
+export function RoomPreview({ initialSelection }: { initialSelection: PreviewSelection }) {
+  const unitSystem = useUnitSystem();
+  const addToCart = useAddToCart();
+  const arSupport = useArSupport();
+  const { rug, variant, loadingRugId, selectRug, selectVariant } =
+    usePreviewSelection(initialSelection);
+  const [requestedMode, setRequestedMode] = useState<PreviewMode>('ar');
+  const [photo, setPhoto] = useState<Photo | null>(null);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const [captureSource, setCaptureSource] = useState<CaptureSource | null>(null);
+  const { saveCapture, shareLastCapture } = usePreviewCapture(captureSource);
+
+  const isArUnsupported = arSupport.status === 'unsupported';
+  const modes: PreviewMode[] = isArUnsupported ? ['photo', 'rooms'] : ['ar', 'photo', 'rooms'];
+  const mode = modes.includes(requestedMode) ? requestedMode : 'photo';
+  const modeProps = { rug, variant, captureRef: setCaptureSource, onModeChange: setRequestedMode };
+
+  async function changeRug(rugId: string) {
+    if (await selectRug(rugId)) setIsPickerVisible(false);
+  }
+
+  return (
+    <View style={layoutStyles.fill}>
+      {mode === 'ar' && <ArMode {...modeProps} support={arSupport} />}
+      {mode === 'photo' && !photo && (
+        <PhotoChooser
+          isArUnsupported={isArUnsupported}
+          onChoose={setPhoto}
+          onShowSampleRooms={() => setRequestedMode('rooms')}
+        />
+      )}
+      {mode === 'photo' && photo && (
+        <PhotoEditor {...modeProps} photo={photo} onReplacePhoto={() => setPhoto(null)} />
+      )}
+      {mode === 'rooms' && <SampleRoomMode {...modeProps} />}
+      <PreviewPanel>
+        <View style={styles.row}>
+          <ModeTabs modes={modes} activeMode={mode} onChange={setRequestedMode} />
+          {shareLastCapture && (
+            <IconButton
+              icon={Share}
+              label={t('preview.capture.shareLabel')}
+              onPress={shareLastCapture}
+            />
+          )}
+        </View>
+        <ChipRow
+          key={rug.id}
+          label={t('preview.sizes')}
+          options={rug.variants}
+          selectedId={variant.id}
+          inset={spacing.page}
+          getLabel={(option) => formatSize(option, unitSystem, rug.shape)}
+          onSelect={selectVariant}
+        />
+        <View style={styles.row}>
+          <View style={layoutStyles.fill}>
+            <ChangeRugButton rug={rug} variant={variant} onPress={() => setIsPickerVisible(true)} />
+          </View>
+          <ShutterButton onPress={saveCapture} />
+          <View style={styles.cartColumn}>
+            <Button
+              label={t('preview.addToCart')}
+              compact
+              onPress={() => addToCart(rug, variant)}
+            />
+          </View>
+        </View>
+      </PreviewPanel>
+      <RugPickerSheet
+        visible={isPickerVisible}
+        currentRugId={rug.id}
+        loadingRugId={loadingRugId}
+        onSelect={changeRug}
+        onClose={() => setIsPickerVisible(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+  },
+  cartColumn: { flex: 1, alignItems: 'flex-end' },
+});

@@ -1,0 +1,94 @@
+import Ruler from 'lucide-react-native/icons/ruler';
+import { useState, type ComponentType } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { useArSession } from '@/hooks/useArSession';
+import { useFloorSegment } from '@/hooks/useFloorSegment';
+import { useScreenInsets } from '@/hooks/useScreenInsets';
+import { useUnitSystem } from '@/hooks/useUnitSystem';
+import { t } from '@/i18n';
+import type { ArViewProps } from '@/services/ar';
+import { formatLength, type Size } from '@/utils/sizes';
+
+import { layoutStyles } from '../layout';
+import { OverlayCard } from '../OverlayCard';
+import { PreviewOverlay } from '../PreviewOverlay';
+import { AimButton } from './AimButton';
+import { FloorTarget } from './FloorTarget';
+
+interface FloorMeasuringSessionProps {
+  ArView: ComponentType<ArViewProps>;
+  onComplete(floorSize: Size): void;
+  onCancel(): void;
+}
+
+/** Measures the floor's width and then its length, with two points each. */
+export function FloorMeasuringSession({
+  ArView,
+  onComplete,
+  onCancel,
+}: FloorMeasuringSessionProps) {
+  const unitSystem = useUnitSystem();
+  const insets = useScreenInsets();
+  const { viewRef, viewHandlers, ...session } = useArSession();
+  const { points, distanceCm, hint: segmentHint, addPoint, clearPoints } = useFloorSegment();
+  const [widthCm, setWidthCm] = useState<number | null>(null);
+
+  const side = widthCm === null ? 'width' : 'length';
+  const isAiming = session.hasFoundFloor && distanceCm === null;
+  const hint = session.hint ?? (isAiming ? segmentHint : null);
+
+  function acceptDistance(acceptedCm: number) {
+    if (widthCm !== null) return onComplete({ widthCm, lengthCm: acceptedCm });
+    setWidthCm(acceptedCm);
+    clearPoints();
+  }
+
+  return (
+    <View style={layoutStyles.fill}>
+      <ArView ref={viewRef} {...viewHandlers} rug={null} measurementPoints={points} />
+      {isAiming && <FloorTarget onTap={(point) => session.pickFloorPoint(addPoint, point)} />}
+      <PreviewOverlay
+        badge={{ icon: Ruler, label: t(`preview.measure.step.${side}`) }}
+        hint={hint && t(`preview.ar.hints.${hint}`)}
+      >
+        {session.hasTimedOut && (
+          <OverlayCard
+            title={t('preview.ar.timeoutTitle')}
+            message={t('preview.ar.timeoutMessage')}
+          >
+            <Button
+              label={t('preview.measure.typeInstead')}
+              variant="secondary"
+              compact
+              onPress={onCancel}
+            />
+          </OverlayCard>
+        )}
+        {isAiming && (
+          <AimButton
+            label={t('preview.measure.markPoint')}
+            onPress={() => session.pickFloorPoint(addPoint)}
+          />
+        )}
+        {distanceCm !== null && (
+          <OverlayCard title={formatLength(distanceCm, unitSystem)}>
+            <Button
+              label={t('preview.measure.again')}
+              variant="secondary"
+              compact
+              onPress={clearPoints}
+            />
+            <Button
+              label={t(`preview.measure.accept.${side}`)}
+              compact
+              onPress={() => acceptDistance(Math.round(distanceCm))}
+            />
+          </OverlayCard>
+        )}
+        <View style={{ height: insets.bottom }} />
+      </PreviewOverlay>
+    </View>
+  );
+}

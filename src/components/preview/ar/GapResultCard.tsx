@@ -1,0 +1,44 @@
+import { Button } from '@/components/common/Button';
+import { useUnitSystem } from '@/hooks/useUnitSystem';
+import { t } from '@/i18n';
+import { compareGapWithRug, type GapVerdict } from '@/utils/roomPreview';
+import { formatLength, type Size, type UnitSystem } from '@/utils/sizes';
+
+import { OverlayCard } from '../OverlayCard';
+
+function describeVerdict(verdict: GapVerdict, unitSystem: UnitSystem): string {
+  switch (verdict.kind) {
+    case 'fitsLength':
+      return t('preview.measure.fitsLength', { spare: formatLength(verdict.spareCm, unitSystem) });
+    case 'fitsWidth':
+      return t('preview.measure.fitsWidth');
+    case 'tooNarrow':
+      return t('preview.measure.tooNarrow', {
+        shortfall: formatLength(verdict.shortfallCm, unitSystem),
+      });
+  }
+}
+
+interface GapResultCardProps {
+  gapCm: number;
+  rugSize: Size;
+  onMeasureAgain(): void;
+}
+
+export function GapResultCard({ gapCm, rugSize, onMeasureAgain }: GapResultCardProps) {
+  const unitSystem = useUnitSystem();
+
+  return (
+    <OverlayCard
+      title={formatLength(gapCm, unitSystem)}
+      message={describeVerdict(compareGapWithRug(gapCm, rugSize), unitSystem)}
+    >
+      <Button
+        label={t('preview.measure.again')}
+        variant="secondary"
+        compact
+        onPress={onMeasureAgain}
+      />
+    </OverlayCard>
+  );
+}

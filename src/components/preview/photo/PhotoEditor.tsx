@@ -1,0 +1,149 @@
+import { Image } from 'expo-image';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Scaling from 'lucide-react-native/icons/scaling';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { useImageFailure } from '@/hooks/useImageFailure';
+import { useKnownLengthMarks } from '@/hooks/useKnownLengthMarks';
+import { usePhotoScene } from '@/hooks/usePhotoScene';
+import { useUnitSystem } from '@/hooks/useUnitSystem';
+import { useViewCapture } from '@/hooks/useViewCapture';
+import { t } from '@/i18n';
+import type { Photo } from '@/services/photos';
+import type { Size } from '@/utils/geometry/homography';
+import { fitInside } from '@/utils/geometry/photoCamera';
+import { formatSize } from '@/utils/sizes';
+
+import { ImageErrorCard } from '../ImageErrorCard';
+import { layoutStyles } from '../layout';
+import { PreviewOverlay } from '../PreviewOverlay';
+import { TapSurface } from '../TapSurface';
+import type { PreviewModeProps } from '../types';
+import { FloorGrid } from './FloorGrid';
+import { KnownLengthSheet } from './KnownLengthSheet';
+import { PerspectiveRug } from './PerspectiveRug';
+import { PhotoGestureSurface } from './PhotoGestureSurface';
+import { PhotoToolbar } from './PhotoToolbar';
+import type { PhotoTool } from './photoTools';
+import { SegmentMarkers } from './SegmentMarkers';
+
+const BACKDROP_BLUR_RADIUS = 40;
+/** Stands in until the first layout. */
+const INITIAL_BOUNDS = { width: 320, height: 320 };
+
+type PhotoEditorProps = PreviewModeProps & { photo: Photo; onReplacePhoto(): void };
+
+export function PhotoEditor({ photo, rug, variant, captureRef, onReplacePhoto }: PhotoEditorProps) {
+  const unitSystem = useUnitSystem();
+  const [bounds, setBounds] = useState<Size>(INITIAL_BOUNDS);
+  const [activeTool, setActiveTool] = useState<PhotoTool | null>(null);
+  const [isLengthSheetVisible, setIsLengthSheetVisible] = useState(false);
+  const imageSize = fitInside(photo, bounds);
+  const scene = usePhotoScene(imageSize);
+  const { marks, addMark, clearMarks } = useKnownLengthMarks(scene.camera);
+  const texture = useImageFailure(rug.textureUrl);
+
+  const isCalibrating = activeTool === 'calibrate';
+  const isRugVisible = !isCalibrating && !texture.hasFailed;
+  const pictureRef = useViewCapture(captureRef, isRugVisible);
+  const size = formatSize(variant, unitSystem, rug.shape);
+
+  function changeTool(tool: PhotoTool | null) {
+    clearMarks();
+    setActiveTool(tool);
+  }
+
+  function applyKnownLength(lengthCm: number) {
+    const [start, end] = marks;
+    setIsLengthSheetVisible(false);
+    if (start && end && scene.calibrateScale({ start, end, lengthCm })) changeTool(null);
+  }
+
+  return (
+    <View style={layoutStyles.fill}>
+      <View style={styles.stage} onLayout={({ nativeEvent }) => setBounds(nativeEvent.layout)}>
+        <Image
+          source={photo.uri}
+          blurRadius={BACKDROP_BLUR_RADIUS}
+          accessibilityLabel=""
+          style={styles.backdrop}
+        />
+        <View style={imageSize}>
+          <View
+            ref={pictureRef}
+            collapsable={false}
+            accessible
+            role="img"
+            aria-label={t('preview.photo.description', { name: rug.name })}
+            style={styles.picture}
+          >
+            <Image source={photo.uri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+            {isRugVisible && (
+              <PerspectiveRug
+                camera={scene.camera}
+                pose={scene.pose}
+                size={variant}
+                textureUrl={rug.textureUrl}
+                isRound={rug.shape === 'round'}
+                onTextureError={texture.reportFailure}
+              />
+            )}
+          </View>
+          {activeTool === 'perspective' && <FloorGrid camera={scene.camera} />}
+          {isCalibrating ? (
+            <>
+              <SegmentMarkers points={marks} imageSize={imageSize} />
+              <TapSurface onTap={addMark} />
+            </>
+          ) : (
+            <PhotoGestureSurface scene={scene} isTilting={activeTool === 'perspective'} />
+          )}
+        </View>
+        <PreviewOverlay
+          badge={
+            scene.isCalibrated
+              ? { icon: Ruler, label: t('preview.photo.calibratedSize', { size }) }
+              : { icon: Scaling, label: t('preview.photo.estimatedSize', { size }) }
+          }
+          hint={activeTool && t(`preview.photo.hints.${activeTool}`)}
+          action={
+            <IconButton
+              icon={ImagePlus}
+              label={t('preview.photo.replace')}
+              variant="glass"
+              onPress={onReplacePhoto}
+            />
+          }
+        >
+          {texture.hasFailed && <ImageErrorCard onRetry={texture.clearFailure} />}
+        </PreviewOverlay>
+      </View>
+      <PhotoToolbar scene={scene} activeTool={activeTool} onToolChange={changeTool}>
+        {isCalibrating && (
+          <Button
+            label={t('preview.photo.knownLength.enter')}
+            variant="secondary"
+            compact
+            disabled={marks.length < 2}
+            onPress={() => setIsLengthSheetVisible(true)}
+          />
+        )}
+      </PhotoToolbar>
+      <KnownLengthSheet
+        visible={isLengthSheetVisible}
+        onSubmit={applyKnownLength}
+        onClose={() => setIsLengthSheetVisible(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  backdrop: { ...StyleSheet.absoluteFill, opacity: 0.35 },
+  picture: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+import Svg, { Circle, Polyline } from 'react-native-svg';
+
+import { useTheme } from '@/theme';
+import type { Point, Size } from '@/utils/geometry/homography';
+
+export function SegmentMarkers({ points, imageSize }: { points: Point[]; imageSize: Size }) {
+  const { colors } = useTheme();
+  const linePoints = points.map(({ x, y }) => `${x},${y}`).join(' ');
+
+  return (
+    <Svg {...imageSize} style={styles.layer}>
+      {points.length > 1 && (
+        <>
+          <Polyline points={linePoints} stroke={colors.glass} strokeWidth={5} />
+          <Polyline points={linePoints} stroke={colors.foreground} strokeWidth={2.5} />
+        </>
+      )}
+      {points.map(({ x, y }, index) => (
+        <Circle
+          key={index}
+          cx={x}
+          cy={y}
+          r={6}
+          fill={colors.primary}
+          stroke={colors.foreground}
+          strokeWidth={2}
+        />
+      ))}
+    </Svg>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});

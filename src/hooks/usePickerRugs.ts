@@ -1,0 +1,25 @@
+import { useListSimilarRugsQuery } from '@/services/api/generatedApi';
+import type { RugSummary } from '@/utils/rugSummary';
+
+import { useRecentlyViewed } from './useRecentlyViewed';
+import { useSavedRugs } from './useWishlist';
+
+export const PICKER_SOURCES = ['similar', 'wishlist', 'recent'] as const;
+
+export type PickerSource = (typeof PICKER_SOURCES)[number];
+
+/** The rugs that can replace `currentRugId` in Room Preview. `rugs` is undefined while loading. */
+export function usePickerRugs(source: PickerSource, currentRugId: string) {
+  const similarQuery = useListSimilarRugsQuery({ rugId: currentRugId });
+  const savedRugs = useSavedRugs();
+  const recentRugs = useRecentlyViewed();
+
+  const rugsBySource: Record<PickerSource, RugSummary[] | undefined> = {
+    similar: similarQuery.currentData?.items,
+    wishlist: savedRugs.filter(({ isRetired }) => !isRetired).map(({ rug }) => rug),
+    recent: recentRugs,
+  };
+  const rugs = rugsBySource[source]?.filter(({ id }) => id !== currentRugId);
+
+  return { rugs, hasFailed: !rugs && similarQuery.isError, retry: similarQuery.refetch };
+}

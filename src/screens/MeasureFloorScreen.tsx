@@ -1,0 +1,56 @@
+import Ruler from 'lucide-react-native/icons/ruler';
+
+import { Button } from '@/components/common/Button';
+import { ArGate } from '@/components/preview/ar/ArGate';
+import { FloorMeasuringSession } from '@/components/preview/ar/FloorMeasuringSession';
+import { PreviewMessage } from '@/components/preview/PreviewMessage';
+import { PreviewSurface } from '@/components/preview/PreviewSurface';
+import { useArSupport } from '@/hooks/useArSupport';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useUnitSystem } from '@/hooks/useUnitSystem';
+import { t } from '@/i18n';
+import { floorMeasured } from '@/store/floorMeasurementSlice';
+import { useAppDispatch } from '@/store/hooks';
+import { formatLength, type Size } from '@/utils/sizes';
+
+const AVERAGE_PACE_CM = 75;
+
+export function MeasureFloorScreen() {
+  const support = useArSupport();
+  const unitSystem = useUnitSystem();
+  const dispatch = useAppDispatch();
+  const goBack = useGoBack();
+
+  function completeMeasurement(floorSize: Size) {
+    dispatch(floorMeasured(floorSize));
+    goBack();
+  }
+
+  const typeInsteadButton = <Button label={t('preview.measure.typeInstead')} onPress={goBack} />;
+
+  return (
+    <PreviewSurface>
+      {support.status === 'unsupported' ? (
+        <PreviewMessage
+          icon={Ruler}
+          title={t('preview.measure.unsupportedTitle')}
+          message={t('preview.measure.unsupportedMessage', {
+            pace: formatLength(AVERAGE_PACE_CM, unitSystem),
+          })}
+        >
+          {typeInsteadButton}
+        </PreviewMessage>
+      ) : (
+        <ArGate support={support} alternatives={typeInsteadButton}>
+          {(ArView) => (
+            <FloorMeasuringSession
+              ArView={ArView}
+              onComplete={completeMeasurement}
+              onCancel={goBack}
+            />
+          )}
+        </ArGate>
+      )}
+    </PreviewSurface>
+  );
+}
