@@ -16,6 +16,7 @@ from kargha.accounts import commands as staff_commands
 from kargha.accounts import routes as account_routes
 from kargha.accounts.rate_limits import init_rate_limits
 from kargha.accounts.sessions import find_session_user_id
+from kargha.admin.setup import init_admin
 from kargha.cart import routes as cart_routes
 from kargha.cart.reservations import init_reservations
 from kargha.checkout import routes as checkout_routes
@@ -126,6 +127,7 @@ def create_app(settings: Settings, services: Services) -> OpenAPI:
         app.register_api(api_blueprint.flask_blueprint)
     for blueprint in OTHER_BLUEPRINTS:
         app.register_blueprint(blueprint)
+    init_admin(app, settings)
     register_error_handlers(app)
     app.after_request(_forbid_content_sniffing)
 

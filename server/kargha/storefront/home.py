@@ -1,12 +1,12 @@
 from sqlalchemy import func, select
+from sqlalchemy.orm import selectinload
 
 from kargha.catalog.cards import CARD_COLUMNS, build_rug_card
 from kargha.catalog.categories import list_category_tiles
 from kargha.catalog.models import Rug
 from kargha.catalog.schemas import RugCard
 from kargha.core.database import db
-from kargha.media.renditions import Rendition
-from kargha.media.urls import build_image_url
+from kargha.scenes.pictures import build_cover_photo_url, get_rug_scene_media
 from kargha.storefront.schemas import Home, HomeHero
 
 CAROUSEL_RUG_COUNT = 10
@@ -28,7 +28,7 @@ def build_home() -> Home:
     return Home(
         hero=_build_hero(),
         categories=list_category_tiles(),
-        new_rugs=_list_new_rugs(),
+        new_rugs=list_new_rugs(),
         top_rated_rugs=_list_top_rated_rugs(),
         rug_count=rug_count,
         rating_avg=round(star_count / rating_count, 2) if rating_count else 0,
@@ -38,20 +38,25 @@ def build_home() -> Home:
 
 def _build_hero() -> HomeHero | None:
     rug = db.session.scalar(
-        select(Rug).where(Rug.active).order_by(Rug.featured_rank, Rug.id).limit(1)
+        select(Rug)
+        .options(selectinload(Rug.variants))
+        .where(Rug.active)
+        .order_by(Rug.featured_rank, Rug.id)
+        .limit(1)
     )
     if rug is None:
         return None
+    pictures = [] if rug.photo_keys else get_rug_scene_media(rug).pictures
     return HomeHero(
         rug_id=rug.id,
         rug_name=rug.name,
-        image_url=build_image_url(str(rug.texture_key), Rendition.GALLERY),
+        image_url=pictures[0].url if pictures else build_cover_photo_url(rug),
         image_placeholder=rug.image_placeholder,
-        is_visualization=False,
+        is_visualization=bool(pictures),
     )
 
 
-def _list_new_rugs() -> list[RugCard]:
+def list_new_rugs() -> list[RugCard]:
     rows = db.session.execute(_CAROUSEL.order_by(Rug.published_at.desc(), Rug.id.desc()))
     return [build_rug_card(row) for row in rows]
 

@@ -8,13 +8,16 @@ from kargha.core.database import db
 from kargha.media.clips import build_clip_url
 from kargha.media.renditions import Rendition
 from kargha.media.urls import build_image_url
+from kargha.scenes.pictures import get_rug_scene_media
+from kargha.scenes.schemas import ScenePicture
 from kargha.storefront.schemas import GalleryImage, RugCategory, RugDetail
 
 _CATEGORY_NAMES = select(Category.id, Category.name).where(Category.id == any_(bindparam("ids")))
 
 
 def build_rug_detail(rug: Rug) -> RugDetail:
-    gallery = _list_gallery_images(rug)
+    scene_media = get_rug_scene_media(rug)
+    gallery = [*_list_photographs(rug), *map(_describe_scene_picture, scene_media.pictures)]
     return RugDetail(
         **get_card_fields(rug),
         active=rug.active,
@@ -32,7 +35,7 @@ def build_rug_detail(rug: Rug) -> RugDetail:
         gallery=gallery,
         image_urls=[image.url for image in gallery],
         texture_url=build_image_url(str(rug.texture_key), Rendition.TEXTURE),
-        reel_video_urls=[build_clip_url(key) for key in rug.clip_keys],
+        reel_video_urls=[*map(build_clip_url, rug.clip_keys), *scene_media.clip_urls],
         share_url=build_share_url(rug.slug),
     )
 
@@ -46,8 +49,17 @@ def _list_rug_categories(rug: Rug) -> list[RugCategory]:
     ]
 
 
-def _list_gallery_images(rug: Rug) -> list[GalleryImage]:
-    """Photographs first, then the pictures that the server composites."""
+def _describe_scene_picture(picture: ScenePicture) -> GalleryImage:
+    return GalleryImage(
+        kind="close_up" if picture.is_close_up else "room",
+        url=picture.url,
+        is_visualization=True,
+        room_type=picture.room_type,
+        variant_id=picture.variant_id,
+    )
+
+
+def _list_photographs(rug: Rug) -> list[GalleryImage]:
     return [
         GalleryImage(kind="top_down", url=build_image_url(str(rug.image_key), Rendition.GALLERY)),
         *(
