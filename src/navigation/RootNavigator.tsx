@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { MeasureFloorScreen } from '@/screens/MeasureFloorScreen';
+import { ReelScreen } from '@/screens/ReelScreen';
 import { RoomPreviewScreen } from '@/screens/RoomPreviewScreen';
 
 import { renderScreenLayout, SLIDE_UP } from './screenOptions';
@@ -15,6 +16,7 @@ export function RootNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="RoomPreview" component={RoomPreviewScreen} options={SLIDE_UP} />
       <Stack.Screen name="MeasureFloor" component={MeasureFloorScreen} options={SLIDE_UP} />
+      <Stack.Screen name="Reel" component={ReelScreen} options={SLIDE_UP} />
     </Stack.Navigator>
   );
 }

@@ -1,0 +1,222 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { AppState, Dimensions, type AppStateStatus } from 'react-native';
+
+import { CLIP_POLLING_INTERVAL_MS } from '@/hooks/useReel';
+import type { ReelItem } from '@/services/api/generatedApi';
+import { buildRug } from '@/testing/catalogBuilders';
+import { installFakeVideoPlayers } from '@/testing/fakes/videoPlayers';
+import { mockApi } from '@/testing/mockApi';
+import { renderScreen } from '@/testing/render';
+
+import { ReelScreen } from '../ReelScreen';
+
+const players = installFakeVideoPlayers();
+
+function buildItem(id: string, overrides: Partial<ReelItem> = {}): ReelItem {
+  return {
+    id,
+    videoUrl: `${id}.mp4`,
+    pictureUrl: `${id}.jpg`,
+    isVisualization: true,
+    roomType: 'living_room',
+    variantId: '13',
+    ...overrides,
+  };
+}
+
+function mockReel(items: ReelItem[]) {
+  mockApi.onGet('/rugs/1').reply(200, buildRug());
+  mockApi.onGet('/rugs/1/reel').reply(200, { items, totalCount: items.length, nextCursor: null });
+}
+
+const renderReel = () => renderScreen('Reel', ReelScreen, { params: { rugId: '1' } });
+
+async function openReel(items = [buildItem('a'), buildItem('b', { roomType: 'bedroom' })]) {
+  mockReel(items);
+  const handles = await renderReel();
+  await screen.findByRole('button', { name: 'View rug' });
+  return handles;
+}
+
+function swipeToPage(index: number) {
+  const contentOffset = { y: index * Dimensions.get('window').height };
+  fireEvent.scroll(screen.getByLabelText('Clips of the rug'), { nativeEvent: { contentOffset } });
+}
+
+function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+function listPlayingUrls() {
+  return [...players].filter(([, player]) => player.playing).map(([url]) => url);
+}
+
+function changeAppState(status: AppStateStatus) {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  act(() => calls.forEach(([, listener]) => listener(status)));
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('captions a composited clip with its room, size and price', async () => {
+  await openReel();
+
+  expect(screen.getByText('Living room · 1 of 2')).toBeOnTheScreen();
+  expect(screen.getByText('Shown in 8′ × 10′ · $1,090')).toBeOnTheScreen();
+  expect(screen.getByText('Visualisation at true size')).toBeOnTheScreen();
+});
+
+it('does not call a filmed clip a visualisation', async () => {
+  await openReel([buildItem('a', { isVisualization: false, roomType: null, variantId: null })]);
+
+  expect(screen.getByText('From $89')).toBeOnTheScreen();
+  expect(screen.queryByText(/Visualisation/)).not.toBeOnTheScreen();
+});
+
+it('plays only the clip that a swipe brings on screen', async () => {
+  await openReel();
+  expect(listPlayingUrls()).toEqual(['a.mp4']);
+
+  swipeToPage(1);
+
+  expect(listPlayingUrls()).toEqual(['b.mp4']);
+});
+
+it('keeps at most three players', async () => {
+  await openReel(['a', 'b', 'c', 'd', 'e'].map((id) => buildItem(id)));
+
+  swipeToPage(2);
+
+  expect([...players.keys()].sort()).toEqual(['b.mp4', 'c.mp4', 'd.mp4']);
+});
+
+it('starts muted and keeps an unmute for players created later', async () => {
+  await openReel(['a', 'b', 'c'].map((id) => buildItem(id)));
+  expect(players.get('a.mp4')?.muted).toBe(true);
+
+  pressButton('Unmute');
+  swipeToPage(2);
+
+  expect(players.get('c.mp4')?.muted).toBe(false);
+});
+
+it('pauses on request', async () => {
+  await openReel();
+
+  pressButton('Pause');
+
+  expect(listPlayingUrls()).toEqual([]);
+});
+
+it('pauses in the background and resumes in the foreground', async () => {
+  await openReel();
+
+  changeAppState('background');
+  expect(listPlayingUrls()).toEqual([]);
+
+  changeAppState('active');
+  expect(listPlayingUrls()).toEqual(['a.mp4']);
+});
+
+it('pauses while another screen covers it', async () => {
+  const { navigationRef } = await openReel();
+
+  act(() => navigationRef.navigate('Cart'));
+
+  expect(listPlayingUrls()).toEqual([]);
+});
+
+it('fills the progress bar as the clip plays', async () => {
+  await openReel();
+
+  players.get('a.mp4')?.emit('timeUpdate', {
+    currentTime: 3,
+    bufferedPosition: 6,
+    currentLiveTimestamp: null,
+    currentOffsetFromLive: null,
+  });
+  act(() => jest.advanceTimersByTime(100));
+
+  const fill = screen.getByTestId('reel-progress', { includeHiddenElements: true });
+  expect(fill).not.toHaveAnimatedStyle({ transform: [{ scaleX: 0 }] });
+});
+
+it('shows the picture until polling finds the rendered clip', async () => {
+  await openReel([buildItem('a', { videoUrl: null })]);
+  expect(screen.UNSAFE_getByType(Image).props.source).toBe('a.jpg');
+  expect(players.size).toBe(0);
+
+  mockReel([buildItem('a')]);
+  await act(() => jest.advanceTimersByTimeAsync(CLIP_POLLING_INTERVAL_MS));
+
+  await waitFor(() => expect(listPlayingUrls()).toEqual(['a.mp4']));
+});
+
+it('does not poll when every clip is ready', async () => {
+  await openReel();
+
+  await act(() => jest.advanceTimersByTimeAsync(2 * CLIP_POLLING_INTERVAL_MS));
+
+  expect(mockApi.history.get.filter(({ url }) => url === '/rugs/1/reel')).toHaveLength(1);
+});
+
+it('is not interrupted by a failed poll', async () => {
+  await openReel([buildItem('a', { videoUrl: null })]);
+
+  mockApi.onGet('/rugs/1/reel').networkError();
+  await act(() => jest.advanceTimersByTimeAsync(2 * CLIP_POLLING_INTERVAL_MS));
+
+  expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
+});
+
+it('reloads a clip that failed when the shopper retries', async () => {
+  await openReel();
+  const failedPlayer = players.get('a.mp4');
+  failedPlayer?.emit('statusChange', { status: 'error' });
+
+  fireEvent.press(screen.getByText('Retry'));
+
+  expect(players.get('a.mp4')).not.toBe(failedPlayer);
+  expect(screen.queryByText('This clip couldn’t be loaded.')).not.toBeOnTheScreen();
+});
+
+it('opens Product on the size that the clip shows', async () => {
+  const { navigationRef } = await openReel();
+
+  pressButton('View rug');
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'Product',
+    params: { rugId: '1', variantId: '13' },
+  });
+});
+
+it('shares the link of the rug', async () => {
+  const { services } = await openReel();
+
+  pressButton('Share');
+
+  expect(services.sharing.shareText).toHaveBeenCalledWith(
+    expect.objectContaining({ url: buildRug().shareUrl }),
+  );
+});
+
+it('explains an empty reel', async () => {
+  await openReel([]);
+
+  expect(screen.getByText('No reel for this rug yet')).toBeOnTheScreen();
+});
+
+it('loads the reel on Retry after a network error', async () => {
+  mockApi.onGet('/rugs/1').networkError();
+  mockApi.onGet('/rugs/1/reel').networkError();
+  await renderReel();
+  await screen.findByRole('button', { name: 'Retry' });
+
+  mockReel([buildItem('a')]);
+  pressButton('Retry');
+
+  expect(await screen.findByText('Amer Medallion')).toBeOnTheScreen();
+});
