@@ -389,9 +389,7 @@ def upgrade() -> None:
         sa.Column(
             "order_number",
             sa.Text(),
-            sa.Computed(
-                "'K-' || (10000 + id)::text",
-            ),
+            sa.Computed("'K-' || (10000 + id)::text", persisted=True),
             nullable=False,
         ),
         sa.Column("user_id", sa.BigInteger(), nullable=True),
