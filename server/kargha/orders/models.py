@@ -55,7 +55,9 @@ class Order(Base):
     )
 
     id: Mapped[PrimaryKey]
-    order_number: Mapped[str] = mapped_column(Computed("'K-' || (10000 + id)::text"), unique=True)
+    order_number: Mapped[str] = mapped_column(
+        Computed("'K-' || (10000 + id)::text", persisted=True), unique=True
+    )
     # None once the customer's account has been deleted.
     user_id: Mapped[int | None] = mapped_column(
         BigInteger, ForeignKey("users.id", ondelete="SET NULL")

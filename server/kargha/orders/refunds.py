@@ -92,7 +92,7 @@ def resolve_flag(actor: User, order_id: int) -> None:
     order = lock_order(order_id)
     if order.flag is not None:
         record_audit_entry(actor, "resolve_flag", "order", order_id, {"flag": order.flag})
-        order.flag = None
+        order.flag = order.refund_note = None
         if order.paid_at is None:
             transition_order(order, OrderStatus.PAID)
     db.session.commit()
@@ -115,6 +115,8 @@ def _start_cancellation(order: Order, note: str | None, deadline: Deadline) -> N
 
 def _validate_refund(order: Order, amount_cents: int, expected_refunded_cents: int) -> None:
     if order.refunded_cents != expected_refunded_cents:
+        # Keeping the refund that was just fetched lets staff reload the form and see it.
+        db.session.commit()
         raise StaleOrderError(
             f"refunded_cents is now {order.refunded_cents}, expected {expected_refunded_cents}"
         )
