@@ -8,9 +8,8 @@ import sys
 import click
 
 from dev.prepare import prepare_stack
+from dev.seed.image_plan import DEMO_RUG_COUNT
 from dev.settings import SERVER_DIRECTORY, Stack
-
-DEMO_RUG_COUNT = 1200
 
 
 @click.command()
@@ -49,12 +48,12 @@ def build_commands(stack: Stack, *, should_reload: bool) -> list[list[str]]:
 
 def run_processes(commands: list[list[str]]) -> None:
     signal.signal(signal.SIGTERM, signal.default_int_handler)
-    processes = [
-        subprocess.Popen([sys.executable, "-m", *command], cwd=SERVER_DIRECTORY)
-        for command in commands
-    ]
+    prerender_process = start_module(["dev.prerender"])
+    processes = [prerender_process, *map(start_module, commands)]
     try:
         process_id, _status = os.wait()
+        if process_id == prerender_process.pid:
+            process_id, _status = os.wait()
         command = next(process.args for process in processes if process.pid == process_id)
         sys.exit(f"Stopping, because this process exited: {command!r}")
     except KeyboardInterrupt:
@@ -64,6 +63,10 @@ def run_processes(commands: list[list[str]]) -> None:
             process.terminate()
         for process in processes:
             process.wait()
+
+
+def start_module(command: list[str]) -> subprocess.Popen[bytes]:
+    return subprocess.Popen([sys.executable, "-m", *command], cwd=SERVER_DIRECTORY)
 
 
 def print_addresses(stack: Stack) -> None:

@@ -6,9 +6,9 @@ from dataclasses import replace
 from flask import Flask
 from flask_cors import CORS
 
+from dev.media_store import DemoMediaStore
 from dev.settings import Stack, build_settings
 from kargha.app import create_app as create_production_app
-from kargha.media.store import MediaStore as DemoMediaStore
 from kargha.services import IMAGE_THREAD_COUNT, create_services
 
 
