@@ -3,6 +3,7 @@ export const addTagTypes = [
   "health",
   "session",
   "account",
+  "accountDeletion",
   "addresses",
   "addressRules",
   "storefront",
@@ -80,6 +81,27 @@ const injectedRtkApi = api
           body: queryArg.accountUpdate,
         }),
         invalidatesTags: ["account"],
+      }),
+      getDeletionSummary: build.query<
+        GetDeletionSummaryApiResponse,
+        GetDeletionSummaryApiArg
+      >({
+        query: () => ({ url: `/account/deletion` }),
+        providesTags: ["accountDeletion"],
+      }),
+      requestAccountDeletion: build.mutation<
+        RequestAccountDeletionApiResponse,
+        RequestAccountDeletionApiArg
+      >({
+        query: () => ({ url: `/account/deletion`, method: "POST" }),
+        invalidatesTags: ["accountDeletion"],
+      }),
+      cancelAccountDeletion: build.mutation<
+        CancelAccountDeletionApiResponse,
+        CancelAccountDeletionApiArg
+      >({
+        query: () => ({ url: `/account/deletion`, method: "DELETE" }),
+        invalidatesTags: ["accountDeletion", "account"],
       }),
       listAddresses: build.query<ListAddressesApiResponse, ListAddressesApiArg>(
         {
@@ -409,6 +431,14 @@ export type UpdateAccountApiResponse = /** status 200 OK */ Account;
 export type UpdateAccountApiArg = {
   accountUpdate: AccountUpdate;
 };
+export type GetDeletionSummaryApiResponse =
+  /** status 200 OK */ DeletionSummary;
+export type GetDeletionSummaryApiArg = void;
+export type RequestAccountDeletionApiResponse =
+  /** status 200 OK */ ScheduledDeletion;
+export type RequestAccountDeletionApiArg = void;
+export type CancelAccountDeletionApiResponse = unknown;
+export type CancelAccountDeletionApiArg = void;
 export type ListAddressesApiResponse = /** status 200 OK */ SavedAddressList;
 export type ListAddressesApiArg = void;
 export type CreateAddressApiResponse = /** status 200 OK */ SavedAddress;
@@ -606,6 +636,14 @@ export type AccountUpdate = {
   displayName?: string | null;
   orderPushEnabled?: boolean | null;
   orderEmailEnabled?: boolean | null;
+};
+export type DeletionSummary = {
+  gracePeriodDays: number;
+  undeliveredOrderCount: number;
+};
+export type ScheduledDeletion = {
+  deletionScheduledAt: string;
+  undeliveredOrderCount: number;
 };
 export type SavedAddress = {
   id: string;
@@ -1184,6 +1222,9 @@ export const {
   useRegisterPushTokenMutation,
   useGetAccountQuery,
   useUpdateAccountMutation,
+  useGetDeletionSummaryQuery,
+  useRequestAccountDeletionMutation,
+  useCancelAccountDeletionMutation,
   useListAddressesQuery,
   useCreateAddressMutation,
   useUpdateAddressMutation,
