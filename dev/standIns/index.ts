@@ -8,11 +8,16 @@ import { checkoutBrowser } from './checkoutBrowser';
 import { gallery } from './gallery';
 import { screenshots } from './screenshots';
 import { sharing } from './sharing';
+import { createOrderEvents } from '@/services/orderEvents';
+import { push } from './push';
+import { secureStorage } from './secureStorage';
 
 const DEFAULT_API_URL = process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:8000';
 
+const apiUrl = getPreviewOverrides().apiUrl ?? DEFAULT_API_URL;
+
 export const standInServices: Services = {
-  apiUrl: getPreviewOverrides().apiUrl ?? DEFAULT_API_URL,
+  apiUrl,
   ar,
   cameraPermission,
   checkoutBrowser,
@@ -20,4 +25,7 @@ export const standInServices: Services = {
   photoPicker,
   screenshots,
   sharing,
+  orderEvents: createOrderEvents(apiUrl),
+  push,
+  secureStorage,
 };

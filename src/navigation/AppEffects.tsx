@@ -1,9 +1,13 @@
 import { useRefetchTriggers } from '@/hooks/useRefetchTriggers';
 import { useSignInOnExpiry } from '@/hooks/useSignInOnExpiry';
+import { usePaymentWatcher } from '@/hooks/usePaymentWatcher';
+import { usePushTaps } from '@/hooks/usePushTaps';
 
 /** Runs the hooks that last as long as the app. It mounts once navigation is ready. */
 export function AppEffects() {
   useRefetchTriggers();
   useSignInOnExpiry();
+  usePaymentWatcher();
+  usePushTaps();
   return null;
 }

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { ProductScreen } from '@/screens/ProductScreen';
 import { MeasureFloorScreen } from '@/screens/MeasureFloorScreen';
 import { ReelScreen } from '@/screens/ReelScreen';
 import { RoomPreviewScreen } from '@/screens/RoomPreviewScreen';
@@ -7,6 +8,22 @@ import { RoomPreviewScreen } from '@/screens/RoomPreviewScreen';
 import { renderScreenLayout, SLIDE_UP } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
+import { SignInScreen } from '@/screens/SignInScreen';
+import { ProfileScreen } from '@/screens/ProfileScreen';
+import { NotificationSettingsScreen } from '@/screens/NotificationSettingsScreen';
+import { AddressesScreen } from '@/screens/AddressesScreen';
+import { AddressFormScreen } from '@/screens/AddressFormScreen';
+import { ShippingAndReturnsScreen } from '@/screens/ShippingAndReturnsScreen';
+import { PrivacyScreen } from '@/screens/PrivacyScreen';
+import { ContactScreen } from '@/screens/ContactScreen';
+import { DeleteAccountScreen } from '@/screens/DeleteAccountScreen';
+import { DeletionScheduledScreen } from '@/screens/DeletionScheduledScreen';
+import { KeepAccountScreen } from '@/screens/KeepAccountScreen';
+import { CartScreen } from '@/screens/CartScreen';
+import { OrderSuccessScreen } from '@/screens/OrderSuccessScreen';
+import { OrdersScreen } from '@/screens/OrdersScreen';
+import { OrderDetailScreen } from '@/screens/OrderDetailScreen';
+import { CompareScreen } from '@/screens/CompareScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -14,9 +31,26 @@ export function RootNavigator() {
   return (
     <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Product" component={ProductScreen} />
       <Stack.Screen name="RoomPreview" component={RoomPreviewScreen} options={SLIDE_UP} />
       <Stack.Screen name="MeasureFloor" component={MeasureFloorScreen} options={SLIDE_UP} />
       <Stack.Screen name="Reel" component={ReelScreen} options={SLIDE_UP} />
+      <Stack.Screen name="Cart" component={CartScreen} />
+      <Stack.Screen name="OrderSuccess" component={OrderSuccessScreen} />
+      <Stack.Screen name="Orders" component={OrdersScreen} />
+      <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+      <Stack.Screen name="Compare" component={CompareScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} options={SLIDE_UP} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+      <Stack.Screen name="Addresses" component={AddressesScreen} />
+      <Stack.Screen name="AddressForm" component={AddressFormScreen} />
+      <Stack.Screen name="ShippingAndReturns" component={ShippingAndReturnsScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="Contact" component={ContactScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="DeletionScheduled" component={DeletionScheduledScreen} />
+      <Stack.Screen name="KeepAccount" component={KeepAccountScreen} />
     </Stack.Navigator>
   );
 }

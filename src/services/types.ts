@@ -7,6 +7,9 @@ import type {
 } from './photos';
 import type { SharingService } from './sharing';
 import type { CheckoutBrowser } from './checkoutBrowser';
+import type { OrderEventsService } from './orderEvents';
+import type { PushService } from './push';
+import type { SecureStorageService } from './secureStorage';
 
 /** Everything that the app takes from its surroundings. The entry point supplies it. */
 export interface Services {
@@ -19,4 +22,7 @@ export interface Services {
   photoPicker: PhotoPickerService;
   screenshots: ScreenshotService;
   sharing: SharingService;
+  orderEvents: OrderEventsService;
+  push: PushService;
+  secureStorage: SecureStorageService;
 }

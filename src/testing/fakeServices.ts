@@ -8,6 +8,9 @@ import {
 } from './fakes/photos';
 import { createFakeSharing } from './fakes/sharing';
 import { createFakeCheckoutBrowser } from './fakes/checkoutBrowser';
+import { createFakeOrderEvents } from './fakes/orderEvents';
+import { createFakePush } from './fakes/push';
+import { createFakeSecureStorage } from './fakes/secureStorage';
 
 export function createFakeServices(overrides: Partial<Services> = {}): Services {
   return {
@@ -19,6 +22,9 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     photoPicker: createFakePhotoPicker(),
     screenshots: createFakeScreenshots(),
     sharing: createFakeSharing(),
+    orderEvents: createFakeOrderEvents(),
+    push: createFakePush(),
+    secureStorage: createFakeSecureStorage(),
     ...overrides,
   };
 }

@@ -7,9 +7,14 @@ import { photoPicker } from './photoPicker';
 import { screenshots } from './screenshots';
 import { sharing } from './sharing';
 import { checkoutBrowser } from './checkoutBrowser';
+import { createOrderEvents } from '../orderEvents';
+import { push } from './push';
+import { secureStorage } from './secureStorage';
+
+const apiUrl = getApiUrl();
 
 export const deviceServices: Services = {
-  apiUrl: getApiUrl(),
+  apiUrl,
   ar,
   cameraPermission,
   checkoutBrowser,
@@ -17,4 +22,7 @@ export const deviceServices: Services = {
   photoPicker,
   screenshots,
   sharing,
+  orderEvents: createOrderEvents(apiUrl),
+  push,
+  secureStorage,
 };

@@ -1,0 +1,33 @@
+import { Notice } from '@/components/common/Notice';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useOrderUpdates } from '@/hooks/useOrderUpdates';
+import { usePayment } from '@/hooks/usePayment';
+import { usePendingOrder } from '@/hooks/usePendingOrder';
+import { t } from '@/i18n';
+import type { OrderDetail } from '@/services/api/generatedApi';
+import { formatPrice } from '@/utils/money';
+import { getOrderTotalCents } from '@/utils/orders';
+
+function ResumeNotice({ order, checkoutUrl }: { order: OrderDetail; checkoutUrl: string }) {
+  const [resumePayment] = useExclusiveAction(usePayment());
+  // A payment can settle after its page was closed.
+  useOrderUpdates();
+
+  return (
+    <Notice
+      title={t('cart.checkout.pendingTitle')}
+      message={t('cart.checkout.pendingMessage', {
+        orderNumber: order.orderNumber,
+        total: formatPrice(getOrderTotalCents(order)),
+      })}
+      actionLabel={t('cart.checkout.resume')}
+      onActionPress={() => resumePayment(order.id, checkoutUrl)}
+    />
+  );
+}
+
+export function PendingPaymentNotice() {
+  const order = usePendingOrder().currentData;
+  if (order?.isPaymentUnderReview) return <Notice message={t('orders.underReview')} />;
+  return order?.checkoutUrl ? <ResumeNotice order={order} checkoutUrl={order.checkoutUrl} /> : null;
+}

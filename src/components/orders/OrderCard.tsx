@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+
+import { RugImage } from '@/components/catalog/RugImage';
+import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { PressableScale } from '@/components/common/PressableScale';
+import { Text } from '@/components/common/Text';
+import { t } from '@/i18n';
+import type { OrderStatus, OrderSummary } from '@/services/api/generatedApi';
+import { spacing, type ColorToken } from '@/theme';
+import { formatPrice } from '@/utils/money';
+import { getOrderTotalCents } from '@/utils/orders';
+
+import { formatOrderDateLine } from './orderLabels';
+
+const STATUS_COLORS: Record<OrderStatus, ColorToken> = {
+  pending_payment: 'warning',
+  paid: 'primary',
+  weaving: 'primary',
+  finishing: 'primary',
+  shipped: 'primary',
+  delivered: 'success',
+  cancelled: 'foregroundMuted',
+  refunded: 'foregroundMuted',
+};
+
+export function OrderCard({ order }: { order: OrderSummary }) {
+  const navigation = useNavigation();
+  const [firstLine, ...otherLines] = order.items;
+  const name = firstLine.rugName;
+
+  return (
+    <PressableScale
+      role="link"
+      onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+    >
+      <Card style={styles.card}>
+        <RugImage rug={firstLine} style={styles.image} />
+        <View style={styles.details}>
+          <Text variant="overline" color={STATUS_COLORS[order.status]}>
+            {t(`orders.status.${order.status}`)}
+          </Text>
+          <Text variant="heading">
+            {otherLines.length > 0
+              ? t('orders.moreRugs', { name, count: otherLines.length })
+              : name}
+          </Text>
+          <Text variant="caption">{formatOrderDateLine(order)}</Text>
+          <Text variant="caption" color="foregroundMuted">
+            {order.orderNumber} · {formatPrice(getOrderTotalCents(order))}
+          </Text>
+        </View>
+        <Icon icon={ChevronRight} size={18} color="foregroundMuted" />
+      </Card>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  image: { width: 72 },
+  details: { flex: 1, gap: spacing.xxs },
+});

@@ -1,0 +1,21 @@
+import Mail from 'lucide-react-native/icons/mail';
+
+import { ListRow } from '@/components/common/ListRow';
+import { useContactSupport } from '@/hooks/useContactSupport';
+import { useShop } from '@/hooks/useShop';
+import { t } from '@/i18n';
+
+export function OrderContactRow({ orderNumber }: { orderNumber: string }) {
+  const email = useShop().currentData?.supportEmail;
+  const contactSupport = useContactSupport();
+  if (!email) return null;
+
+  return (
+    <ListRow
+      icon={Mail}
+      title={t('orders.contact.title')}
+      subtitle={email}
+      onPress={() => contactSupport(email, t('orders.contact.subject', { orderNumber }))}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Notice } from '@/components/common/Notice';
+import { Text } from '@/components/common/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { t } from '@/i18n';
+import type { OrderDetail } from '@/services/api/generatedApi';
+import { spacing } from '@/theme';
+
+import { formatOrderDateLine } from './orderLabels';
+
+function getPaymentMessage(order: OrderDetail): string | undefined {
+  if (order.isPaymentUnderReview) return t('orders.underReview');
+  if (order.checkoutUrl) return t('orders.unpaid');
+  const hasExpired = order.status === 'cancelled' && order.cancellationReason === 'expired';
+  return hasExpired ? t('orders.expired') : undefined;
+}
+
+export function OrderStatusHeader({ order }: { order: OrderDetail }) {
+  const headline = t(`orders.headline.${order.status}`);
+  const paymentMessage = getPaymentMessage(order);
+  useAnnouncement(headline);
+
+  return (
+    <View style={styles.header}>
+      <Text variant="overline" color="foregroundMuted">
+        {formatOrderDateLine(order)}
+      </Text>
+      <Text variant="display">{headline}</Text>
+      {paymentMessage && <Notice message={paymentMessage} style={styles.notice} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xxs },
+  notice: { marginTop: spacing.md },
+});

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { EmptyState } from '@/components/common/EmptyState';
+import { LinkButton } from '@/components/common/LinkButton';
+import { useOpenTab } from '@/hooks/useOpenTab';
+import { useSession } from '@/hooks/useSession';
+import { t } from '@/i18n';
+
+export function EmptyWishlist() {
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const { isSignedIn } = useSession();
+  return (
+    <EmptyState
+      illustration="yarn"
+      title={t('wishlist.empty.title')}
+      message={t('wishlist.empty.message')}
+      actionLabel={t('wishlist.empty.action')}
+      onActionPress={() => openTab('Search')}
+    >
+      {!isSignedIn && (
+        <LinkButton
+          label={t('wishlist.signIn.emptyAction')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,59 @@
+import Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
+
+import { RUG_ROW_IMAGE_WIDTH } from '@/components/cart/RugRow';
+import { RugImage } from '@/components/catalog/RugImage';
+import { Icon } from '@/components/common/Icon';
+import { PressableScale } from '@/components/common/PressableScale';
+import { Text } from '@/components/common/Text';
+import { createStyles, radii } from '@/theme';
+import type { StoredSavedRug } from '@/utils/savedRugs';
+
+import { SavedRugDetails } from './SavedRugDetails';
+
+const CHECKBOX_SIZE = 26;
+
+interface SelectableRugRowProps {
+  savedRug: StoredSavedRug;
+  isSelected: boolean;
+  onToggle: (rugId: string) => void;
+}
+
+export function SelectableRugRow({ savedRug, isSelected, onToggle }: SelectableRugRowProps) {
+  const styles = useStyles();
+  const { rug } = savedRug;
+  return (
+    <PressableScale
+      role="checkbox"
+      aria-checked={isSelected}
+      disabled={savedRug.isRetired}
+      onPress={() => onToggle(rug.id)}
+      style={styles.row}
+    >
+      <RugImage rug={rug} style={styles.image} />
+      <View style={styles.details}>
+        <Text variant="heading">{rug.name}</Text>
+        <SavedRugDetails savedRug={savedRug} />
+      </View>
+      <View style={[styles.checkbox, isSelected && styles.selectedCheckbox]}>
+        {isSelected && <Icon icon={Check} size={16} color="onPrimary" />}
+      </View>
+    </PressableScale>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  image: { width: RUG_ROW_IMAGE_WIDTH },
+  details: { flex: 1 },
+  checkbox: {
+    width: CHECKBOX_SIZE,
+    height: CHECKBOX_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 1.5,
+    borderColor: colors.foregroundMuted,
+  },
+  selectedCheckbox: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

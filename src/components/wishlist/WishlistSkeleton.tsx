@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+
+import { RugRowSkeleton } from '@/components/cart/RugRowSkeleton';
+import { Skeleton } from '@/components/common/Skeleton';
+import { SkeletonGroup } from '@/components/common/SkeletonGroup';
+import { spacing } from '@/theme';
+
+export function WishlistSkeleton() {
+  return (
+    <SkeletonGroup style={styles.page}>
+      <Skeleton width="30%" height={18} />
+      <RugRowSkeleton />
+      <RugRowSkeleton />
+      <RugRowSkeleton />
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({ page: { gap: spacing.xl } });

@@ -1,0 +1,58 @@
+import { CartContent } from '@/components/cart/CartContent';
+import { CartNotices } from '@/components/cart/CartNotices';
+import { CartSkeleton } from '@/components/cart/CartSkeleton';
+import { CheckoutBar } from '@/components/cart/CheckoutBar';
+import { PendingPaymentNotice } from '@/components/cart/PendingPaymentNotice';
+import { EmptyState } from '@/components/common/EmptyState';
+import { QueryBoundary } from '@/components/common/QueryBoundary';
+import { Screen } from '@/components/common/Screen';
+import { StackHeader } from '@/components/common/StackHeader';
+import { useCartItemCount } from '@/hooks/useCart';
+import { useCartPage } from '@/hooks/useCartPage';
+import { useCheckout } from '@/hooks/useCheckout';
+import { useDeliveryAddress } from '@/hooks/useDeliveryAddress';
+import { useOpenTab } from '@/hooks/useOpenTab';
+import { t } from '@/i18n';
+
+export function CartScreen() {
+  const openTab = useOpenTab();
+  const itemCount = useCartItemCount();
+  const { query, refreshCart } = useCartPage();
+  const delivery = useDeliveryAddress();
+  const { startCheckout, isCheckingOut } = useCheckout({
+    refreshCart,
+    fetchAddress: delivery.fetchAddress,
+  });
+
+  const header = <StackHeader title={t('cart.title')} />;
+  const checkoutBar = (
+    <CheckoutBar loading={isCheckingOut} disabled={itemCount === 0} onPress={startCheckout} />
+  );
+  const skeleton = (
+    <Screen header={header}>
+      <CartSkeleton />
+    </Screen>
+  );
+
+  return (
+    <QueryBoundary query={query} skeleton={skeleton}>
+      {({ lines, shop }) => (
+        <Screen header={header} bottomBar={lines.length > 0 && checkoutBar}>
+          {!isCheckingOut && <PendingPaymentNotice />}
+          <CartNotices lines={lines} />
+          {lines.length > 0 ? (
+            <CartContent lines={lines} shop={shop} delivery={delivery} />
+          ) : (
+            <EmptyState
+              illustration="rolledRug"
+              title={t('cart.empty.title')}
+              message={t('cart.empty.message')}
+              actionLabel={t('cart.empty.action')}
+              onActionPress={() => openTab('Search')}
+            />
+          )}
+        </Screen>
+      )}
+    </QueryBoundary>
+  );
+}

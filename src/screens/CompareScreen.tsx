@@ -1,0 +1,45 @@
+import { CartButton } from '@/components/cart/CartButton';
+import { EmptyState } from '@/components/common/EmptyState';
+import { QueryBoundary } from '@/components/common/QueryBoundary';
+import { Screen } from '@/components/common/Screen';
+import { StackHeader } from '@/components/common/StackHeader';
+import { Comparison } from '@/components/wishlist/Comparison';
+import { ComparisonSkeleton } from '@/components/wishlist/ComparisonSkeleton';
+import { useComparedRugs } from '@/hooks/useComparedRugs';
+import { useOpenTab } from '@/hooks/useOpenTab';
+import { t } from '@/i18n';
+import type { RootStackScreenProps } from '@/navigation/types';
+import { MIN_COMPARED_RUGS } from '@/utils/comparison';
+
+export function CompareScreen({ route }: RootStackScreenProps<'Compare'>) {
+  const query = useComparedRugs(route.params?.rugIds);
+  const openTab = useOpenTab();
+  const header = <StackHeader title={t('wishlist.compare.title')} right={<CartButton />} />;
+  const skeleton = (
+    <Screen header={header}>
+      <ComparisonSkeleton />
+    </Screen>
+  );
+
+  return (
+    <QueryBoundary query={query} skeleton={skeleton}>
+      {(rugs) =>
+        rugs.length >= MIN_COMPARED_RUGS ? (
+          <Screen header={header} padded={false}>
+            <Comparison rugs={rugs} />
+          </Screen>
+        ) : (
+          <Screen header={header}>
+            <EmptyState
+              illustration="rolledRug"
+              title={t('wishlist.compare.tooFewTitle')}
+              message={t('wishlist.compare.tooFewMessage')}
+              actionLabel={t('wishlist.compare.tooFewAction')}
+              onActionPress={() => openTab('Wishlist')}
+            />
+          </Screen>
+        )
+      }
+    </QueryBoundary>
+  );
+}
