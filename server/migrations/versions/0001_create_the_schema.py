@@ -511,6 +511,7 @@ def upgrade() -> None:
         "ix_orders_payment_customer_id", "orders", ["payment_customer_id"], unique=False
     )
     op.create_index("ix_orders_status", "orders", ["status", "estimated_delivery_to"], unique=False)
+    op.create_index(op.f("ix_orders_tracking_number"), "orders", ["tracking_number"], unique=False)
     op.create_index("ix_orders_user_id", "orders", ["user_id", "id"], unique=False)
     op.create_index(
         "uq_orders_pending_user_id",
@@ -970,6 +971,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("status = 'pending_payment'"),
     )
     op.drop_index("ix_orders_user_id", table_name="orders")
+    op.drop_index(op.f("ix_orders_tracking_number"), table_name="orders")
     op.drop_index("ix_orders_status", table_name="orders")
     op.drop_index("ix_orders_payment_customer_id", table_name="orders")
     op.drop_index("ix_orders_paid_at", table_name="orders")
