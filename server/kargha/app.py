@@ -11,6 +11,7 @@ from flask_openapi3.models.info import Info
 from flask_openapi3.openapi import OpenAPI
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from kargha.account_deletion import routes as deletion_routes
 from kargha.accounts import address_routes
 from kargha.accounts import commands as staff_commands
 from kargha.accounts import routes as account_routes
@@ -51,6 +52,7 @@ API_BLUEPRINTS: list[ApiBlueprint] = [
     account_routes.sign_in_blueprint,
     account_routes.session_blueprint,
     account_routes.account_blueprint,
+    deletion_routes.blueprint,
     address_routes.blueprint,
     address_routes.rules_blueprint,
     storefront_routes.blueprint,
@@ -82,6 +84,7 @@ OTHER_BLUEPRINTS: list[Blueprint] = [
 TASK_MODULES: list[str] = [
     "kargha.notifications.tasks",
     "kargha.accounts.tasks",
+    "kargha.account_deletion.tasks",
     "kargha.scenes.tasks",
     "kargha.orders.tasks",
     "kargha.reviews.tasks",
@@ -99,6 +102,7 @@ TASK_SCHEDULE: dict[str, timedelta] = {
     "notifications.check_push_receipts": timedelta(minutes=5),
     "notifications.delete_old_notifications": timedelta(hours=1),
     "accounts.enqueue_unsent_codes": timedelta(seconds=10),
+    "account_deletion.enqueue_due_purges": timedelta(minutes=10),
     "accounts.delete_expired_credentials": timedelta(hours=1),
 }
 

@@ -26,7 +26,7 @@ CARD_COLUMNS = (
 )
 
 
-def get_card_fields(rug: Rug | Row[Any]) -> dict[str, Any]:
+def get_card_fields(rug: Rug | Row[*tuple[Any, ...]]) -> dict[str, Any]:
     """RugCard's fields for a published rug, or for a row that includes CARD_COLUMNS."""
     if isinstance(rug, Row):
         fields = rug._asdict()
@@ -36,5 +36,5 @@ def get_card_fields(rug: Rug | Row[Any]) -> dict[str, Any]:
     return fields
 
 
-def build_rug_card(rug: Rug | Row[Any]) -> RugCard:
+def build_rug_card(rug: Rug | Row[*tuple[Any, ...]]) -> RugCard:
     return RugCard.model_validate(get_card_fields(rug))

@@ -1,10 +1,16 @@
-from sqlalchemy import func, select
+from slugify import slugify
+from sqlalchemy import any_, func, literal, select, update
 
 from kargha.catalog.models import Category, Rug
 from kargha.catalog.schemas import CategoryTile
 from kargha.core.database import db
+from kargha.core.errors import ConflictError, InvalidInputError
 from kargha.media.renditions import Rendition
 from kargha.media.urls import build_image_url
+
+
+def list_all_categories() -> list[Category]:
+    return list(db.session.scalars(select(Category).order_by(Category.sort_order, Category.id)))
 
 
 def list_category_tiles() -> list[CategoryTile]:
@@ -31,3 +37,30 @@ def list_category_tiles() -> list[CategoryTile]:
         )
         for category, rug_count, texture_key in rows
     ]
+
+
+def name_category(category: Category, name: str) -> None:
+    """Set the name, and the id of a new category. An id never changes."""
+    category_id = category.id or slugify(name)
+    if not category_id:
+        raise InvalidInputError({"name": "The name needs a letter or a digit."})
+    other_categories = [other for other in list_all_categories() if other is not category]
+    if any(
+        other.id == category_id or other.name.lower() == name.lower() for other in other_categories
+    ):
+        raise InvalidInputError({"name": "Another category has this name."})
+    category.id, category.name = category_id, name
+
+
+def delete_category(category: Category) -> None:
+    """Delete an unused category and the references to it. Does not commit."""
+    rug_count = db.session.scalar(
+        select(func.count()).where(literal(category.id) == any_(Rug.style_category_ids))
+    )
+    if rug_count:
+        raise ConflictError(
+            f"Move the {rug_count} rugs in {category.name} to another category first."
+        )
+    remaining_ids = func.array_remove(Category.related_category_ids, category.id)
+    db.session.execute(update(Category).values(related_category_ids=remaining_ids))
+    db.session.delete(category)

@@ -17,8 +17,6 @@ MAX_SLUG_LENGTH = 120
 MAX_NAME_LENGTH = 120
 MAX_DESCRIPTION_LENGTH = 5000
 MAX_SKU_LENGTH = 64
-MIN_SIDE_CM = 30
-MAX_SIDE_CM = 2000
 MAX_PRICE_CENTS = 100_000_00
 MAX_STOCK = 100_000
 MAX_LEAD_TIME_WEEKS = 156
@@ -69,7 +67,7 @@ def publish_rug(rug: Rug) -> None:
 
 
 def set_rug_image(rug: Rug, image: Image.Image) -> None:
-    """Store a new top-down image. Earlier files stay, since orders and cached pages link to them."""
+    """Store a new top-down image. Earlier files stay: orders and cached pages link to them."""
     _apply_body_box(rug, image, _find_opaque_box(image))
     rug.image_key = save_image(image)
 

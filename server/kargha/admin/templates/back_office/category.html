@@ -1,0 +1,18 @@
+{% extends 'back_office/page.html' %}
+{% from 'back_office/macros.html' import action_button, csrf_input, form_field %}
+{% block title %}{{ category.name or 'New category' }}{% endblock %}
+{% block breadcrumb %}<a class="overline" href="{{ url_for('.index') }}">Categories</a>{% endblock %}
+
+{% block actions %}
+  {% if request.view_args.category_id %}
+    {{ action_button('Delete', url_for('.delete', category_id=category.id), style='danger', confirm='Delete this category?') }}
+  {% endif %}
+{% endblock %}
+
+{% block content %}
+  <form class="card stack narrow" method="post" enctype="multipart/form-data" data-warn-unsaved>
+    {{ csrf_input() }}
+    {% for field in form %}{{ form_field(field) }}{% endfor %}
+    <div class="actions"><button class="button primary">Save category</button></div>
+  </form>
+{% endblock %}

@@ -1,0 +1,99 @@
+from flask import flash, redirect, url_for
+from flask.typing import ResponseReturnValue
+from flask_admin.base import BaseView, expose
+from flask_wtf.file import FileField
+from wtforms import SelectChoice, StringField
+from wtforms.validators import DataRequired, Length
+
+from kargha.admin.audit import compare_snapshots, record_action, take_snapshot
+from kargha.admin.forms.base import (
+    IMAGE_INPUT_ATTRIBUTES,
+    CheckboxListField,
+    StaffForm,
+    create_integer_field,
+    report_refusal,
+)
+from kargha.admin.views.base import GET_AND_POST, POST, get_or_404
+from kargha.catalog.categories import (
+    delete_category,
+    list_all_categories,
+    list_category_tiles,
+    name_category,
+)
+from kargha.catalog.models import Category
+from kargha.core.database import db
+from kargha.media.uploads import save_uploaded_image
+
+MAX_NAME_LENGTH = 40
+MAX_SORT_ORDER = 10_000
+
+
+class CategoryForm(StaffForm):
+    name = StringField("Name", [DataRequired(), Length(max=MAX_NAME_LENGTH)])
+    sort_order = create_integer_field(
+        "Position", 0, MAX_SORT_ORDER, description="Lower numbers come first on the Home screen."
+    )
+    related_category_ids = CheckboxListField(
+        "Related categories",
+        description="Offered after an empty search, and as a near style in the Studio.",
+    )
+    hero_image = FileField(
+        "Tile image",
+        description="Without one, the tile shows a rug from the category.",
+        render_kw=IMAGE_INPUT_ATTRIBUTES,
+    )
+
+
+class CategoriesView(BaseView):
+    @expose("/")
+    def index(self) -> ResponseReturnValue:
+        return self.render(
+            "back_office/categories.html",
+            categories={category.id: category for category in list_all_categories()},
+            tiles={tile.id: tile for tile in list_category_tiles()},
+        )
+
+    @expose("/add", GET_AND_POST)
+    def add_category(self) -> ResponseReturnValue:
+        return self._handle_form(Category(sort_order=len(list_all_categories())), "create")
+
+    @expose("/edit/<category_id>", GET_AND_POST)
+    def edit_category(self, category_id: str) -> ResponseReturnValue:
+        return self._handle_form(get_or_404(Category, category_id), "update")
+
+    @expose("/delete/<category_id>", POST)
+    def delete(self, category_id: str) -> ResponseReturnValue:
+        with report_refusal():
+            delete_category(get_or_404(Category, category_id))
+            record_action("delete", "category", category_id)
+            db.session.commit()
+            flash("Category deleted.")
+        return redirect(url_for(".index"))
+
+    def _handle_form(self, category: Category, action: str) -> ResponseReturnValue:
+        form = CategoryForm(obj=category)
+        form.related_category_ids.choices = [
+            SelectChoice(other.id, other.name)
+            for other in list_all_categories()
+            if other is not category
+        ]
+        if form.validate_on_submit():
+            with report_refusal(form):
+                _save_category(category, form, action)
+                flash(f"{category.name} saved.")
+                return redirect(url_for(".index"))
+        return self.render("back_office/category.html", category=category, form=form)
+
+
+def _save_category(category: Category, form: CategoryForm, action: str) -> None:
+    before = take_snapshot(category)
+    name_category(category, form.data["name"])
+    category.sort_order = form.data["sort_order"]
+    category.related_category_ids = form.data["related_category_ids"] or []
+    if form.hero_image.data:
+        category.hero_image_key = save_uploaded_image(form.hero_image.data.stream, "heroImage")
+    db.session.add(category)
+    record_action(
+        action, "category", category.id, compare_snapshots(before, take_snapshot(category))
+    )
+    db.session.commit()
