@@ -1,12 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { AccountScreen } from '@/screens/AccountScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
+import { SearchScreen } from '@/screens/SearchScreen';
 
 import { renderScreenLayout } from './screenOptions';
 import type { TabParamList } from './types';
 import { useTabScreenOptions } from './useTabScreenOptions';
-import { AccountScreen } from '@/screens/AccountScreen';
-import { WishlistScreen } from '@/screens/WishlistScreen';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -15,7 +15,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator screenLayout={renderScreenLayout} screenOptions={getScreenOptions}>
       <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Wishlist" component={WishlistScreen} />
+      <Tab.Screen name="Search" component={SearchScreen} />
       <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>
   );

@@ -2,6 +2,7 @@ import { QueryStatus } from '@reduxjs/toolkit/query';
 import { createTransform, persistReducer } from 'redux-persist';
 
 import { baseApi } from '@/services/api/baseApi';
+import { api } from '@/services/api/generatedApi';
 
 import { BASE_PERSIST_CONFIG, CATALOG_CACHE_KEY } from './persistence';
 
@@ -14,7 +15,20 @@ const WRITE_INTERVAL_MS = 500;
 /** Responses that Home needs; they are kept ahead of all others. */
 const STARTUP_ENDPOINTS = ['getHome', 'getShop'];
 /** Only public catalog responses belong here, never a customer's data. */
-const PERSISTED_ENDPOINTS = [...STARTUP_ENDPOINTS, 'listCategories', 'getRug', 'listSimilarRugs'];
+const PERSISTED_ENDPOINTS = [
+  ...STARTUP_ENDPOINTS,
+  'listCategories',
+  'getRug',
+  'listSimilarRugs',
+  'searchRugs',
+];
+
+// RTK Query would otherwise drop a response, and so its stored copy, 60 s after its screen closes.
+api.enhanceEndpoints({
+  endpoints: Object.fromEntries(
+    PERSISTED_ENDPOINTS.map((endpointName) => [endpointName, { keepUnusedDataFor: Infinity }]),
+  ),
+});
 
 type ApiState = ReturnType<typeof baseApi.reducer>;
 type Queries = ApiState['queries'];

@@ -7,6 +7,7 @@ import { checkoutSchema, checkoutSlice } from './checkoutSlice';
 import { floorMeasurementSlice } from './floorMeasurementSlice';
 import { persistSlice } from './persistence';
 import { preferencesSchema, preferencesSlice } from './preferencesSlice';
+import { recentSearchesSchema, recentSearchesSlice } from './recentSearchesSlice';
 import { sessionSlice } from './sessionSlice';
 import { viewedRugsSchema, viewedRugsSlice } from './viewedRugsSlice';
 import { wishlist } from './wishlistSlice';
@@ -18,6 +19,7 @@ export const rootReducer = combineReducers({
   checkout: persistSlice('checkout', checkoutSlice.reducer, checkoutSchema),
   floorMeasurement: floorMeasurementSlice.reducer,
   preferences: persistSlice('preferences', preferencesSlice.reducer, preferencesSchema),
+  recentSearches: persistSlice('recentSearches', recentSearchesSlice.reducer, recentSearchesSchema),
   session: sessionSlice.reducer,
   viewedRugs: persistSlice('viewedRugs', viewedRugsSlice.reducer, viewedRugsSchema),
   wishlist: persistSlice('wishlist', wishlist.reducer, wishlist.stateSchema),

@@ -1,20 +1,21 @@
-import { catalog } from './catalog';
-import { common } from './common';
-import { home } from './home';
-import { product } from './product';
-import { preview } from './preview';
-import { reel } from './reel';
-import { sharing } from './sharing';
-import { cart } from './cart';
-import { wishlist } from './wishlist';
 import { account } from './account';
 import { addresses } from './addresses';
+import { cart } from './cart';
+import { catalog } from './catalog';
+import { common } from './common';
 import { deletion } from './deletion';
 import { forms } from './forms';
 import { help } from './help';
+import { home } from './home';
 import { notifications } from './notifications';
-import { signIn } from './signIn';
 import { orders } from './orders';
+import { preview } from './preview';
+import { product } from './product';
+import { reel } from './reel';
+import { search } from './search';
+import { sharing } from './sharing';
+import { signIn } from './signIn';
+import { wishlist } from './wishlist';
 
 export const en = {
   cart,
@@ -25,6 +26,7 @@ export const en = {
   orders,
   preview,
   reel,
+  search,
   sharing,
   wishlist,
   account,

@@ -1,0 +1,35 @@
+import { t } from '@/i18n';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import {
+  recentSearchesCleared,
+  recentSearchesRestored,
+  recentSearchRemoved,
+  selectRecentSearches,
+} from '@/store/recentSearchesSlice';
+
+import { useToast } from './useToast';
+
+export function useRecentSearches() {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const queries = useAppSelector(selectRecentSearches);
+
+  const offerUndo = () =>
+    showToast({
+      message: t('search.recentRemoved'),
+      actionLabel: t('common.undo'),
+      onActionPress: () => dispatch(recentSearchesRestored(queries)),
+    });
+
+  return {
+    queries,
+    removeQuery(query: string) {
+      dispatch(recentSearchRemoved(query));
+      offerUndo();
+    },
+    clearQueries() {
+      dispatch(recentSearchesCleared());
+      offerUndo();
+    },
+  };
+}
