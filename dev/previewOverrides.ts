@@ -1,8 +1,11 @@
 import type { CameraPermissionStatus } from '../src/services/photos';
+import type { PushPermission } from '../src/services/push';
 
 /** Settings that a browser test gives the stand-ins before the preview loads. */
 export interface PreviewOverrides {
   apiUrl?: string;
+  mockUrl?: string;
+  pushPermissionAnswer?: PushPermission;
   ar?: 'unsupported' | 'noFloor';
   cameraPermission?: CameraPermissionStatus;
 }

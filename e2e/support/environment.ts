@@ -10,7 +10,7 @@ export const PREVIEW_URL = process.env.E2E_PREVIEW_URL ?? `http://localhost:${PO
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromiumPath(): string {
-  const pathDirectories = (process.env.PATH ?? '').split(path.delimiter);
+  const pathDirectories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const chromiumPath =
     process.env.CHROMIUM_PATH ??
     CHROMIUM_COMMANDS.flatMap((command) =>

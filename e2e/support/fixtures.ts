@@ -1,6 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-import { API_URL } from './environment';
+import { API_URL, MOCK_URL } from './environment';
 import { setPreviewOverrides } from './preview';
 
 /** The status bar and home bar of a recent iPhone, in points. */
@@ -14,7 +14,7 @@ export const test = baseTest.extend({
     await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
     const devTools = await context.newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
-    await setPreviewOverrides(page, { apiUrl: API_URL });
+    await setPreviewOverrides(page, { apiUrl: API_URL, mockUrl: MOCK_URL });
 
     await use(page);
 

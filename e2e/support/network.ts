@@ -23,3 +23,9 @@ export function failRequests(page: Page, pathPrefix = '/'): Promise<RestoreReque
 export function stallRequests(page: Page, pathPrefix = '/'): Promise<RestoreRequests> {
   return interceptRequests(page, pathPrefix, () => undefined);
 }
+
+/** Answers requests for exactly `path` with a prepared response. */
+export async function stubResponse(page: Page, path: string, json: unknown, status = 200) {
+  const headers = { 'Access-Control-Allow-Origin': '*' };
+  await page.route(`${API_URL}${path}`, (route) => route.fulfill({ status, json, headers }));
+}

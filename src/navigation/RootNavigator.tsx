@@ -1,29 +1,24 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { ProductScreen } from '@/screens/ProductScreen';
-import { MeasureFloorScreen } from '@/screens/MeasureFloorScreen';
-import { ReelScreen } from '@/screens/ReelScreen';
-import { RoomPreviewScreen } from '@/screens/RoomPreviewScreen';
-
-import { renderScreenLayout, SLIDE_UP } from './screenOptions';
-import { TabNavigator } from './TabNavigator';
-import type { RootStackParamList } from './types';
-import { SignInScreen } from '@/screens/SignInScreen';
-import { ProfileScreen } from '@/screens/ProfileScreen';
-import { NotificationSettingsScreen } from '@/screens/NotificationSettingsScreen';
 import { AddressesScreen } from '@/screens/AddressesScreen';
 import { AddressFormScreen } from '@/screens/AddressFormScreen';
-import { ShippingAndReturnsScreen } from '@/screens/ShippingAndReturnsScreen';
-import { PrivacyScreen } from '@/screens/PrivacyScreen';
 import { ContactScreen } from '@/screens/ContactScreen';
 import { DeleteAccountScreen } from '@/screens/DeleteAccountScreen';
 import { DeletionScheduledScreen } from '@/screens/DeletionScheduledScreen';
 import { KeepAccountScreen } from '@/screens/KeepAccountScreen';
-import { CartScreen } from '@/screens/CartScreen';
-import { OrderSuccessScreen } from '@/screens/OrderSuccessScreen';
-import { OrdersScreen } from '@/screens/OrdersScreen';
-import { OrderDetailScreen } from '@/screens/OrderDetailScreen';
-import { CompareScreen } from '@/screens/CompareScreen';
+import { MeasureFloorScreen } from '@/screens/MeasureFloorScreen';
+import { NotificationSettingsScreen } from '@/screens/NotificationSettingsScreen';
+import { PrivacyScreen } from '@/screens/PrivacyScreen';
+import { ProductScreen } from '@/screens/ProductScreen';
+import { ProfileScreen } from '@/screens/ProfileScreen';
+import { ReelScreen } from '@/screens/ReelScreen';
+import { RoomPreviewScreen } from '@/screens/RoomPreviewScreen';
+
+import { SignInScreen } from '@/screens/SignInScreen';
+import { renderScreenLayout, SLIDE_UP } from './screenOptions';
+import { TabNavigator } from './TabNavigator';
+import type { RootStackParamList } from './types';
+import { ShippingAndReturnsScreen } from '@/screens/ShippingAndReturnsScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -35,11 +30,6 @@ export function RootNavigator() {
       <Stack.Screen name="RoomPreview" component={RoomPreviewScreen} options={SLIDE_UP} />
       <Stack.Screen name="MeasureFloor" component={MeasureFloorScreen} options={SLIDE_UP} />
       <Stack.Screen name="Reel" component={ReelScreen} options={SLIDE_UP} />
-      <Stack.Screen name="Cart" component={CartScreen} />
-      <Stack.Screen name="OrderSuccess" component={OrderSuccessScreen} />
-      <Stack.Screen name="Orders" component={OrdersScreen} />
-      <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
-      <Stack.Screen name="Compare" component={CompareScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} options={SLIDE_UP} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />

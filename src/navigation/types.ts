@@ -26,6 +26,14 @@ export type RootStackParamList = {
   WriteReview: { orderLineId: string; rugId: string };
   Compare: { rugIds: string[] };
   SignIn: undefined;
+  Profile: undefined;
+  NotificationSettings: undefined;
+  ShippingAndReturns: undefined;
+  Privacy: undefined;
+  Contact: undefined;
+  DeleteAccount: undefined;
+  DeletionScheduled: { deletionScheduledAt: string; undeliveredOrderCount: number };
+  KeepAccount: { deletionScheduledAt: string };
   Addresses: undefined;
   AddressForm: { addressId?: string } | undefined;
 };

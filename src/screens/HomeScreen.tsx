@@ -1,7 +1,20 @@
-import { Screen } from '@/components/common/Screen';
-import { TabHeader } from '@/components/common/TabHeader';
-import { t } from '@/i18n';
+import { QueryBoundary } from '@/components/common/QueryBoundary';
+import { EmptyShop } from '@/components/home/EmptyShop';
+import { HomePage } from '@/components/home/HomePage';
+import { HomeSkeleton } from '@/components/home/HomeSkeleton';
+import { useHome } from '@/hooks/useHome';
 
 export function HomeScreen() {
-  return <Screen header={<TabHeader title={t('common.appName')} />} />;
+  const homeQuery = useHome();
+  return (
+    <QueryBoundary query={homeQuery} skeleton={<HomeSkeleton />}>
+      {(home) =>
+        home.hero ? (
+          <HomePage home={home} hero={home.hero} onRefresh={homeQuery.refetch} />
+        ) : (
+          <EmptyShop onRefresh={homeQuery.refetch} />
+        )
+      }
+    </QueryBoundary>
+  );
 }

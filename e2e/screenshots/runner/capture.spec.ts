@@ -21,7 +21,7 @@ const loadModule = createRequire(path.join(TOPICS_DIRECTORY, 'index'));
 
 async function waitForVisibleImages(page: Page): Promise<void> {
   await page.waitForFunction(() =>
-    [...document.images].every((image) => {
+    Array.from(document.images).every((image) => {
       const { top, left, bottom, right } = image.getBoundingClientRect();
       const isInViewport = bottom > 0 && right > 0 && top < innerHeight && left < innerWidth;
       return image.complete || !isInViewport;

@@ -1,11 +1,10 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createStyles, fontFamilies, radii, sizes, spacing, useTheme } from '@/theme';
 
-import { Icon } from './Icon';
+import { FieldError } from './FieldError';
 import { Text } from './Text';
 
 export interface TextFieldProps extends TextInputProps {
@@ -60,14 +59,7 @@ export function TextField({
         }}
         {...props}
       />
-      {error ? (
-        <View role="alert" style={styles.errorRow}>
-          <Icon icon={CircleAlert} size={14} color="error" />
-          <Text variant="caption" color="error" style={styles.errorText}>
-            {error}
-          </Text>
-        </View>
-      ) : null}
+      {error ? <FieldError message={error} /> : null}
       {hint && !error ? (
         <Text variant="caption" color="foregroundMuted">
           {hint}
@@ -96,6 +88,4 @@ const useStyles = createStyles(({ colors }) => ({
   multilineInput: { minHeight: 132, textAlignVertical: 'top' },
   focusedInput: { borderColor: colors.primary },
   invalidInput: { borderColor: colors.error },
-  errorRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  errorText: { flex: 1 },
 }));

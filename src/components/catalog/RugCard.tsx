@@ -1,0 +1,86 @@
+import Star from 'lucide-react-native/icons/star';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/common/Icon';
+import { PressableScale } from '@/components/common/PressableScale';
+import { Text } from '@/components/common/Text';
+import { WishlistButton } from '@/components/wishlist/WishlistButton';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useOpenRug } from '@/hooks/useOpenRug';
+import { t } from '@/i18n';
+import type { RugCard as RugCardData } from '@/services/api/generatedApi';
+import { spacing } from '@/theme';
+import { formatPrice } from '@/utils/money';
+import { formatCount, formatRating } from '@/utils/numbers';
+import { formatMaterials, formatReviewCount } from '@/utils/rugLabels';
+
+import { RugImage } from './RugImage';
+
+interface RugCardProps {
+  rug: RugCardData;
+  /** Replaces the materials and size count. */
+  subtitle?: string;
+  /** Replaces the "From" price. */
+  priceLabel?: string;
+  /** The size that Product opens on and that the heart saves. */
+  variantId?: string;
+}
+
+function describeRating({ ratingAvg, ratingCount }: RugCardData): string[] {
+  if (ratingCount === 0) return [];
+  const stars = t('common.starRating', { rating: formatRating(ratingAvg) });
+  return [stars, formatReviewCount(ratingCount)];
+}
+
+export const RugCard = memo(function RugCard({
+  rug,
+  subtitle = `${formatMaterials(rug.materials)} · ${t('catalog.sizeCount', { count: rug.variantCount })}`,
+  priceLabel = t('catalog.fromPrice', { price: formatPrice(rug.fromPriceCents) }),
+  variantId,
+}: RugCardProps) {
+  const openRug = useOpenRug();
+  const lineCount = useIsLargeText() ? 2 : 1;
+
+  return (
+    <View testID="rug-card">
+      <PressableScale
+        aria-label={[rug.name, subtitle, priceLabel, ...describeRating(rug)].join(', ')}
+        onPress={() => openRug(rug, variantId)}
+      >
+        <RugImage rug={rug} style={styles.image} />
+        <Text variant="heading" numberOfLines={2}>
+          {rug.name}
+        </Text>
+        <Text variant="caption" color="foregroundMuted" numberOfLines={lineCount}>
+          {subtitle}
+        </Text>
+        <View style={styles.footer}>
+          <Text variant="bodyStrong">{priceLabel}</Text>
+          {rug.ratingCount > 0 && (
+            <View style={styles.rating}>
+              <Icon icon={Star} size={12} color="warning" fill />
+              <Text variant="caption" color="foregroundMuted">
+                {formatRating(rug.ratingAvg)} ({formatCount(rug.ratingCount)})
+              </Text>
+            </View>
+          )}
+        </View>
+      </PressableScale>
+      <WishlistButton rug={rug} variantId={variantId} variant="card" style={styles.heart} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  image: { marginBottom: spacing.sm },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
+  rating: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  heart: { position: 'absolute', top: 0, right: 0 },
+});

@@ -1,0 +1,50 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, type ReactElement, type Ref } from 'react';
+import { View } from 'react-native';
+
+import { useScreenInsets } from '@/hooks/useScreenInsets';
+import type { RugCard as RugCardData } from '@/services/api/generatedApi';
+import { spacing } from '@/theme';
+
+import { cardLayout } from './cardLayout';
+import { RugCard } from './RugCard';
+
+interface RugGridProps<Rug> extends Omit<FlashListProps<Rug>, 'data' | 'renderItem'> {
+  rugs: readonly Rug[];
+  /** Keep its identity stable; a new function renders every mounted cell again. */
+  renderCard?: (rug: Rug) => ReactElement;
+  ref?: Ref<FlashListRef<Rug>>;
+}
+
+const renderDefaultCard = (rug: RugCardData) => <RugCard rug={rug} />;
+const getRugKey = (rug: RugCardData) => rug.id;
+
+/** A two-column recycling list that fills a non-scrollable Screen. */
+export function RugGrid<Rug extends RugCardData>({
+  rugs,
+  renderCard = renderDefaultCard,
+  ...listProps
+}: RugGridProps<Rug>) {
+  const { bottom } = useScreenInsets();
+  const renderItem = useCallback(
+    ({ item }: { item: Rug }) => <View style={cardLayout.gridCell}>{renderCard(item)}</View>,
+    [renderCard],
+  );
+
+  return (
+    <FlashList
+      data={rugs}
+      numColumns={2}
+      keyExtractor={getRugKey}
+      renderItem={renderItem}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      // New results start at the top, even when they contain a rug that was on screen.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ ...cardLayout.list, paddingBottom: bottom + spacing.lg }}
+      ListHeaderComponentStyle={cardLayout.gridInset}
+      ListFooterComponentStyle={cardLayout.gridInset}
+      {...listProps}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/common/Icon';
+import { PressableScale } from '@/components/common/PressableScale';
+import { Text } from '@/components/common/Text';
+import { t } from '@/i18n';
+import type { HomeHero as HomeHeroData } from '@/services/api/generatedApi';
+import { durationsMs, sizes, spacing, ThemeProvider, themes, withAlpha } from '@/theme';
+
+import { useHeroHeight } from './useHeroHeight';
+
+const shade = (alpha: number) => withAlpha(themes.dark.colors.background, alpha);
+const GRADIENT_COLORS = [shade(0.72), shade(0), shade(0), shade(0.74), shade(0.94)] as const;
+const GRADIENT_LOCATIONS = [0, 0.32, 0.48, 0.72, 1] as const;
+
+export function HomeHero({ hero }: { hero: HomeHeroData }) {
+  const navigation = useNavigation();
+  const minHeight = useHeroHeight();
+  const name = hero.rugName;
+
+  return (
+    <ThemeProvider scheme="dark">
+      <View style={[styles.hero, { minHeight }]}>
+        <Image
+          alt=""
+          source={hero.imageUrl}
+          placeholder={hero.imagePlaceholder ? { thumbhash: hero.imagePlaceholder } : undefined}
+          placeholderContentFit="cover"
+          contentFit="cover"
+          contentPosition="bottom"
+          priority="high"
+          transition={durationsMs.normal}
+          style={StyleSheet.absoluteFill}
+        />
+        <LinearGradient
+          colors={GRADIENT_COLORS}
+          locations={GRADIENT_LOCATIONS}
+          style={StyleSheet.absoluteFill}
+        />
+        <Text variant="overline">{t('home.heroOverline')}</Text>
+        <Text variant="display">{t('home.heroTitle')}</Text>
+        <PressableScale
+          aria-label={t('home.heroLink', { name })}
+          onPress={() => navigation.navigate('Product', { rugId: hero.rugId })}
+          style={styles.rugLink}
+        >
+          <Text variant="caption" style={styles.rugName}>
+            {hero.isVisualization ? t('home.heroVisualization', { name }) : name}
+          </Text>
+          <Icon icon={ChevronRight} size={14} />
+        </PressableScale>
+      </View>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.page,
+    backgroundColor: themes.dark.colors.imageBackground,
+  },
+  rugLink: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: spacing.xxs,
+    marginTop: -spacing.sm,
+  },
+  rugName: { flexShrink: 1 },
+});

@@ -1,0 +1,29 @@
+import { Text } from '@/components/common/Text';
+import { WishlistButton } from '@/components/wishlist/WishlistButton';
+
+import { GalleryActions } from './GalleryActions';
+import { PreviewActions } from './PreviewActions';
+import { ProductLayout } from './ProductLayout';
+import { ProductTitle } from './ProductTitle';
+import { PurchaseBar } from './PurchaseBar';
+import { RugFacts } from './RugFacts';
+import { SizeSelector } from './SizeSelector';
+import type { VariantSelection } from './types';
+
+export function ProductPage(selection: VariantSelection) {
+  const { rug, variant } = selection;
+  return (
+    <ProductLayout
+      rug={rug}
+      galleryActions={<GalleryActions rug={rug} variantId={variant.id} />}
+      headerAction={<WishlistButton rug={rug} variantId={variant.id} />}
+      bottomBar={<PurchaseBar rug={rug} variant={variant} />}
+    >
+      <ProductTitle rug={rug} />
+      <PreviewActions rugId={rug.id} variantId={variant.id} />
+      <SizeSelector {...selection} />
+      {rug.description ? <Text color="foregroundMuted">{rug.description}</Text> : null}
+      <RugFacts rug={rug} variant={variant} />
+    </ProductLayout>
+  );
+}

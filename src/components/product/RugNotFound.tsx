@@ -1,0 +1,20 @@
+import { EmptyState } from '@/components/common/EmptyState';
+import { Screen } from '@/components/common/Screen';
+import { StackHeader } from '@/components/common/StackHeader';
+import { useOpenTab } from '@/hooks/useOpenTab';
+import { t } from '@/i18n';
+
+export function RugNotFound() {
+  const openTab = useOpenTab();
+  return (
+    <Screen header={<StackHeader />}>
+      <EmptyState
+        illustration="rolledRug"
+        title={t('product.notFound.title')}
+        message={t('product.notFound.message')}
+        actionLabel={t('product.retired.browse')}
+        onActionPress={() => openTab('Search')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+export const home = {
+  heroOverline: 'Hand-knotted in India since 1979',
+  heroTitle: 'From their loom\nto your floor',
+  heroLink: 'View %{name}, the rug in this picture',
+  heroVisualization: '%{name} · Visualisation',
+  snapRoom: 'Snap your room',
+  findRug: 'Find my rug',
+  verifiedReviews: {
+    one: 'from 1 verified review',
+    other: 'from %{formattedCount} verified reviews',
+  },
+  categoriesTitle: 'Shop by style',
+  newRugsTitle: 'New from the loom',
+  topRatedTitle: 'Most loved',
+  recentTitle: 'Recently viewed',
+  clearRecent: 'Clear',
+  browseAll: 'Browse all %{rugCount}',
+  discountOverline: 'The more rooms, the better',
+  discountTitle: 'Save up to %{discountPct}%',
+  discountMessage: 'Taken off your whole cart. No code needed.',
+  tierDiscount: '%{discountPct}% off',
+  tierMinimum: 'from %{amount}',
+  emptyTitle: 'The looms are being strung',
+  emptyMessage: 'There are no rugs in the shop yet. Please look in again soon.',
+  refresh: 'Refresh',
+  story: {
+    overline: 'Our story',
+    title: 'The same weaving families since 1979',
+    message:
+      'Kargha is Hindi for loom. Every rug is knotted by hand, one knot at a time, by artisan families in India. We sell their work direct, with no middlemen between their loom and your floor.',
+  },
+};
