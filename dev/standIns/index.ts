@@ -1,4 +1,5 @@
 import { photoPicker } from '@/services/device/photoPicker';
+import { createOrderEvents } from '@/services/orderEvents';
 import type { Services } from '@/services/types';
 
 import { getPreviewOverrides } from '../previewOverrides';
@@ -6,11 +7,10 @@ import { ar } from './ar';
 import { cameraPermission } from './cameraPermission';
 import { checkoutBrowser } from './checkoutBrowser';
 import { gallery } from './gallery';
-import { screenshots } from './screenshots';
-import { sharing } from './sharing';
-import { createOrderEvents } from '@/services/orderEvents';
 import { push } from './push';
+import { screenshots } from './screenshots';
 import { secureStorage } from './secureStorage';
+import { sharing } from './sharing';
 
 const DEFAULT_API_URL = process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:8000';
 

@@ -7,14 +7,23 @@ export function createUniqueEmail(): string {
   return `shopper-${randomUUID().slice(0, 8)}@example.com`;
 }
 
-/** Waits for the newest sign-in code in the mock inbox. */
-export async function readSignInCode(page: Page, email: string): Promise<string> {
+/** Returns the sign-in codes in the mock inbox, newest first. */
+async function listSignInCodes(page: Page, email: string): Promise<string[]> {
+  const response = await page.request.get(`${MOCK_URL}/messages`, { params: { to: email } });
+  const messages: { subject: string }[] = await response.json();
+  return messages.flatMap(({ subject }) => subject.match(/^\d{6}\b/) ?? []);
+}
+
+/** Waits for a sign-in code other than `previousCode` to be the newest in the mock inbox. */
+export async function readSignInCode(
+  page: Page,
+  email: string,
+  previousCode?: string,
+): Promise<string> {
   let code = '';
   await expect(async () => {
-    const response = await page.request.get(`${MOCK_URL}/messages`, { params: { to: email } });
-    const messages: { body: string }[] = await response.json();
-    code = messages[0]?.body.match(/\b\d{6}\b/)?.[0] ?? '';
-    expect(code).not.toBe('');
+    [code] = await listSignInCodes(page, email);
+    expect(code).not.toBe(previousCode);
   }).toPass({ timeout: 30_000 });
   return code;
 }
@@ -22,10 +31,11 @@ export async function readSignInCode(page: Page, email: string): Promise<string>
 /** Completes the sign-in screen that is already open. */
 export async function submitSignIn(page: Page, email = createUniqueEmail()): Promise<string> {
   const emailField = page.getByRole('textbox', { name: /email/i });
+  const [previousCode] = await listSignInCodes(page, email);
   await emailField.fill(email);
   await emailField.press('Enter');
   const codeField = page.getByRole('textbox', { name: /code/i });
-  await codeField.fill(await readSignInCode(page, email));
+  await codeField.fill(await readSignInCode(page, email, previousCode));
   await expect(codeField).toBeHidden();
   return email;
 }

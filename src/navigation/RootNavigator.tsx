@@ -13,12 +13,13 @@ import { ProductScreen } from '@/screens/ProductScreen';
 import { ProfileScreen } from '@/screens/ProfileScreen';
 import { ReelScreen } from '@/screens/ReelScreen';
 import { RoomPreviewScreen } from '@/screens/RoomPreviewScreen';
-
+import { ShippingAndReturnsScreen } from '@/screens/ShippingAndReturnsScreen';
 import { SignInScreen } from '@/screens/SignInScreen';
+
 import { renderScreenLayout, SLIDE_UP } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
-import { ShippingAndReturnsScreen } from '@/screens/ShippingAndReturnsScreen';
+
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 

@@ -1,15 +1,15 @@
 import type { ArService } from './ar';
+import type { CheckoutBrowser } from './checkoutBrowser';
+import type { OrderEventsService } from './orderEvents';
 import type {
   CameraPermissionService,
   GalleryService,
   PhotoPickerService,
   ScreenshotService,
 } from './photos';
-import type { SharingService } from './sharing';
-import type { CheckoutBrowser } from './checkoutBrowser';
-import type { OrderEventsService } from './orderEvents';
 import type { PushService } from './push';
 import type { SecureStorageService } from './secureStorage';
+import type { SharingService } from './sharing';
 
 /** Everything that the app takes from its surroundings. The entry point supplies it. */
 export interface Services {

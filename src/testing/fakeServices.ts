@@ -1,16 +1,17 @@
 import type { Services } from '@/services/types';
+
 import { createFakeAr } from './fakes/ar';
+import { createFakeCheckoutBrowser } from './fakes/checkoutBrowser';
+import { createFakeOrderEvents } from './fakes/orderEvents';
 import {
   createFakeCameraPermission,
   createFakeGallery,
   createFakePhotoPicker,
   createFakeScreenshots,
 } from './fakes/photos';
-import { createFakeSharing } from './fakes/sharing';
-import { createFakeCheckoutBrowser } from './fakes/checkoutBrowser';
-import { createFakeOrderEvents } from './fakes/orderEvents';
 import { createFakePush } from './fakes/push';
 import { createFakeSecureStorage } from './fakes/secureStorage';
+import { createFakeSharing } from './fakes/sharing';
 
 export function createFakeServices(overrides: Partial<Services> = {}): Services {
   return {

@@ -1,0 +1,151 @@
+import type { Page } from '@playwright/test';
+
+import { submitAddressForm } from '../support/addresses';
+import { failRequests, stallRequests } from '../support/network';
+import { setPreviewOverrides } from '../support/preview';
+import type { ScreenState } from '../support/screenState';
+import { createUniqueEmail, signIn } from '../support/signIn';
+
+const pressButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name }).last().click();
+const waitForText = (page: Page, text: string) => page.getByText(text).last().waitFor();
+
+async function openPage(page: Page, path: string, text: string): Promise<void> {
+  await page.goto(path);
+  await waitForText(page, text);
+}
+
+async function openPrivatePage(page: Page, path: string, text: string): Promise<void> {
+  await signIn(page);
+  await openPage(page, path, text);
+}
+
+async function openCodeStep(page: Page): Promise<void> {
+  await page.goto('/sign-in');
+  await page.getByRole('textbox', { name: 'Email' }).fill(createUniqueEmail());
+  await pressButton(page, 'Send code');
+  await waitForText(page, 'Check your email');
+}
+
+async function requestDeletion(page: Page): Promise<string> {
+  const email = await signIn(page);
+  await page.goto('/account/deletion');
+  await pressButton(page, 'Request Data Deletion');
+  await pressButton(page, 'Delete my account');
+  await waitForText(page, 'Deletion is scheduled');
+  return email;
+}
+
+export const states: ScreenState[] = [
+  { name: 'guest', open: (page) => openPage(page, '/account', 'Follow your rug') },
+  {
+    name: 'signed-in',
+    async open(page) {
+      await openPrivatePage(page, '/account', 'Add your name');
+      await pressButton(page, /^Edit profile/);
+      await page.getByRole('textbox', { name: 'Name' }).fill('Maya Thornton');
+      await pressButton(page, 'Save');
+      await page.getByText('Profile saved').waitFor({ state: 'visible' });
+      await page.getByText('Profile saved').waitFor({ state: 'hidden' });
+    },
+  },
+  {
+    name: 'sign-out',
+    async open(page) {
+      await openPrivatePage(page, '/account', 'Add your name');
+      await pressButton(page, 'Sign out');
+      await waitForText(page, 'Sign out?');
+    },
+  },
+  { name: 'sign-in-email', open: (page) => openPage(page, '/sign-in', 'Sign in to Kargha') },
+  {
+    name: 'sign-in-code',
+    async open(page) {
+      await openCodeStep(page);
+      await page.getByRole('textbox', { name: 'Six-digit code' }).fill('042');
+    },
+  },
+  {
+    name: 'sign-in-wrong-code',
+    async open(page) {
+      await openCodeStep(page);
+      await page.getByRole('textbox', { name: 'Six-digit code' }).fill('123456');
+      await waitForText(page, 'Try again');
+    },
+  },
+  { name: 'profile', open: (page) => openPrivatePage(page, '/account/profile', 'Customer since') },
+  {
+    name: 'notifications',
+    open: (page) => openPrivatePage(page, '/account/notifications', 'Push notifications'),
+  },
+  {
+    name: 'notifications-denied',
+    async open(page) {
+      await setPreviewOverrides(page, { pushPermissionAnswer: 'denied' });
+      await openPrivatePage(page, '/account/notifications', 'Push notifications');
+      await page.getByRole('switch', { name: 'Push notifications' }).click();
+      await waitForText(page, 'Open Settings');
+    },
+  },
+  { name: 'addresses-guest', open: (page) => openPage(page, '/addresses', 'Sign in to continue') },
+  { name: 'addresses-empty', open: (page) => openPrivatePage(page, '/addresses', 'No addresses') },
+  {
+    name: 'addresses-loading',
+    async open(page) {
+      await stallRequests(page, '/addresses');
+      await openPrivatePage(page, '/addresses', 'Addresses');
+    },
+  },
+  {
+    name: 'addresses-retry',
+    async open(page) {
+      await failRequests(page, '/addresses');
+      await openPrivatePage(page, '/addresses', 'Retry');
+    },
+  },
+  {
+    name: 'addresses',
+    async open(page) {
+      await openPrivatePage(page, '/addresses', 'No addresses');
+      await pressButton(page, 'Add an address');
+      await submitAddressForm(page);
+      await pressButton(page, 'Add an address');
+      await submitAddressForm(page, {
+        'Full name': 'Margaret Featherstonehaugh-Thornton',
+        'Street address': '48 Hemlock Street',
+        City: 'Cannon Beach',
+        'ZIP code': '97110',
+      });
+      await waitForText(page, 'Make default');
+    },
+  },
+  { name: 'address-form', open: (page) => openPrivatePage(page, '/addresses/edit', 'Full name') },
+  {
+    name: 'address-form-errors',
+    async open(page) {
+      await openPrivatePage(page, '/addresses/edit', 'Full name');
+      await pressButton(page, 'Save address');
+      await waitForText(page, 'Enter the city');
+    },
+  },
+  {
+    name: 'address-form-country',
+    async open(page) {
+      await openPrivatePage(page, '/addresses/edit', 'Full name');
+      await pressButton(page, /^Country/);
+      await waitForText(page, 'Australia');
+    },
+  },
+  { name: 'shipping', open: (page) => openPage(page, '/help/shipping', 'Time on the way') },
+  { name: 'privacy', open: (page) => openPage(page, '/help/privacy', 'Your room stays yours') },
+  { name: 'contact', open: (page) => openPage(page, '/help/contact', 'We’re glad to help') },
+  { name: 'deletion', open: (page) => openPrivatePage(page, '/account/deletion', 'What we keep') },
+  { name: 'deletion-scheduled', open: requestDeletion },
+  {
+    name: 'deletion-pending',
+    async open(page) {
+      await signIn(page, await requestDeletion(page));
+      await waitForText(page, 'Keep your account?');
+    },
+  },
+];

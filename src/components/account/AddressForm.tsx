@@ -1,0 +1,25 @@
+import { FormikProvider } from 'formik';
+
+import { FormScreen } from '@/components/common/FormScreen';
+import { useAddressForm } from '@/hooks/useAddressForm';
+import { t } from '@/i18n';
+import type { AddressRules, SavedAddress } from '@/services/api/generatedApi';
+
+import { AddressFields } from './AddressFields';
+
+interface AddressFormProps {
+  title: string;
+  rules: AddressRules;
+  address?: SavedAddress;
+}
+
+export function AddressForm({ title, rules, address }: AddressFormProps) {
+  const form = useAddressForm(rules, address);
+  return (
+    <FormikProvider value={form}>
+      <FormScreen title={title} submitLabel={t('addresses.form.submit')}>
+        <AddressFields rules={rules} />
+      </FormScreen>
+    </FormikProvider>
+  );
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Notice } from '@/components/common/Notice';
+import { Screen } from '@/components/common/Screen';
+import { StackHeader } from '@/components/common/StackHeader';
+import { useAddressRules } from '@/hooks/useAddressRules';
+import { t } from '@/i18n';
+import type { SavedAddress } from '@/services/api/generatedApi';
+
+import { AddressCard } from './AddressCard';
+
+export function AddressList({ addresses }: { addresses: SavedAddress[] }) {
+  const navigation = useNavigation();
+  const maxCount = useAddressRules().data?.maxAddressCount ?? Infinity;
+  const addAddress = () => navigation.navigate('AddressForm');
+  const header = <StackHeader title={t('addresses.title')} />;
+
+  if (addresses.length === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          illustration="rolledRug"
+          title={t('addresses.emptyTitle')}
+          message={t('addresses.emptyMessage')}
+          actionLabel={t('addresses.add')}
+          onActionPress={addAddress}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      header={header}
+      bottomBar={
+        addresses.length < maxCount ? (
+          <Button icon={Plus} label={t('addresses.add')} onPress={addAddress} />
+        ) : (
+          <Notice message={t('addresses.limitReached', { max: maxCount })} />
+        )
+      }
+    >
+      {addresses.map((address) => (
+        <AddressCard key={address.id} address={address} />
+      ))}
+    </Screen>
+  );
+}

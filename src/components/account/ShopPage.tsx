@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { QueryBoundary } from '@/components/common/QueryBoundary';
+import { Screen } from '@/components/common/Screen';
+import { StackHeader } from '@/components/common/StackHeader';
+import { useShop } from '@/hooks/useShop';
+import type { Shop } from '@/services/api/generatedApi';
+
+import { CardListSkeleton } from './CardListSkeleton';
+
+interface ShopPageProps {
+  title: string;
+  children: (shop: Shop) => ReactNode;
+}
+
+/** A help page whose content comes from the settings that staff edit. */
+export function ShopPage({ title, children }: ShopPageProps) {
+  const shopQuery = useShop();
+  return (
+    <QueryBoundary
+      query={shopQuery}
+      skeleton={<CardListSkeleton title={title} heights={[200, 120]} />}
+    >
+      {(shop) => <Screen header={<StackHeader title={title} />}>{children(shop)}</Screen>}
+    </QueryBoundary>
+  );
+}

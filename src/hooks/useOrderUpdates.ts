@@ -1,0 +1,23 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { api } from '@/services/api/generatedApi';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectToken } from '@/store/sessionSlice';
+
+import { useIsAppActive } from './useIsAppActive';
+import { useServices } from './useServices';
+
+/** Refetches the customer's orders as they change, for as long as the calling screen is visible. */
+export function useOrderUpdates(): void {
+  const { orderEvents } = useServices();
+  const dispatch = useAppDispatch();
+  const token = useAppSelector(selectToken);
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
+
+  useEffect(() => {
+    if (!token || !isFocused || !isAppActive) return;
+    return orderEvents.subscribe(token, () => dispatch(api.util.invalidateTags(['orders'])));
+  }, [orderEvents, dispatch, token, isFocused, isAppActive]);
+}

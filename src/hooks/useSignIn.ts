@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+
+import { t } from '@/i18n';
+import type { RootStackScreenProps } from '@/navigation/types';
+import {
+  getErrorMessage,
+  getErrorStatus,
+  isConnectionError,
+  type RequestError,
+} from '@/services/api/errors';
+import {
+  useRequestSignInCodeMutation,
+  useVerifySignInCodeMutation,
+} from '@/services/api/generatedApi';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectExpiredUser } from '@/store/sessionSlice';
+import { startSession } from '@/store/sessionThunks';
+
+import { announce } from './useAnnouncement';
+import { useGoBack } from './useGoBack';
+import { useSubmitRequest } from './useSubmitRequest';
+
+export interface SignInProblem {
+  kind: 'invalidEmail' | 'invalidCode' | 'other';
+  message: string;
+}
+
+function toProblem(error: RequestError): SignInProblem | null {
+  if (isConnectionError(error)) return null;
+  switch (getErrorStatus(error)) {
+    case 401:
+      return { kind: 'invalidCode', message: t('signIn.codeRefusedMessage') };
+    case 422:
+      return { kind: 'invalidEmail', message: t('signIn.emailInvalid') };
+    case 429:
+      return { kind: 'other', message: t('signIn.rateLimited') };
+    default:
+      return { kind: 'other', message: getErrorMessage(error) };
+  }
+}
+
+/** The two steps of signing in. On success the screen closes itself. */
+export function useSignIn() {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation<RootStackScreenProps<'SignIn'>['navigation']>();
+  const goBack = useGoBack();
+  const submitRequest = useSubmitRequest();
+  const [requestSignInCode, { isLoading: isSendingCode }] = useRequestSignInCodeMutation();
+  const [verifySignInCode, { isLoading: isVerifying }] = useVerifySignInCodeMutation();
+  const expiredUser = useAppSelector(selectExpiredUser);
+  const [email, setEmail] = useState(expiredUser?.email ?? '');
+  const [step, setStep] = useState<'email' | 'code'>('email');
+  const [problem, setProblem] = useState<SignInProblem | null>(null);
+  // A second request would replace the code, and a second guess would find it used.
+  const isPendingRef = useRef(false);
+
+  async function submitOnce<Data>(
+    sendRequest: () => PromiseLike<{ data?: Data; error?: RequestError }>,
+  ) {
+    if (isPendingRef.current) return null;
+    isPendingRef.current = true;
+    setProblem(null);
+    const result = await submitRequest(sendRequest);
+    isPendingRef.current = false;
+    if (result.error) setProblem(toProblem(result.error));
+    return result.error ? null : result;
+  }
+
+  /** Resolves with whether a code was sent. */
+  async function sendCode(recipient: string): Promise<boolean> {
+    const signInCodeRequest = { email: recipient };
+    if (!(await submitOnce(() => requestSignInCode({ signInCodeRequest })))) return false;
+    setEmail(recipient);
+    setStep('code');
+    return true;
+  }
+
+  async function verifyCode(code: string): Promise<void> {
+    const result = await submitOnce(() => verifySignInCode({ signInRequest: { email, code } }));
+    if (!result?.data) return;
+    const { deletionScheduledAt, email: accountEmail } = result.data.user;
+    dispatch(startSession(result.data));
+    announce(t('signIn.success', { email: accountEmail }));
+    // The shopper may have left while the request was pending.
+    if (!navigation.isFocused()) return;
+    if (deletionScheduledAt) navigation.replace('KeepAccount', { deletionScheduledAt });
+    else goBack();
+  }
+
+  function changeEmail(): void {
+    setProblem(null);
+    setStep('email');
+  }
+
+  return {
+    step,
+    email,
+    problem,
+    hasSessionExpired: expiredUser !== null,
+    isSendingCode,
+    isVerifying,
+    sendCode,
+    verifyCode,
+    changeEmail,
+    clearProblem: () => setProblem(null),
+  };
+}
+
+export type SignInFlow = ReturnType<typeof useSignIn>;

@@ -1,0 +1,28 @@
+export const account = {
+  title: 'Account',
+  guestTitle: 'Follow your rug from the loom',
+  guestMessage: 'Sign in to track orders, keep your wishlist and check out faster.',
+  addName: 'Add your name',
+  editProfile: 'Edit profile, %{name}, %{email}',
+  orders: 'Orders',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'Your cart, wishlist and orders stay in your account and leave this phone.',
+  signedOut: 'You’re signed out',
+  sections: {
+    shopping: 'Your shopping',
+    units: 'Rug sizes',
+    theme: 'Appearance',
+    help: 'Help',
+  },
+  units: { imperial: 'Feet and inches', metric: 'Centimetres' },
+  theme: { system: 'System', light: 'Light', dark: 'Dark' },
+  profile: {
+    title: 'Profile',
+    nameLabel: 'Name',
+    nameHint: 'Your reviews show your first name and last initial.',
+    emailLabel: 'Email',
+    memberSince: 'Customer since',
+    saved: 'Profile saved',
+  },
+};

@@ -1,0 +1,10 @@
+export const forms = {
+  tooLong: 'Use at most %{max} characters',
+  choose: 'Choose',
+  search: 'Search',
+  noOptions: 'Nothing matches “%{query}”',
+  discardTitle: 'Discard your changes?',
+  discardMessage: 'What you’ve typed here hasn’t been saved.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+};

@@ -1,0 +1,20 @@
+export const notifications = {
+  title: 'Notifications',
+  channelName: 'Order updates',
+  introduction: 'We only write about your orders, never to advertise.',
+  pushTitle: 'Push notifications',
+  pushSubtitle: 'At each stage, from the loom to your door',
+  emailTitle: 'Email',
+  emailSubtitle: 'When your payment arrives and when your rug ships',
+  emailNote: 'Sign-in codes and messages about your account always go to %{email}.',
+  deniedTitle: 'Notifications are off for Kargha',
+  deniedMessage: 'Allow them in your phone’s settings to get order updates here.',
+  openSettings: 'Open Settings',
+  prompt: {
+    title: 'Follow it from the loom',
+    message: 'We’ll tell you when your order reaches each stage, and nothing else.',
+    accept: 'Notify me',
+    decline: 'Not now',
+    accepted: 'We’ll let you know at each stage.',
+  },
+};

@@ -1,0 +1,23 @@
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Notice } from '@/components/common/Notice';
+import { Screen } from '@/components/common/Screen';
+import { useGoBack } from '@/hooks/useGoBack';
+import { t } from '@/i18n';
+import type { RootStackScreenProps } from '@/navigation/types';
+import { formatDate } from '@/utils/dates';
+
+export function DeletionScheduledScreen({ route }: RootStackScreenProps<'DeletionScheduled'>) {
+  const goBack = useGoBack();
+  const { deletionScheduledAt, undeliveredOrderCount: count } = route.params;
+  return (
+    <Screen bottomBar={<Button label={t('common.done')} onPress={goBack} />}>
+      <EmptyState
+        illustration="rolledRug"
+        title={t('deletion.scheduledTitle')}
+        message={t('deletion.scheduledMessage', { date: formatDate(deletionScheduledAt) })}
+      />
+      {count > 0 && <Notice message={t('deletion.undeliveredOrders', { count })} />}
+    </Screen>
+  );
+}

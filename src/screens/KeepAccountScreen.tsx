@@ -1,0 +1,49 @@
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Screen } from '@/components/common/Screen';
+import { useCancelDeletion } from '@/hooks/useAccountDeletion';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useSignOut } from '@/hooks/useSignOut';
+import { t } from '@/i18n';
+import type { RootStackScreenProps } from '@/navigation/types';
+import { formatDate } from '@/utils/dates';
+
+/** Follows a sign-in to an account whose deletion is scheduled. */
+export function KeepAccountScreen({ route }: RootStackScreenProps<'KeepAccount'>) {
+  const goBack = useGoBack();
+  const { cancelDeletion, isCancelling } = useCancelDeletion();
+  const { signOut, isSigningOut } = useSignOut();
+  const date = formatDate(route.params.deletionScheduledAt);
+
+  async function closeAfter(submitChoice: () => Promise<boolean>): Promise<void> {
+    if (await submitChoice()) goBack();
+  }
+
+  return (
+    <Screen
+      bottomBar={
+        <>
+          <Button
+            label={t('deletion.keep')}
+            loading={isCancelling}
+            disabled={isSigningOut}
+            onPress={() => closeAfter(cancelDeletion)}
+          />
+          <Button
+            variant="ghost"
+            label={t('deletion.continue')}
+            loading={isSigningOut}
+            disabled={isCancelling}
+            onPress={() => closeAfter(signOut)}
+          />
+        </>
+      }
+    >
+      <EmptyState
+        illustration="loom"
+        title={t('deletion.pendingTitle')}
+        message={t('deletion.pendingMessage', { date })}
+      />
+    </Screen>
+  );
+}

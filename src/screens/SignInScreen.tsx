@@ -1,0 +1,8 @@
+import { SignInCodeStep } from '@/components/account/SignInCodeStep';
+import { SignInEmailStep } from '@/components/account/SignInEmailStep';
+import { useSignIn } from '@/hooks/useSignIn';
+
+export function SignInScreen() {
+  const flow = useSignIn();
+  return flow.step === 'email' ? <SignInEmailStep flow={flow} /> : <SignInCodeStep flow={flow} />;
+}
