@@ -88,7 +88,7 @@ class RugForm(StaffForm):
     )
     color_family_override = SelectField(
         "Colour family",
-        choices=[SelectChoice("", "As measured from the image"), *build_choices(ColorFamily)],
+        choices=[SelectChoice("", "As measured"), *build_choices(ColorFamily)],
     )
     variants = FieldList(FormField(VariantForm), max_entries=MAX_VARIANT_COUNT)
 
