@@ -49,7 +49,9 @@ def quote_lines(qty_by_variant_id: Mapping[int, int]) -> list[CartLine]:
     ]
 
 
-def _build_line(row: Row[Any], qty: int, added_at: datetime, reserved_qty: int) -> CartLine:
+def _build_line(
+    row: Row[*tuple[Any, ...]], qty: int, added_at: datetime, reserved_qty: int
+) -> CartLine:
     variant: RugVariant = row.RugVariant
     return CartLine(
         variant_id=variant.id,

@@ -56,7 +56,9 @@ def quote_rugs(variant_id_by_rug_id: Mapping[int, int | None]) -> list[SavedRug]
     ]
 
 
-def _build_saved_rug(row: Row[Any], variant: RugVariant | None, added_at: datetime) -> SavedRug:
+def _build_saved_rug(
+    row: Row[*tuple[Any, ...]], variant: RugVariant | None, added_at: datetime
+) -> SavedRug:
     return SavedRug(
         rug=build_rug_card(row),
         variant=Variant.model_validate(variant) if variant else None,

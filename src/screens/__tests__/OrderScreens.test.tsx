@@ -1,0 +1,162 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { Linking } from 'react-native';
+
+import type { OrderDetail } from '@/services/api/generatedApi';
+import type { Services } from '@/services/types';
+import { buildSignInAction } from '@/testing/cartBuilders';
+import { buildShop } from '@/testing/catalogBuilders';
+import { createFakeOrderEvents } from '@/testing/fakes/orderEvents';
+import { mockApi } from '@/testing/mockApi';
+import { buildOrder, buildOrderEvent, CHECKOUT_URL } from '@/testing/orderBuilders';
+import { renderScreen } from '@/testing/render';
+
+import { OrderDetailScreen } from '../OrderDetailScreen';
+import { OrdersScreen } from '../OrdersScreen';
+import { OrderSuccessScreen } from '../OrderSuccessScreen';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
+const TRACKING_URL = 'https://carrier.example.com/4820193765';
+const SHIPPED_ORDER = buildOrder(['paid', 'shipped'], {
+  carrier: 'DHL Express',
+  trackingNumber: '4820193765',
+  trackingUrl: TRACKING_URL,
+});
+const SCREEN_OPTIONS = { params: { orderId: '7' }, actions: [buildSignInAction()] };
+
+const pressButton = async (name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole('button', { name }));
+const mockOrder = (order: OrderDetail) => mockApi.onGet('/orders/7').reply(200, order);
+
+function renderOrder(order: OrderDetail, services: Partial<Services> = {}) {
+  mockOrder(order);
+  return renderScreen('OrderDetail', OrderDetailScreen, { ...SCREEN_OPTIONS, services });
+}
+
+beforeEach(() => {
+  mockApi.onGet('/shop').reply(200, buildShop());
+  jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+});
+
+describe('OrderDetailScreen', () => {
+  it('shows the delivery estimate of an open order', async () => {
+    await renderOrder(SHIPPED_ORDER);
+
+    expect(await screen.findByText('Arrives Mar 14 – Mar 18')).toBeOnTheScreen();
+  });
+
+  it('shows the note and the photo of an event', async () => {
+    const details = { note: 'The warp is set.', photoUrl: 'https://api.kargha.test/loom.jpg' };
+    await renderOrder(buildOrder(['weaving'], { events: [buildOrderEvent('weaving', details)] }));
+
+    await screen.findByText('The warp is set.');
+    expect(screen.getByLabelText('Photo from the workshop: On the loom')).toBeOnTheScreen();
+  });
+
+  it('includes shipping and tax in the total', async () => {
+    await renderOrder(buildOrder(['paid'], { shippingCents: 2_500, taxCents: 1_090 }));
+
+    expect(await screen.findByText('$530.00')).toBeOnTheScreen();
+  });
+
+  it('copies the tracking number', async () => {
+    await renderOrder(SHIPPED_ORDER);
+
+    await pressButton(/^Copy/);
+
+    await screen.findByText('Tracking number copied');
+    expect(setStringAsync).toHaveBeenCalledWith('4820193765');
+  });
+
+  it('opens the carrier’s page', async () => {
+    await renderOrder(SHIPPED_ORDER);
+
+    await pressButton('Track with DHL Express');
+
+    expect(Linking.openURL).toHaveBeenLastCalledWith(TRACKING_URL);
+  });
+
+  it('puts the order number in the subject of a message to the shop', async () => {
+    await renderOrder(SHIPPED_ORDER);
+
+    await pressButton(/Ask about this order/);
+
+    expect(Linking.openURL).toHaveBeenLastCalledWith(
+      'mailto:care@example.com?subject=Order%20K-10007',
+    );
+  });
+
+  it('resumes a pending payment', async () => {
+    const { services } = await renderOrder(buildOrder());
+
+    await pressButton('Resume payment');
+
+    await waitFor(() => expect(services.checkoutBrowser.open).toHaveBeenCalledWith(CHECKOUT_URL));
+  });
+
+  it('updates on a socket event', async () => {
+    const orderEvents = createFakeOrderEvents();
+    await renderOrder(buildOrder(['paid']), { orderEvents });
+    await screen.findByText('We have your order');
+    mockOrder(SHIPPED_ORDER);
+
+    await act(async () => orderEvents.emitChange());
+
+    expect(await screen.findByText('On its way to you')).toBeOnTheScreen();
+  });
+
+  it('asks a guest to sign in', async () => {
+    await renderScreen('OrderDetail', OrderDetailScreen, { params: { orderId: '7' } });
+
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+});
+
+describe('OrderSuccessScreen', () => {
+  it('leads to the order', async () => {
+    mockOrder(buildOrder(['paid']));
+    const { navigationRef } = await renderScreen(
+      'OrderSuccess',
+      OrderSuccessScreen,
+      SCREEN_OPTIONS,
+    );
+
+    await pressButton('View order');
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'OrderDetail',
+      params: { orderId: '7' },
+    });
+  });
+
+  it('does not confirm an unpaid order', async () => {
+    mockOrder(buildOrder());
+    await renderScreen('OrderSuccess', OrderSuccessScreen, SCREEN_OPTIONS);
+
+    expect(await screen.findByText('Waiting for payment')).toBeOnTheScreen();
+  });
+});
+
+describe('OrdersScreen', () => {
+  const renderOrders = () =>
+    renderScreen('Orders', OrdersScreen, { actions: [buildSignInAction()] });
+
+  it('invites a customer without orders to browse', async () => {
+    mockApi.onGet('/orders').reply(200, { items: [], totalCount: 0, nextCursor: null });
+    await renderOrders();
+
+    expect(await screen.findByText('No orders yet')).toBeOnTheScreen();
+  });
+
+  it('loads the next page at the end of the list', async () => {
+    const olderOrder = buildOrder(['paid', 'delivered'], { id: '6' });
+    mockApi.onGet('/orders').reply(({ params }) => {
+      const items = params.cursor ? [olderOrder] : [SHIPPED_ORDER];
+      return [200, { items, totalCount: 2, nextCursor: params.cursor ? null : '1' }];
+    });
+    await renderOrders();
+
+    expect(await screen.findByText('Delivered')).toBeOnTheScreen();
+  });
+});
