@@ -2,6 +2,7 @@
 
 from datetime import date
 
+from kargha.core.money import format_dollars
 from kargha.notifications.content import EmailAction, EmailContent, OrderNotification
 from kargha.orders.carriers import build_tracking_url
 from kargha.orders.enums import OrderEventKind, OrderStatus
@@ -48,11 +49,6 @@ def describe_line(rug_name: str, width_cm: int, length_cm: int) -> str:
     return f"{rug_name}, {width_cm} × {length_cm} cm"
 
 
-def format_money(amount_cents: int) -> str:
-    dollars, cents = divmod(amount_cents, 100)
-    return f"${dollars:,}.{cents:02}"
-
-
 def _describe_event(order: Order, event: OrderEvent) -> tuple[str, str]:
     title, template = KIND_TEXTS.get(event.kind) or STATUS_TEXTS[event.status]
     body = template.format(
@@ -62,7 +58,7 @@ def _describe_event(order: Order, event: OrderEvent) -> tuple[str, str]:
         tracking_number=order.tracking_number,
     )
     if event.refund_cents is not None:
-        body += f" {format_money(event.refund_cents)} is on its way back to you."
+        body += f" {format_dollars(event.refund_cents)} is on its way back to you."
     return title, body
 
 
@@ -86,17 +82,19 @@ def _build_receipt(order: Order) -> list[tuple[str, str]]:
     rows = [
         (
             f"{describe_line(line.rug_name, line.width_cm, line.length_cm)} (qty {line.qty})",
-            format_money(line.unit_price_cents * line.qty),
+            format_dollars(line.unit_price_cents * line.qty),
         )
         for line in order.lines
     ]
     if order.discount_cents:
-        rows.append((f"Discount, {order.discount_pct}%", f"−{format_money(order.discount_cents)}"))
+        rows.append(
+            (f"Discount, {order.discount_pct}%", f"−{format_dollars(order.discount_cents)}")
+        )
     return [
         *rows,
-        ("Shipping", format_money(order.shipping_cents) if order.shipping_cents else "Free"),
-        ("Tax", format_money(order.tax_cents)),
-        ("Paid", format_money(order.received_cents)),
+        ("Shipping", format_dollars(order.shipping_cents) if order.shipping_cents else "Free"),
+        ("Tax", format_dollars(order.tax_cents)),
+        ("Paid", format_dollars(order.received_cents)),
     ]
 
 

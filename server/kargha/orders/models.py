@@ -90,7 +90,7 @@ class Order(Base):
     refund_note: Mapped[str | None]
 
     carrier: Mapped[str | None]
-    tracking_number: Mapped[str | None]
+    tracking_number: Mapped[str | None] = mapped_column(index=True)
     estimated_delivery_from: Mapped[date]
     estimated_delivery_to: Mapped[date]
     created_at: Mapped[CreatedAt]

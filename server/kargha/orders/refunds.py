@@ -10,9 +10,9 @@ from kargha.accounts.audit import record_audit_entry
 from kargha.accounts.models import User
 from kargha.core.database import db
 from kargha.core.errors import ConflictError, InvalidInputError, UnavailableError
+from kargha.core.money import format_dollars
 from kargha.orders.enums import UNSHIPPED_STATUSES, CancellationReason, OrderFlag, OrderStatus
 from kargha.orders.fulfillment import StaleOrderError
-from kargha.orders.messages import format_money
 from kargha.orders.models import Order
 from kargha.orders.queries import lock_order
 from kargha.orders.reconciliation import revoke_session
@@ -122,7 +122,7 @@ def _validate_refund(order: Order, amount_cents: int, expected_refunded_cents: i
         )
     refundable_cents = get_refundable_cents(order)
     if not 0 < amount_cents <= refundable_cents:
-        problem = f"Enter an amount from $0.01 to {format_money(refundable_cents)}."
+        problem = f"Enter an amount from $0.01 to {format_dollars(refundable_cents)}."
         raise InvalidInputError({"amountCents": problem})
 
 

@@ -4,7 +4,7 @@ from typing import cast
 
 from kargha.core.schemas import Schema
 from kargha.media.renditions import Rendition
-from kargha.media.urls import build_image_url
+from kargha.media.urls import build_image_url, build_signed_image_url
 from kargha.orders.carriers import build_tracking_url
 from kargha.orders.enums import OPEN_STATUSES, OrderStatus
 from kargha.orders.models import Order, OrderEvent, OrderLine
@@ -49,7 +49,9 @@ def _build_item(line: OrderLine, *, is_open: bool) -> OrderItem:
 
 
 def _build_event(event: OrderEvent) -> OrderTimelineEvent:
-    photo_url = build_image_url(event.photo_key, Rendition.GALLERY) if event.photo_key else None
+    photo_url = (
+        build_signed_image_url(event.photo_key, Rendition.GALLERY) if event.photo_key else None
+    )
     return OrderTimelineEvent.model_validate(
         _get_fields(OrderTimelineEvent, event, photo_url=photo_url)
     )

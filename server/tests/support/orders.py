@@ -1,5 +1,6 @@
 """Actions and observations that the order, checkout and fault tests share."""
 
+import httpx
 from sqlalchemy import func, select
 
 from dev.mocks.faults import Fault, MockService
@@ -18,7 +19,10 @@ def inject_shopify_fault(mocks, mode, **fields):
 
 
 def post_webhook(client, webhook):
-    return client.post("/webhooks/shopify", headers=webhook.headers, data=webhook.body)
+    body_argument = "content" if isinstance(client, httpx.Client) else "data"
+    return client.post(
+        "/webhooks/shopify", headers=webhook.headers, **{body_argument: webhook.body}
+    )
 
 
 def deliver_webhooks(client, webhooks):

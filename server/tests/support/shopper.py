@@ -38,6 +38,7 @@ class Shopper:
         """Return the pending order."""
         response = self.post_checkout([build_item(variant, qty)], key)
         assert response.status_code == 200, response.text
+        db.session.expire_all()
         return db.session.get_one(Order, int(json.loads(response.text)["orderId"]))
 
     def get_draft(self, order):

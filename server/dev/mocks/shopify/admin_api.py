@@ -96,7 +96,9 @@ def _parse_document(source: str) -> DocumentNode:
     return document
 
 
-def _resolve_field(parent: object, info: GraphQLResolveInfo[MockShop], **arguments: JsonValue) -> object:
+def _resolve_field(
+    parent: object, info: GraphQLResolveInfo[MockShop], **arguments: JsonValue
+) -> object:
     if parent is not None:
         return default_field_resolver(parent, info, **arguments)
     for directive in SCHEMA.directives:

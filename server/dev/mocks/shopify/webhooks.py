@@ -49,17 +49,22 @@ class WebhookSender:
         webhook = build_webhook(topic, payload)
         self.webhooks.append(webhook)
         if self.url is not None:
-            Thread(target=_deliver_with_retries, args=(self.url, webhook), daemon=True).start()
+            Thread(target=self._deliver_with_retries, args=(webhook,), daemon=True).start()
+
+    def _deliver_with_retries(self, webhook: Webhook) -> None:
+        for delay_seconds in [0, *RETRY_DELAYS_SECONDS]:
+            time.sleep(delay_seconds)
+            url = self.url
+            # A reset of the shop discards the deliveries that are still being retried.
+            if url is None or webhook not in self.webhooks or _post_webhook(url, webhook):
+                return
 
 
-def _deliver_with_retries(url: str, webhook: Webhook) -> None:
-    for delay_seconds in [0, *RETRY_DELAYS_SECONDS]:
-        time.sleep(delay_seconds)
-        try:
-            response = httpx.post(
-                url, headers=webhook.headers, content=webhook.body, timeout=DELIVERY_TIMEOUT
-            )
-        except httpx.TransportError:
-            continue
-        if response.is_success:
-            return
+def _post_webhook(url: str, webhook: Webhook) -> bool:
+    try:
+        response = httpx.post(
+            url, headers=webhook.headers, content=webhook.body, timeout=DELIVERY_TIMEOUT
+        )
+    except httpx.TransportError:
+        return False
+    return response.is_success
