@@ -20,7 +20,8 @@ def create_session(user: User, lifetime: timedelta = SESSION_LIFETIME) -> str:
     session = UserSession(user=user, expires_at=get_current_time() + lifetime)
     db.session.add(session)
     db.session.flush()
-    return create_access_token(str(session.id), expires_delta=lifetime)
+    token: str = create_access_token(str(session.id), expires_delta=lifetime)
+    return token
 
 
 def find_session(token: str) -> UserSession | None:

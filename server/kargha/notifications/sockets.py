@@ -17,7 +17,8 @@ MAX_CLIENT_MESSAGE_BYTES = 4096
 
 def init_sockets(app: Flask, settings: Settings, find_user_id: Callable[[str], int | None]) -> None:
     """`find_user_id` maps a session token to its user, or to None if it is not valid."""
-    socket_server = SocketIO(
+    # types-flask-socketio 5.6 omits the `transports` option.
+    socket_server = SocketIO(  # type: ignore[call-arg]
         app,
         # gunicorn's gevent worker patches the standard library; Celery and the CLI do not.
         async_mode="gevent" if is_module_patched("socket") else "threading",

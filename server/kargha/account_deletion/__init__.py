@@ -1,0 +1,1 @@
+"""A customer's request to delete their data, and the purge that follows it."""
