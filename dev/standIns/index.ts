@@ -11,6 +11,7 @@ import { push } from './push';
 import { screenshots } from './screenshots';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
+import { uploads } from './uploads';
 
 const DEFAULT_API_URL = process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:8000';
 
@@ -25,6 +26,7 @@ export const standInServices: Services = {
   photoPicker,
   screenshots,
   sharing,
+  uploads,
   orderEvents: createOrderEvents(apiUrl),
   push,
   secureStorage,

@@ -23,7 +23,7 @@ def prerender_images(client: FlaskClient) -> None:
         render_linked_images(client, f"/rugs?categoryId={category['id']}&limit=8")
     for rug in client.get(f"/rugs?limit={FEATURED_RUG_COUNT}").get_json()["items"]:
         render_linked_images(client, f"/rugs/{rug['id']}")
-        render_linked_images(client, f"/rugs/{rug['id']}/reviews")
+        render_linked_images(client, f"/rugs/{rug['id']}/reviews?hasPhotos=true")
 
     cursor = "0"
     while cursor:

@@ -12,9 +12,11 @@ import { PrivacyScreen } from '@/screens/PrivacyScreen';
 import { ProductScreen } from '@/screens/ProductScreen';
 import { ProfileScreen } from '@/screens/ProfileScreen';
 import { ReelScreen } from '@/screens/ReelScreen';
+import { ReviewsScreen } from '@/screens/ReviewsScreen';
 import { RoomPreviewScreen } from '@/screens/RoomPreviewScreen';
 import { ShippingAndReturnsScreen } from '@/screens/ShippingAndReturnsScreen';
 import { SignInScreen } from '@/screens/SignInScreen';
+import { WriteReviewScreen } from '@/screens/WriteReviewScreen';
 
 import { renderScreenLayout, SLIDE_UP } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
@@ -31,6 +33,8 @@ export function RootNavigator() {
       <Stack.Screen name="RoomPreview" component={RoomPreviewScreen} options={SLIDE_UP} />
       <Stack.Screen name="MeasureFloor" component={MeasureFloorScreen} options={SLIDE_UP} />
       <Stack.Screen name="Reel" component={ReelScreen} options={SLIDE_UP} />
+      <Stack.Screen name="Reviews" component={ReviewsScreen} />
+      <Stack.Screen name="WriteReview" component={WriteReviewScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} options={SLIDE_UP} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />

@@ -10,6 +10,7 @@ import type {
 import type { PushService } from './push';
 import type { SecureStorageService } from './secureStorage';
 import type { SharingService } from './sharing';
+import type { UploadService } from './uploads';
 
 /** Everything that the app takes from its surroundings. The entry point supplies it. */
 export interface Services {
@@ -22,6 +23,7 @@ export interface Services {
   photoPicker: PhotoPickerService;
   screenshots: ScreenshotService;
   sharing: SharingService;
+  uploads: UploadService;
   orderEvents: OrderEventsService;
   push: PushService;
   secureStorage: SecureStorageService;

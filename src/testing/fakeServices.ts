@@ -12,6 +12,7 @@ import {
 import { createFakePush } from './fakes/push';
 import { createFakeSecureStorage } from './fakes/secureStorage';
 import { createFakeSharing } from './fakes/sharing';
+import { createFakeUploads } from './fakes/uploads';
 
 export function createFakeServices(overrides: Partial<Services> = {}): Services {
   return {
@@ -26,6 +27,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     orderEvents: createFakeOrderEvents(),
     push: createFakePush(),
     secureStorage: createFakeSecureStorage(),
+    uploads: createFakeUploads(),
     ...overrides,
   };
 }

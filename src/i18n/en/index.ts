@@ -12,6 +12,7 @@ import { orders } from './orders';
 import { preview } from './preview';
 import { product } from './product';
 import { reel } from './reel';
+import { reviews } from './reviews';
 import { search } from './search';
 import { sharing } from './sharing';
 import { signIn } from './signIn';
@@ -26,6 +27,7 @@ export const en = {
   orders,
   preview,
   reel,
+  reviews,
   search,
   sharing,
   wishlist,

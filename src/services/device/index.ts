@@ -7,6 +7,7 @@ import { gallery } from './gallery';
 import { photoPicker } from './photoPicker';
 import { screenshots } from './screenshots';
 import { sharing } from './sharing';
+import { uploads } from './uploads';
 import { createOrderEvents } from '../orderEvents';
 import { push } from './push';
 import { secureStorage } from './secureStorage';
@@ -22,6 +23,7 @@ export const deviceServices: Services = {
   photoPicker,
   screenshots,
   sharing,
+  uploads,
   orderEvents: createOrderEvents(apiUrl),
   push,
   secureStorage,

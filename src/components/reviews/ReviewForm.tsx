@@ -1,0 +1,76 @@
+import { FormikProvider } from 'formik';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { FormikTextField } from '@/components/common/FormikTextField';
+import { Notice } from '@/components/common/Notice';
+import { Screen } from '@/components/common/Screen';
+import { StackHeader } from '@/components/common/StackHeader';
+import { Text } from '@/components/common/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useReviewForm } from '@/hooks/useReviewForm';
+import type { ReviewAttachment } from '@/hooks/useReviewPhotos';
+import { t } from '@/i18n';
+import type { OwnReview, ReviewableLine } from '@/services/api/generatedApi';
+import { formatBodyHint } from '@/utils/reviewForm';
+
+import { PhotoAttachments } from './PhotoAttachments';
+import { ReviewedRug } from './ReviewedRug';
+import { StarInput } from './StarInput';
+
+interface ReviewFormProps {
+  line: ReviewableLine;
+  onSubmitted: (review: OwnReview) => void;
+}
+
+function formatUploadStatus(attachments: ReviewAttachment[]): string | undefined {
+  const index = attachments.findIndex(({ progress }) => progress !== undefined);
+  if (index === -1) return undefined;
+  return t('reviews.form.uploading', { number: index + 1, total: attachments.length });
+}
+
+export function ReviewForm({ line, onSubmitted }: ReviewFormProps) {
+  const { formik, photos, submitError } = useReviewForm(line.orderLineId, onSubmitted);
+  const { values, isSubmitting, submitForm } = formik;
+  const uploadStatus = formatUploadStatus(photos.attachments);
+  useAnnouncement(uploadStatus);
+
+  return (
+    <FormikProvider value={formik}>
+      <Screen
+        header={<StackHeader title={t('reviews.form.title')} />}
+        bottomBar={
+          <>
+            {submitError && <Notice tone="error" message={submitError} />}
+            <Button
+              label={uploadStatus ?? t('reviews.form.submit')}
+              loading={isSubmitting}
+              onPress={submitForm}
+            />
+          </>
+        }
+      >
+        <ReviewedRug line={line} />
+        <StarInput disabled={isSubmitting} />
+        <FormikTextField
+          multiline
+          name="body"
+          label={t('reviews.form.body')}
+          placeholder={t('reviews.form.bodyPlaceholder')}
+          hint={formatBodyHint(values.body)}
+          readOnly={isSubmitting}
+          style={styles.bodyInput}
+        />
+        <PhotoAttachments photos={photos} disabled={isSubmitting} />
+        <Text variant="caption" color="foregroundMuted">
+          {t('reviews.form.publicNotice')}
+        </Text>
+      </Screen>
+    </FormikProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A taller field would push the caret under the keyboard; this one scrolls instead.
+  bodyInput: { maxHeight: 180 },
+});

@@ -1,0 +1,213 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import type { Services } from '@/services/types';
+import { reviewDraftChanged, selectReviewDraft } from '@/store/reviewDraftsSlice';
+import { customerDataCleared, signedIn } from '@/store/sessionSlice';
+import {
+  createFakeCameraPermission,
+  createFakePhotoPicker,
+  FAKE_PHOTO,
+} from '@/testing/fakes/photos';
+import { mockApi } from '@/testing/mockApi';
+import { renderScreen } from '@/testing/render';
+import { buildLinePage, buildOwnReview, buildReviewableLine } from '@/testing/reviewBuilders';
+import { createTestStore } from '@/testing/store';
+
+import { WriteReviewScreen } from '../WriteReviewScreen';
+
+const LINE = buildReviewableLine();
+const { orderLineId, rugId } = LINE;
+const BODY = 'The pile is dense and the colours are deep.';
+const SIGN_IN = signedIn({ token: 'token', user: { id: '7', email: 'maya@example.com' } });
+const SAVE_DRAFT = reviewDraftChanged({ orderLineId, stars: 4, body: BODY });
+
+function renderWriteReview(actions: UnknownAction[], services: Partial<Services> = {}) {
+  return renderScreen('WriteReview', WriteReviewScreen, {
+    params: { orderLineId, rugId },
+    actions,
+    services,
+  });
+}
+
+async function pressButton(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+/** Renders a completed form with `photoCount` photos attached. */
+async function renderDraftWithPhotos(photoCount: number) {
+  const photoPicker = createFakePhotoPicker();
+  photoPicker.pickPhotos.mockResolvedValue(
+    Array.from({ length: photoCount }, (_, index) => ({
+      ...FAKE_PHOTO,
+      uri: `file:///${index}.jpg`,
+    })),
+  );
+  await renderWriteReview([SIGN_IN, SAVE_DRAFT], { photoPicker });
+  await pressButton('Choose photos');
+}
+
+function listPosts(url: string) {
+  return mockApi.history.post.filter((request) => request.url === url);
+}
+
+function buildRefusal(fields: Record<string, string>) {
+  return { error: { code: 'invalid_input', message: 'invalid', details: { fields } } };
+}
+
+beforeEach(() => {
+  mockApi.onGet('/reviews/lines').reply(200, buildLinePage([LINE]));
+  mockApi.onPost('/reviews').reply(200, buildOwnReview());
+});
+
+it('sends the stars and the trimmed text', async () => {
+  await renderWriteReview([SIGN_IN]);
+  fireEvent.press(await screen.findByRole('radio', { name: '4 stars' }));
+  fireEvent.changeText(screen.getByLabelText('Your review'), ` ${BODY}\n`);
+
+  await pressButton('Send Review');
+
+  expect(await screen.findByText('Thank you')).toBeOnTheScreen();
+  expect(JSON.parse(listPosts('/reviews')[0].data)).toEqual({
+    orderLineId,
+    stars: 4,
+    body: BODY,
+    photoKeys: [],
+  });
+});
+
+it('names both missing fields and sends nothing', async () => {
+  await renderWriteReview([SIGN_IN]);
+
+  await pressButton('Send Review');
+
+  expect(await screen.findByText('Choose from 1 to 5 stars.')).toBeOnTheScreen();
+  expect(screen.getByText(/^Write at least 20 characters/)).toBeOnTheScreen();
+  expect(listPosts('/reviews')).toEqual([]);
+});
+
+it('saves the draft as it is typed', async () => {
+  const { store } = await renderWriteReview([SIGN_IN]);
+  const bodyField = await screen.findByLabelText('Your review');
+
+  await act(async () => fireEvent.changeText(bodyField, 'Half a'));
+
+  expect(selectReviewDraft(store.getState(), orderLineId)?.body).toBe('Half a');
+});
+
+it('deletes the draft once the review is sent', async () => {
+  const { store } = await renderWriteReview([SIGN_IN, SAVE_DRAFT]);
+
+  await pressButton('Send Review');
+  await screen.findByText('Thank you');
+
+  expect(selectReviewDraft(store.getState(), orderLineId)).toBeUndefined();
+});
+
+it('deletes the draft at sign-out', async () => {
+  const { store } = await createTestStore({
+    actions: [SIGN_IN, SAVE_DRAFT, customerDataCleared()],
+  });
+
+  expect(selectReviewDraft(store.getState(), orderLineId)).toBeUndefined();
+});
+
+it('repeats only the failed upload on Retry', async () => {
+  mockApi.onPost('/reviews/photos').replyOnce(200, { photoKeys: ['first'] });
+  mockApi.onPost('/reviews/photos').networkErrorOnce();
+  mockApi.onPost('/reviews/photos').replyOnce(200, { photoKeys: ['second'] });
+  await renderDraftWithPhotos(2);
+
+  await pressButton('Send Review');
+  await pressButton('Retry');
+  await screen.findByText('Thank you');
+
+  expect(JSON.parse(listPosts('/reviews')[0].data).photoKeys).toEqual(['first', 'second']);
+});
+
+it('keeps the rest of the review when a photo is refused', async () => {
+  mockApi.onPost('/reviews/photos').replyOnce(200, { photoKeys: ['first'] });
+  mockApi
+    .onPost('/reviews/photos')
+    .replyOnce(422, buildRefusal({ 'photos.0': 'The photo is larger than 25 MB.' }));
+  await renderDraftWithPhotos(2);
+  await pressButton('Send Review');
+  await screen.findByText(/^Photo 2: The photo is larger than 25 MB\./);
+
+  await pressButton('Remove photo 2');
+  await pressButton('Send Review');
+  await screen.findByText('Thank you');
+
+  expect(JSON.parse(listPosts('/reviews')[0].data)).toMatchObject({
+    body: BODY,
+    photoKeys: ['first'],
+  });
+});
+
+it('uploads a photo again after the server has discarded it', async () => {
+  mockApi.onPost('/reviews/photos').reply(200, { photoKeys: ['key'] });
+  mockApi.onPost('/reviews').reply(422, buildRefusal({ photoKeys: 'A photo has expired.' }));
+  await renderDraftWithPhotos(1);
+  await pressButton('Send Review');
+  await screen.findByText(/^Your review wasn’t sent/);
+  mockApi.onPost('/reviews').reply(200, buildOwnReview());
+
+  await pressButton('Send Review');
+  await screen.findByText('Thank you');
+
+  expect(listPosts('/reviews/photos')).toHaveLength(2);
+});
+
+it('shows the progress of an upload', async () => {
+  let finishUpload = () => {};
+  mockApi.onPost('/reviews/photos').reply(({ onUploadProgress }) => {
+    onUploadProgress?.({ progress: 0.4, loaded: 4, bytes: 4, lengthComputable: true });
+    return new Promise((resolve) => {
+      finishUpload = () => resolve([200, { photoKeys: ['key'] }]);
+    });
+  });
+  await renderDraftWithPhotos(1);
+
+  await pressButton('Send Review');
+
+  expect(
+    await screen.findByRole('progressbar', { name: 'Photo 1', value: { now: 40 } }),
+  ).toBeOnTheScreen();
+  finishUpload();
+  await screen.findByText('Thank you');
+});
+
+it('names the limit instead of accepting a fifth photo', async () => {
+  await renderDraftWithPhotos(5);
+
+  expect(screen.getAllByRole('button', { name: /^Remove photo/ })).toHaveLength(4);
+  expect(screen.getByText(/limit of 4 photos/)).toBeOnTheScreen();
+});
+
+it('offers Settings when the camera is denied', async () => {
+  const cameraPermission = createFakeCameraPermission('denied');
+  await renderWriteReview([SIGN_IN], { cameraPermission });
+
+  await pressButton('Take photo');
+  await pressButton('Open Settings');
+
+  expect(cameraPermission.openSettings).toHaveBeenCalled();
+});
+
+it('shows an existing review instead of the form', async () => {
+  const review = buildOwnReview({ status: 'published' });
+  mockApi.onGet('/reviews/lines').reply(200, buildLinePage([{ ...LINE, review }]));
+
+  await renderWriteReview([SIGN_IN]);
+
+  expect(await screen.findByText('Your review is published')).toBeOnTheScreen();
+});
+
+it('shows no form for a line that is not delivered', async () => {
+  mockApi.onGet('/reviews/lines').reply(200, buildLinePage([]));
+
+  await renderWriteReview([SIGN_IN]);
+
+  expect(await screen.findByText('Not ready to review')).toBeOnTheScreen();
+});
