@@ -8,10 +8,10 @@ from kargha.cart.pricing import DISCOUNT_TIERS
 from kargha.catalog.lookup import get_published_rug
 from kargha.catalog.sizes import format_size_cm, format_size_feet
 from kargha.core.errors import NotFoundError
+from kargha.core.money import format_dollars
 from kargha.core.settings import get_settings
 from kargha.media.renditions import Rendition
 from kargha.media.urls import build_image_url
-from kargha.orders.messages import format_money
 from kargha.storefront.home import list_new_rugs
 from kargha.storefront.rug_detail import build_rug_detail
 from kargha.storefront.similar import find_similar_rugs
@@ -59,4 +59,4 @@ def render_page(template_name: str, status: HTTPStatus, **context: object) -> Re
 
 
 def format_price(amount_cents: int) -> str:
-    return format_money(amount_cents).removesuffix(".00")
+    return format_dollars(amount_cents).removesuffix(".00")

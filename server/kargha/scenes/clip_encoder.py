@@ -15,7 +15,7 @@ MAX_ZOOM = 1.2
 SWAY = 0.3
 # The bit rate bounds a clip at (6 s x 1,600 kbit/s + 1,600 kbit) / 8 = 1.4 MB.
 MAX_BIT_RATE = "1600k"
-ENCODING_TIMEOUT_SECONDS = 180
+ENCODING_TIMEOUT_SECONDS = 480
 
 
 def build_motion_filter() -> str:
@@ -48,7 +48,8 @@ def build_motion_filter() -> str:
 def encode_clip(picture_path: Path, output_path: Path) -> None:
     """Encode the 9:16 picture at picture_path on one core, below the API's CPU priority."""
     command = [
-        *("nice", get_ffmpeg_exe(), "-y", "-v", "error", "-filter_threads", "1"),
+        *("nice", "-n", "5"),
+        *(get_ffmpeg_exe(), "-y", "-v", "error", "-filter_threads", "1"),
         *("-framerate", str(FRAME_RATE), "-i", str(picture_path), "-vf", build_motion_filter()),
         *("-r", str(FRAME_RATE), "-c:v", "libx264", "-threads", "1", "-preset", "veryfast"),
         *("-crf", "23", "-maxrate", MAX_BIT_RATE, "-bufsize", MAX_BIT_RATE),

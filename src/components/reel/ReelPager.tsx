@@ -57,7 +57,6 @@ export function ReelPager({
       ref={scrollViewRef}
       role="group"
       aria-label={t('reel.pagerLabel')}
-      tabIndex={0}
       pagingEnabled
       showsVerticalScrollIndicator={false}
       scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}

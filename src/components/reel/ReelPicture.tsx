@@ -63,7 +63,7 @@ export function ReelPicture({
   return (
     <Animated.View style={[StyleSheet.absoluteFill, styles.picture, zoomStyle, fadeStyle]}>
       <Image
-        alt=""
+        accessibilityLabel=""
         source={url}
         placeholder={{ thumbhash: placeholder }}
         placeholderContentFit="cover"

@@ -16,5 +16,5 @@ export const reel = {
   next: 'Next clip',
   clipFailed: 'This clip couldn’t be loaded.',
   emptyTitle: 'No reel for this rug yet',
-  emptyMessage: 'You can still see its pictures and sizes on the rug’s page.',
+  emptyMessage: 'Its pictures and sizes are on the rug’s page.',
 };
