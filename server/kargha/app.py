@@ -24,6 +24,7 @@ from kargha.checkout import routes as checkout_routes
 from kargha.core import health
 from kargha.core.database import db, init_database
 from kargha.core.errors import ErrorResponse, handle_validation_error, register_error_handlers
+from kargha.core.json_provider import JsonProvider
 from kargha.core.routing import BEARER_SECURITY_SCHEME, ApiBlueprint
 from kargha.core.settings import Settings
 from kargha.core.task_queue import init_task_queue
@@ -124,6 +125,7 @@ def create_app(settings: Settings, services: Services) -> OpenAPI:
         COMPRESS_LEVEL=4,
         COMPRESS_STREAMS=False,
     )
+    app.json = JsonProvider(app)
     app.extensions.update(vars(services))
     _init_extensions(app, settings)
 

@@ -109,7 +109,9 @@ def handle_http_error(error: HTTPException) -> Response:
 
 
 def handle_oversized_request(_error: RequestEntityTooLarge) -> Response:
-    message = f"request body exceeds the limit of {request.max_content_length} bytes"
+    limit_kb = (request.max_content_length or 0) // 1024
+    limit = f"{limit_kb // 1024} MB" if limit_kb >= 1024 else f"{limit_kb} KB"
+    message = f"request body exceeds the limit of {limit}"
     return build_error_response(HTTPStatus.REQUEST_ENTITY_TOO_LARGE, "request_too_large", message)
 
 
