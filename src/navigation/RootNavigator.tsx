@@ -2,12 +2,17 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { AddressesScreen } from '@/screens/AddressesScreen';
 import { AddressFormScreen } from '@/screens/AddressFormScreen';
+import { CartScreen } from '@/screens/CartScreen';
+import { CompareScreen } from '@/screens/CompareScreen';
 import { ContactScreen } from '@/screens/ContactScreen';
 import { DeleteAccountScreen } from '@/screens/DeleteAccountScreen';
 import { DeletionScheduledScreen } from '@/screens/DeletionScheduledScreen';
 import { KeepAccountScreen } from '@/screens/KeepAccountScreen';
 import { MeasureFloorScreen } from '@/screens/MeasureFloorScreen';
 import { NotificationSettingsScreen } from '@/screens/NotificationSettingsScreen';
+import { OrderDetailScreen } from '@/screens/OrderDetailScreen';
+import { OrdersScreen } from '@/screens/OrdersScreen';
+import { OrderSuccessScreen } from '@/screens/OrderSuccessScreen';
 import { PrivacyScreen } from '@/screens/PrivacyScreen';
 import { ProductScreen } from '@/screens/ProductScreen';
 import { ProfileScreen } from '@/screens/ProfileScreen';
@@ -35,6 +40,11 @@ export function RootNavigator() {
       <Stack.Screen name="Reel" component={ReelScreen} options={SLIDE_UP} />
       <Stack.Screen name="Reviews" component={ReviewsScreen} />
       <Stack.Screen name="WriteReview" component={WriteReviewScreen} />
+      <Stack.Screen name="Cart" component={CartScreen} />
+      <Stack.Screen name="OrderSuccess" component={OrderSuccessScreen} />
+      <Stack.Screen name="Orders" component={OrdersScreen} />
+      <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+      <Stack.Screen name="Compare" component={CompareScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} options={SLIDE_UP} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
