@@ -23,8 +23,8 @@ import { screenshots } from './screenshots';
 
 const ROOM_PHOTO = require('../../server/dev/rooms/scenes/living_room/photo.jpg');
 /** These approximate the camera that rendered the photo. */
-const CAMERA_PITCH_DEGREES = 31;
-const CAMERA_HEIGHT_CM = 175;
+const CAMERA_PITCH_DEGREES = 27;
+const CAMERA_HEIGHT_CM = 215;
 const CAMERA_POSITION: WorldPoint = [0, CAMERA_HEIGHT_CM / CM_PER_METER, 0];
 
 function findPlaneHits(camera: PhotoCamera, viewPoint: Point): WorldPoint[] {

@@ -14,8 +14,8 @@ async function startCamera(page: Page, ar?: 'noFloor') {
 
 async function placeRug(page: Page) {
   await startCamera(page);
-  await tapViewport(page, 0.5, 0.52);
-  await page.getByRole('button', { name: 'Place again' }).waitFor();
+  await tapViewport(page, 0.45, 0.56);
+  for (let step = 0; step < 4; step += 1) await pressButton(page, 'Rotate left');
 }
 
 async function markSegment(page: Page) {
@@ -85,6 +85,7 @@ const OPEN_STEPS: Record<string, ScreenState['open']> = {
   async picker(page) {
     await openPicker(page);
     await page
+      .getByRole('dialog')
       .getByText(/^From \$/)
       .first()
       .waitFor();

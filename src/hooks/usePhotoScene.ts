@@ -16,9 +16,10 @@ const MIN_PITCH_DEGREES = -6;
 const MAX_PITCH_DEGREES = 65;
 const MIN_SCALE = 0.25;
 const MAX_SCALE = 4;
+const MIN_BRIGHTNESS = 0.3;
 /** People point an upright phone at the floor, and hold a sideways one nearly level. */
-const PORTRAIT_DEFAULTS = { pitchDegrees: 24, centerYRatio: 0.66, yawDegrees: 0 };
-const LANDSCAPE_DEFAULTS = { pitchDegrees: 7, centerYRatio: 0.84, yawDegrees: 90 };
+const PORTRAIT_DEFAULTS = { pitchDegrees: 22, centerYRatio: 0.7, yawDegrees: 0 };
+const LANDSCAPE_DEFAULTS = { pitchDegrees: 1, centerYRatio: 0.9, yawDegrees: 90 };
 
 export interface RugPose {
   /** Where the rug's center appears, as fractions of the photo's width and height. */
@@ -39,6 +40,7 @@ export function usePhotoScene(imageSize: Size) {
   const defaults = imageSize.width > imageSize.height ? LANDSCAPE_DEFAULTS : PORTRAIT_DEFAULTS;
   const [pitchDegrees, setPitchDegrees] = useState(defaults.pitchDegrees);
   const [heightCm, setHeightCm] = useState(DEFAULT_CAMERA_HEIGHT_CM);
+  const [brightness, setBrightness] = useState(1);
   const [isCalibrated, setIsCalibrated] = useState(false);
   const pose = useSharedValue<RugPose>({
     center: { x: 0.5, y: defaults.centerYRatio },
@@ -91,12 +93,15 @@ export function usePhotoScene(imageSize: Size) {
   return {
     camera,
     pose,
+    brightness,
     isCalibrated,
     moveRug,
     rotateRug,
     scaleRug,
     tiltCamera,
     calibrateScale,
+    changeBrightness: (delta: number) =>
+      setBrightness((current) => clamp(current + delta, MIN_BRIGHTNESS, 1)),
     clearCalibration: () => setIsCalibrated(false),
   };
 }

@@ -1,7 +1,7 @@
-import { useListSimilarRugsQuery } from '@/services/api/generatedApi';
 import type { RugSummary } from '@/utils/rugSummary';
 
 import { useRecentlyViewed } from './useRecentlyViewed';
+import { useSimilarRugs } from './useSimilarRugs';
 import { useSavedRugs } from './useWishlist';
 
 export const PICKER_SOURCES = ['similar', 'wishlist', 'recent'] as const;
@@ -10,7 +10,7 @@ export type PickerSource = (typeof PICKER_SOURCES)[number];
 
 /** The rugs that can replace `currentRugId` in Room Preview. `rugs` is undefined while loading. */
 export function usePickerRugs(source: PickerSource, currentRugId: string) {
-  const similarQuery = useListSimilarRugsQuery({ rugId: currentRugId });
+  const similarQuery = useSimilarRugs(currentRugId);
   const savedRugs = useSavedRugs();
   const recentRugs = useRecentlyViewed();
 

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
@@ -10,7 +11,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
 import { t } from '@/i18n';
-import { createStyles, radii, sizes, spacing } from '@/theme';
+import { createStyles, radii, sizes, spacing, useTheme, withAlpha } from '@/theme';
 
 import { MAX_OVERLAY_FONT_SCALE } from './layout';
 
@@ -24,12 +25,18 @@ interface PreviewOverlayProps extends PropsWithChildren {
 /** Controls that float over the room: a top bar, a hint, and `children` along the bottom. */
 export function PreviewOverlay({ badge, hint, action, children }: PreviewOverlayProps) {
   const styles = useStyles();
+  const { colors } = useTheme();
   const insets = useScreenInsets();
   const goBack = useGoBack();
   useAnnouncement(hint);
 
   return (
     <View style={[styles.overlay, { paddingTop: insets.top + spacing.sm }]}>
+      {/* Keeps the status bar legible over a bright room. */}
+      <LinearGradient
+        colors={[withAlpha(colors.background, 0.6), withAlpha(colors.background, 0)]}
+        style={[styles.scrim, { height: insets.top + sizes.header }]}
+      />
       <View style={styles.topBar}>
         <IconButton icon={X} label={t('common.close')} variant="glass" onPress={goBack} />
         {badge && (
@@ -66,6 +73,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.md,
   },
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   topBar: {
     pointerEvents: 'box-none',
     flexDirection: 'row',

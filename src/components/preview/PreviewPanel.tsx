@@ -17,8 +17,7 @@ export function PreviewPanel({ children }: PropsWithChildren) {
 
 const useStyles = createStyles(({ colors }) => ({
   panel: {
-    gap: spacing.xs,
-    paddingTop: spacing.xs,
+    gap: spacing.sm,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,

@@ -88,9 +88,12 @@ export const preview = {
       rotate: 'Rotate',
       scale: 'Scale',
       perspective: 'Perspective',
+      light: 'Light',
       calibrate: 'True size',
     },
     hints: {
+      initial: 'Drag the rug onto your floor',
+      light: 'Dim the rug to match the light in your room',
       move: 'Drag the rug, or use the arrows',
       rotate: 'Twist two fingers, or use the buttons',
       scale: 'Pinch until the rug looks right beside your furniture',
@@ -103,6 +106,8 @@ export const preview = {
     moveCloser: 'Move closer',
     smaller: 'Make smaller',
     larger: 'Make larger',
+    dimmer: 'Make dimmer',
+    brighter: 'Make brighter',
     flatter: 'Lower the viewpoint',
     steeper: 'Raise the viewpoint',
     knownLength: {

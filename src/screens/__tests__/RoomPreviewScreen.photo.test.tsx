@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
+import { PerspectiveRug } from '@/components/preview/photo/PerspectiveRug';
 import { createFakeAr } from '@/testing/fakes/ar';
 import { createFakePhotoPicker } from '@/testing/fakes/photos';
 import { pressButton, renderRoomPreview, tapFloor } from '@/testing/roomPreview';
@@ -81,6 +82,15 @@ it('scales the rug with a pinch', async () => {
   );
 
   expect(getRugTransform().scale).toBeCloseTo(initialScale * 2);
+});
+
+it('dims the rug with a button', async () => {
+  await renderWithPhoto();
+  await pressButton('Light');
+
+  await pressButton('Make dimmer');
+
+  expect(screen.UNSAFE_getByType(PerspectiveRug).props.brightness).toBe(0.9);
 });
 
 it('halves the rug when the known length doubles', async () => {

@@ -8,6 +8,8 @@ jest.mock('@reactvision/react-viro', () =>
   jest.requireActual('@/testing/viroNativeModules').loadViro(),
 );
 
+jest.useFakeTimers();
+
 it('acceptance 4: a 160 × 230 variant gives a 1.60 × 2.30 m rug body with no scale', async () => {
   await renderRoomPreview({ ar: { loadView: async () => ViroArView } });
   const scene = await waitFor(() => screen.UNSAFE_getByType(ViroARScene));

@@ -18,12 +18,14 @@ interface PerspectiveRugProps {
   size: Size;
   textureUrl: string;
   isRound: boolean;
+  /** From 0 (black) to 1 (as photographed in the studio). */
+  brightness?: number;
   onTextureError?(): void;
 }
 
 /** Draws the rug on the floor that `camera` sees. utils/geometry/floorPlane explains the nesting. */
 export function PerspectiveRug(props: PerspectiveRugProps) {
-  const { camera, pose, size, textureUrl, isRound, onTextureError } = props;
+  const { camera, pose, size, textureUrl, isRound, brightness = 1, onTextureError } = props;
   const { imageSize } = camera;
   const plane = computeFloorPlane(camera);
   const floorTopY = computeFloorTopY(camera);
@@ -52,12 +54,13 @@ export function PerspectiveRug(props: PerspectiveRugProps) {
     { perspective: plane.perspective },
     { rotateX: `${FLOOR_TILT_DEGREES}deg` },
   ];
+  const borderRadius = isRound ? '50%' : 0;
   const bodyStyle = {
     left: (imageSize.width - width) / 2,
     top: (imageSize.height - height) / 2,
     width,
     height,
-    borderRadius: isRound ? '50%' : 0,
+    borderRadius,
   };
 
   // On iOS, the outer view also stops the tilted layer from intersecting the photo's layer.
@@ -72,6 +75,7 @@ export function PerspectiveRug(props: PerspectiveRugProps) {
             style={StyleSheet.absoluteFill}
             onError={onTextureError}
           />
+          <View style={[styles.shade, { borderRadius, opacity: 1 - brightness }]} />
         </Animated.View>
       </View>
     </View>
@@ -80,5 +84,6 @@ export function PerspectiveRug(props: PerspectiveRugProps) {
 
 const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  shade: { ...StyleSheet.absoluteFill, backgroundColor: 'black' },
   body: { position: 'absolute', boxShadow: RUG_SHADOW },
 });

@@ -86,6 +86,7 @@ export function PhotoEditor({ photo, rug, variant, captureRef, onReplacePhoto }:
               <PerspectiveRug
                 camera={scene.camera}
                 pose={scene.pose}
+                brightness={scene.brightness}
                 size={variant}
                 textureUrl={rug.textureUrl}
                 isRound={rug.shape === 'round'}
@@ -109,7 +110,7 @@ export function PhotoEditor({ photo, rug, variant, captureRef, onReplacePhoto }:
               ? { icon: Ruler, label: t('preview.photo.calibratedSize', { size }) }
               : { icon: Scaling, label: t('preview.photo.estimatedSize', { size }) }
           }
-          hint={activeTool && t(`preview.photo.hints.${activeTool}`)}
+          hint={t(`preview.photo.hints.${activeTool ?? 'initial'}`)}
           action={
             <IconButton
               icon={ImagePlus}

@@ -13,7 +13,7 @@ import { sizes, spacing } from '@/theme';
 import { PHOTO_TOOLS, TOOL_STEPS, type PhotoTool } from './photoTools';
 
 const TOOLBAR_HEIGHT = 64;
-/** Five labels must share one row of a 320 pt screen. */
+/** Six labels must share one row of a 320 pt screen. */
 const MAX_LABEL_FONT_SCALE = 1.15;
 
 interface PhotoToolbarProps extends PropsWithChildren {
@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     height: TOOLBAR_HEIGHT,
-    paddingHorizontal: spacing.page,
+    paddingHorizontal: spacing.md,
   },
   steps: { flexDirection: 'row', gap: spacing.sm },
   tool: {

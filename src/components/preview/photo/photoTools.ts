@@ -13,6 +13,8 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Scaling from 'lucide-react-native/icons/scaling';
+import Sun from 'lucide-react-native/icons/sun';
+import SunDim from 'lucide-react-native/icons/sun-dim';
 
 import type { PhotoScene } from '@/hooks/usePhotoScene';
 import type { TranslationKey } from '@/i18n';
@@ -22,12 +24,14 @@ import { ROTATION_STEP_DEGREES } from '../layout';
 const MOVE_STEP_POINTS = 12;
 const SCALE_STEP_FACTOR = 1.08;
 const PITCH_STEP_DEGREES = 3;
+const BRIGHTNESS_STEP = 0.1;
 
 export const PHOTO_TOOLS = [
   { name: 'move', icon: Move },
   { name: 'rotate', icon: RotateCw },
   { name: 'scale', icon: Scaling },
   { name: 'perspective', icon: Grid3x3 },
+  { name: 'light', icon: Sun },
   { name: 'calibrate', icon: Ruler },
 ] as const;
 
@@ -81,6 +85,10 @@ export const TOOL_STEPS: Record<PhotoTool, ToolStep[]> = {
     createStep(ChevronsUp, 'preview.photo.steeper', (scene) =>
       scene.tiltCamera(PITCH_STEP_DEGREES),
     ),
+  ],
+  light: [
+    createStep(SunDim, 'preview.photo.dimmer', (scene) => scene.changeBrightness(-BRIGHTNESS_STEP)),
+    createStep(Sun, 'preview.photo.brighter', (scene) => scene.changeBrightness(BRIGHTNESS_STEP)),
   ],
   calibrate: [],
 };
