@@ -16,7 +16,8 @@ export function App({ services }: { services: Services }) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
 
   useEffect(() => {
-    void restoreAppStore(store).finally(() => setIsStoreRestored(true));
+    const restoration = restoreAppStore(store).finally(() => setIsStoreRestored(true));
+    return () => void restoration.then((stopPersisting) => stopPersisting());
   }, [store]);
 
   // If a font fails to load, the system font takes its place.

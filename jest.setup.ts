@@ -29,6 +29,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 195, height: 180 }),
 }));
+// It sets state in an animation frame, outside act(), only to report the list's load time.
+jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad', () => ({
+  useOnListLoad: () => ({ isLoaded: true }),
+}));
 
 beforeEach(async () => {
   mockApi.reset();

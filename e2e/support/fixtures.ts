@@ -8,8 +8,18 @@ const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
 export const test = baseTest.extend({
   page: async ({ page, context }, use) => {
-    const uncaughtErrors: Error[] = [];
-    page.on('pageerror', (error) => uncaughtErrors.push(error));
+    const appErrors: string[] = [];
+    // Closing the page ends the test at once, with the cause instead of a timeout.
+    const failTest = (reason: string) => {
+      appErrors.push(reason);
+      return page.close({ reason });
+    };
+    page.on('pageerror', (error) => failTest(error.stack ?? error.message));
+    page.on('response', async (response) => {
+      const isBundleError = response.url().includes('.bundle') && response.status() >= 500;
+      if (isBundleError)
+        await failTest(`Bundling failed: ${(await response.text()).slice(0, 600)}`);
+    });
     // Against a running Metro, a saved file would otherwise reload the page in mid-test.
     await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
     const devTools = await context.newCDPSession(page);
@@ -18,7 +28,7 @@ export const test = baseTest.extend({
 
     await use(page);
 
-    expect(uncaughtErrors).toEqual([]);
+    expect(appErrors).toEqual([]);
   },
 });
 

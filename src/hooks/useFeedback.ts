@@ -10,15 +10,16 @@ export interface ToastOptions {
 
 export interface RetryPrompt {
   error: RequestError;
-  retrying: boolean;
-  onRetry: () => void;
+  retrying?: boolean;
+  onRetry?: () => void;
   onBack: () => void;
 }
 
 /** Controls what `FeedbackLayer` shows above the current screen or sheet. */
 export interface FeedbackActions {
   setToast: (toast: ToastOptions | null) => void;
-  setRetryPrompt: (prompt: RetryPrompt | null) => void;
+  /** Shows `prompt` above any earlier one, until the returned function is called. */
+  addRetryPrompt: (prompt: RetryPrompt) => () => void;
   /** Makes a layer the topmost one, until the returned function is called. */
   registerLayer: (layerId: string) => () => void;
 }

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import { isConnectionError, type RequestError } from '@/services/api/errors';
 
-import { useFeedback } from './useFeedback';
+import { useFeedback, type RetryPrompt } from './useFeedback';
 
 /**
  * Returns a function that sends a request the shopper submitted. On a connection error it shows
@@ -10,38 +10,34 @@ import { useFeedback } from './useFeedback';
  * with the first other result, or with the connection error when the shopper goes back.
  */
 export function useSubmitRequest() {
-  const { setRetryPrompt } = useFeedback();
+  const { addRetryPrompt } = useFeedback();
 
   return useCallback(
     async <Result extends { data?: unknown; error?: RequestError }>(
       sendRequest: () => PromiseLike<Result>,
     ): Promise<Result> => {
+      let removePrompt: (() => void) | undefined;
+      const replacePrompt = (prompt: RetryPrompt) => {
+        removePrompt?.();
+        removePrompt = addRetryPrompt(prompt);
+      };
       const promptForRetry = (error: RequestError) =>
         new Promise<boolean>((resolve) => {
-          const prompt = {
-            error,
-            retrying: false,
-            onRetry() {
-              setRetryPrompt({ ...prompt, retrying: true });
-              resolve(true);
-            },
-            onBack: () => resolve(false),
-          };
-          setRetryPrompt(prompt);
+          replacePrompt({ error, onRetry: () => resolve(true), onBack: () => resolve(false) });
         });
 
-      let result = await sendRequest();
-      if (!isConnectionError(result.error)) return result;
       try {
+        let result = await sendRequest();
         while (result.error && isConnectionError(result.error)) {
           if (!(await promptForRetry(result.error))) break;
+          replacePrompt({ error: result.error, retrying: true, onBack: () => removePrompt?.() });
           result = await sendRequest();
         }
         return result;
       } finally {
-        setRetryPrompt(null);
+        removePrompt?.();
       }
     },
-    [setRetryPrompt],
+    [addRetryPrompt],
   );
 }

@@ -56,17 +56,22 @@ function selectPersistedQueries(queries: Queries): Queries {
   return persistedQueries;
 }
 
-/** The API reducer, with recent catalog responses kept across launches. */
-export const cachedApiReducer = persistReducer<ApiState>(
-  {
-    ...BASE_PERSIST_CONFIG,
-    key: CATALOG_CACHE_KEY,
-    version: CACHE_VERSION,
-    whitelist: ['queries'],
-    throttle: WRITE_INTERVAL_MS,
-    transforms: [createTransform(selectPersistedQueries, (queries) => ({ ...queries }))],
-    migrate: async (storedState) =>
-      storedState?._persist.version === CACHE_VERSION ? storedState : undefined,
-  },
-  baseApi.reducer,
-);
+const queriesTransform = createTransform(selectPersistedQueries, (queries) => ({ ...queries }), {
+  whitelist: ['queries'],
+});
+
+/** Creates the API reducer, with recent catalog responses kept across launches. */
+export const createCachedApiReducer = () =>
+  persistReducer<ApiState>(
+    {
+      ...BASE_PERSIST_CONFIG,
+      key: CATALOG_CACHE_KEY,
+      version: CACHE_VERSION,
+      whitelist: ['queries'],
+      throttle: WRITE_INTERVAL_MS,
+      transforms: [queriesTransform],
+      migrate: async (storedState) =>
+        storedState?._persist?.version === CACHE_VERSION ? storedState : undefined,
+    },
+    baseApi.reducer,
+  );

@@ -1,12 +1,12 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
-import { persistStore } from 'redux-persist';
+import { persistStore, type Persistor } from 'redux-persist';
 
 import { baseApi } from '@/services/api/baseApi';
 import { createHttpClient } from '@/services/api/httpClient';
 import type { Services } from '@/services/types';
 
 import { LISTENER_REGISTRATIONS } from './listeners';
-import { rootReducer } from './rootReducer';
+import { createRootReducer } from './rootReducer';
 import { startApp } from './startApp';
 import type { AppDispatch, RootState, StoreExtra } from './types';
 
@@ -16,7 +16,7 @@ export function createAppStore(services: Services) {
   LISTENER_REGISTRATIONS.forEach((addListeners) => addListeners(listeners.startListening));
 
   return configureStore({
-    reducer: rootReducer,
+    reducer: createRootReducer(),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: extra },
@@ -31,8 +31,17 @@ export function createAppStore(services: Services) {
 
 export type AppStore = ReturnType<typeof createAppStore>;
 
-/** Restores the persisted slices and the session, and starts persisting changes. */
-export async function restoreAppStore(store: AppStore): Promise<void> {
-  await new Promise<void>((resolve) => persistStore(store, null, resolve));
+/**
+ * Restores the persisted slices and the session, and starts persisting changes. It resolves with a
+ * function that writes pending changes and stops persisting.
+ */
+export async function restoreAppStore(store: AppStore): Promise<() => Promise<void>> {
+  const persistor = await new Promise<Persistor>((resolve) => {
+    const startedPersistor = persistStore(store, null, () => resolve(startedPersistor));
+  });
   await store.dispatch(startApp());
+  return () => {
+    persistor.pause();
+    return persistor.flush();
+  };
 }

@@ -1,7 +1,8 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
+import { baseApi } from '@/services/api/baseApi';
 import type { Services } from '@/services/types';
-import { createAppStore, restoreAppStore } from '@/store/createAppStore';
+import { createAppStore, restoreAppStore, type AppStore } from '@/store/createAppStore';
 
 import { createFakeServices } from './fakeServices';
 
@@ -11,6 +12,17 @@ export interface TestStoreOptions {
   actions?: UnknownAction[];
 }
 
+const teardowns: (() => unknown)[] = [];
+
+afterEach(async () => {
+  for (const tearDown of teardowns.splice(0)) await tearDown();
+});
+
+/** Cancels the store's requests and cache timers after the test; they would keep Jest running. */
+export function resetApiAfterTest(store: AppStore): void {
+  teardowns.push(() => store.dispatch(baseApi.util.resetApiState()));
+}
+
 /** Starts the app's real store on fake services and whatever AsyncStorage holds. */
 export async function createTestStore({
   services: overrides,
@@ -18,7 +30,9 @@ export async function createTestStore({
 }: TestStoreOptions = {}) {
   const services = createFakeServices(overrides);
   const store = createAppStore(services);
-  await restoreAppStore(store);
+  // A delayed write would otherwise land in the next test's storage.
+  teardowns.push(await restoreAppStore(store));
+  resetApiAfterTest(store);
   actions.forEach((action) => store.dispatch(action));
   return { store, services };
 }

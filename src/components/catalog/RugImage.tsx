@@ -45,7 +45,7 @@ export function RugImage({
       <View aria-hidden style={fitRugInTile(rug.imageAspectRatio, tileAspectRatio)}>
         <View style={[styles.shadow, isRound && styles.round]} />
         <Image
-          alt=""
+          accessibilityLabel=""
           source={rug.imageUrl}
           placeholder={rug.imagePlaceholder ? { thumbhash: rug.imagePlaceholder } : undefined}
           placeholderContentFit="fill"
@@ -56,7 +56,12 @@ export function RugImage({
           style={StyleSheet.absoluteFill}
         />
         {detailUrl && (
-          <Image alt="" source={detailUrl} contentFit="contain" style={StyleSheet.absoluteFill} />
+          <Image
+            accessibilityLabel=""
+            source={detailUrl}
+            contentFit="contain"
+            style={StyleSheet.absoluteFill}
+          />
         )}
       </View>
       {children}

@@ -1,44 +1,38 @@
-import { createContext, useMemo, useState, type PropsWithChildren } from 'react';
+import { createContext, useCallback, useMemo, useState, type PropsWithChildren } from 'react';
 
-import {
-  FeedbackActionsContext,
-  type FeedbackActions,
-  type RetryPrompt,
-  type ToastOptions,
-} from '@/hooks/useFeedback';
+import { FeedbackActionsContext, type RetryPrompt, type ToastOptions } from '@/hooks/useFeedback';
 
 interface FeedbackState {
   toast: ToastOptions | null;
-  retryPrompt: RetryPrompt | null;
+  retryPrompt?: RetryPrompt;
   topLayerId?: string;
 }
 
-export const FeedbackStateContext = createContext<FeedbackState>({
-  toast: null,
-  retryPrompt: null,
-});
+export const FeedbackStateContext = createContext<FeedbackState>({ toast: null });
+
+/** Returns the newest item, and a function that adds one and returns its remover. */
+function useStack<Item>() {
+  const [items, setItems] = useState<Item[]>([]);
+  const pushItem = useCallback((item: Item) => {
+    setItems((currentItems) => [...currentItems, item]);
+    return () => setItems((currentItems) => currentItems.filter((other) => other !== item));
+  }, []);
+  return [items.at(-1), pushItem] as const;
+}
 
 /** Holds the current toast and Retry prompt. The topmost `FeedbackLayer` draws them. */
 export function FeedbackProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<ToastOptions | null>(null);
-  const [retryPrompt, setRetryPrompt] = useState<RetryPrompt | null>(null);
-  const [layerIds, setLayerIds] = useState<string[]>([]);
-
-  const actions = useMemo<FeedbackActions>(
-    () => ({
-      setToast,
-      setRetryPrompt,
-      registerLayer(layerId) {
-        setLayerIds((currentIds) => [...currentIds, layerId]);
-        return () => setLayerIds((currentIds) => currentIds.filter((id) => id !== layerId));
-      },
-    }),
-    [],
+  const [retryPrompt, addRetryPrompt] = useStack<RetryPrompt>();
+  const [topLayerId, registerLayer] = useStack<string>();
+  const actions = useMemo(
+    () => ({ setToast, addRetryPrompt, registerLayer }),
+    [addRetryPrompt, registerLayer],
   );
 
   return (
     <FeedbackActionsContext value={actions}>
-      <FeedbackStateContext value={{ toast, retryPrompt, topLayerId: layerIds.at(-1) }}>
+      <FeedbackStateContext value={{ toast, retryPrompt, topLayerId }}>
         {children}
       </FeedbackStateContext>
     </FeedbackActionsContext>

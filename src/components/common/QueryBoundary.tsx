@@ -46,7 +46,9 @@ export function QueryBoundary<Data>({
   return (
     <View style={styles.container}>
       {isOffline && <OfflineBanner retrying={isFetching} onRetry={refetch} />}
-      <ScreenInsetsContext value={contentInsets}>{children(currentData)}</ScreenInsetsContext>
+      <ScreenInsetsContext value={contentInsets}>
+        <View style={styles.container}>{children(currentData)}</View>
+      </ScreenInsetsContext>
     </View>
   );
 }

@@ -10,7 +10,7 @@ import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 
 interface RetryViewProps {
-  onRetry: () => void;
+  onRetry?: () => void;
   /** Selects the wording; without it, the connection is reported as lost. */
   error?: unknown;
   retrying?: boolean;
@@ -38,7 +38,12 @@ export function RetryView({ onRetry, error, retrying = false, onBack }: RetryVie
         title={title}
         message={t(`common.errors.${errorKind}Message`)}
       />
-      <Button icon={RotateCw} label={t('common.retry')} loading={retrying} onPress={onRetry} />
+      <Button
+        icon={RotateCw}
+        label={t('common.retry')}
+        loading={retrying}
+        onPress={() => onRetry?.()}
+      />
       {onBack && <Button compact variant="ghost" label={t('common.goBack')} onPress={onBack} />}
     </Screen>
   );

@@ -17,7 +17,9 @@ export function SectionHeader({ title, actionLabel, onActionPress, style }: Sect
       <Text variant="title" style={styles.title}>
         {title}
       </Text>
-      {actionLabel && onActionPress && <LinkButton label={actionLabel} onPress={onActionPress} />}
+      {actionLabel && onActionPress && (
+        <LinkButton label={actionLabel} onPress={onActionPress} style={styles.action} />
+      )}
     </View>
   );
 }
@@ -33,4 +35,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   title: { flexShrink: 1 },
+  action: { justifyContent: 'flex-end' },
 });

@@ -35,7 +35,7 @@ export function CategoryTiles({ categories }: { categories: CategoryTile[] }) {
             style={styles.tile}
           >
             <Image
-              alt=""
+              accessibilityLabel=""
               source={heroImageUrl}
               contentFit="cover"
               transition={durationsMs.fast}

@@ -14,8 +14,15 @@ import { durationsMs, sizes, spacing, ThemeProvider, themes, withAlpha } from '@
 import { useHeroHeight } from './useHeroHeight';
 
 const shade = (alpha: number) => withAlpha(themes.dark.colors.background, alpha);
-const GRADIENT_COLORS = [shade(0.72), shade(0), shade(0), shade(0.74), shade(0.94)] as const;
-const GRADIENT_LOCATIONS = [0, 0.32, 0.48, 0.72, 1] as const;
+const GRADIENT_COLORS = [
+  shade(0.82),
+  shade(0.58),
+  shade(0),
+  shade(0),
+  shade(0.7),
+  shade(0.92),
+] as const;
+const GRADIENT_LOCATIONS = [0, 0.17, 0.36, 0.5, 0.73, 1] as const;
 
 export function HomeHero({ hero }: { hero: HomeHeroData }) {
   const navigation = useNavigation();
@@ -26,12 +33,11 @@ export function HomeHero({ hero }: { hero: HomeHeroData }) {
     <ThemeProvider scheme="dark">
       <View style={[styles.hero, { minHeight }]}>
         <Image
-          alt=""
+          accessibilityLabel=""
           source={hero.imageUrl}
           placeholder={hero.imagePlaceholder ? { thumbhash: hero.imagePlaceholder } : undefined}
           placeholderContentFit="cover"
           contentFit="cover"
-          contentPosition="bottom"
           priority="high"
           transition={durationsMs.normal}
           style={StyleSheet.absoluteFill}

@@ -76,7 +76,7 @@ function ViewerContent(props: ImageViewerProps) {
         <View collapsable={false} onLayout={zoom.measureFrame} style={styles.frame}>
           <Animated.View style={[styles.fill, zoom.zoomStyle]}>
             <Image
-              alt={alt}
+              accessibilityLabel={alt}
               source={url}
               contentFit="contain"
               // Downscaling to the frame would blur the knots when zoomed.

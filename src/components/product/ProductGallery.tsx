@@ -53,7 +53,7 @@ export function ProductGallery({ rug }: { rug: RugDetail }) {
               <GalleryRugImage rug={rug} detailUrl={url} />
             ) : (
               <Image
-                alt=""
+                accessibilityLabel=""
                 // Loading one page ahead spares the server from compositing unseen pictures.
                 source={index <= imageIndex + 1 ? url : null}
                 contentFit="cover"

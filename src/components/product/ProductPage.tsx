@@ -1,4 +1,5 @@
 import { Text } from '@/components/common/Text';
+import { ProductReviews } from '@/components/reviews/ProductReviews';
 import { WishlistButton } from '@/components/wishlist/WishlistButton';
 
 import { GalleryActions } from './GalleryActions';
@@ -24,6 +25,7 @@ export function ProductPage(selection: VariantSelection) {
       <SizeSelector {...selection} />
       {rug.description ? <Text color="foregroundMuted">{rug.description}</Text> : null}
       <RugFacts rug={rug} variant={variant} />
+      <ProductReviews rug={rug} />
     </ProductLayout>
   );
 }

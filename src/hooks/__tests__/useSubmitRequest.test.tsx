@@ -45,3 +45,15 @@ it('returns a 4xx without offering Retry', async () => {
 
   expect(onSettled).toHaveBeenCalledWith({ error: { status: 422 } });
 });
+
+it('prompts for each of two requests that fail together', async () => {
+  const { result } = await renderHookWithProviders(useSubmitRequest);
+  const onSettled = jest.fn();
+  const submit = () => result.current(jest.fn().mockResolvedValue(NETWORK_FAILURE)).then(onSettled);
+  await act(async () => void [submit(), submit()]);
+
+  await pressButton('Go back');
+  await pressButton('Go back');
+
+  expect(onSettled).toHaveBeenCalledTimes(2);
+});

@@ -15,7 +15,7 @@ export const home = {
   recentTitle: 'Recently viewed',
   clearRecent: 'Clear',
   browseAll: 'Browse all %{rugCount}',
-  discountOverline: 'The more rooms, the better',
+  discountOverline: 'Bigger orders, bigger savings',
   discountTitle: 'Save up to %{discountPct}%',
   discountMessage: 'Taken off your whole cart. No code needed.',
   tierDiscount: '%{discountPct}% off',

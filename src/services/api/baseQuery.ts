@@ -33,7 +33,10 @@ type StateWithSession = { session: { token: string | null } };
  */
 function startDeadline(callerSignal: AbortSignal) {
   const controller = new AbortController();
-  const abortRequest = () => controller.abort();
+  const abortRequest = () => {
+    clearTimeout(timer);
+    controller.abort();
+  };
   let timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
   callerSignal.addEventListener('abort', abortRequest);
   return {
