@@ -4,9 +4,11 @@ import hashlib
 import logging
 
 from sqlalchemy import func, select
+from sqlalchemy.orm import joinedload
 
 from kargha.accounts.addresses import get_address
 from kargha.accounts.models import User
+from kargha.catalog.models import Rug, RugVariant
 from kargha.catalog.stock import lock_variants
 from kargha.checkout.cart_changes import reject_changed_items
 from kargha.checkout.errors import build_unpayable_order_error
@@ -62,7 +64,9 @@ def _place_order(
         own_quantities = (
             {line.variant_id: line.reserved_qty for line in order.lines} if order else {}
         )
-        variants = lock_variants([*own_quantities, *(item.variant_id for item in request.items)])
+        variants = _lock_variants_with_rugs(
+            [*own_quantities, *(item.variant_id for item in request.items)]
+        )
         reject_changed_items(request.items, variants, own_quantities)
 
         if order is not None and is_resumable(order, address, request.items):
@@ -82,6 +86,17 @@ def _lock_customer_checkout(user_id: int) -> None:
     """Serialize a customer's checkouts. A first checkout has no order row to lock."""
     lock_key = func.hashtextextended(f"checkout:{user_id}", 0)
     db.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+
+
+def _lock_variants_with_rugs(variant_ids: list[int]) -> dict[int, RugVariant]:
+    variants = lock_variants(variant_ids)
+    # One query loads every `variant.rug`, so that the locks are held briefly for a large cart too.
+    db.session.scalars(
+        select(RugVariant)
+        .where(RugVariant.id.in_(variant_ids))
+        .options(joinedload(RugVariant.rug).load_only(Rug.name, Rug.shape, Rug.active))
+    ).all()
+    return variants
 
 
 def _get_repeated_order(attempt: CheckoutAttempt, request: CheckoutRequest) -> Order:

@@ -11,13 +11,13 @@ from kargha.accounts.models import User
 from kargha.core.database import db
 from kargha.core.errors import ConflictError, InvalidInputError, UnavailableError
 from kargha.core.money import format_dollars
-from kargha.orders.enums import UNSHIPPED_STATUSES, CancellationReason, OrderFlag, OrderStatus
+from kargha.orders.enums import CancellationReason, OrderFlag, OrderStatus
 from kargha.orders.fulfillment import StaleOrderError
 from kargha.orders.models import Order
 from kargha.orders.queries import lock_order
 from kargha.orders.reconciliation import revoke_session
 from kargha.orders.settlement import apply_payment
-from kargha.orders.transitions import InvalidTransitionError, transition_order
+from kargha.orders.transitions import InvalidTransitionError, get_allowed_statuses, transition_order
 from kargha.payments.deadline import Deadline
 from kargha.payments.errors import (
     GatewayRejectedError,
@@ -31,7 +31,7 @@ GATEWAY_TIMEOUT_SECONDS = 20
 
 
 def is_cancellable(order: Order) -> bool:
-    return order.status is OrderStatus.PENDING_PAYMENT or order.status in UNSHIPPED_STATUSES
+    return OrderStatus.CANCELLED in get_allowed_statuses(order)
 
 
 def get_refundable_cents(order: Order) -> int:

@@ -11,8 +11,9 @@ from kargha.orders.enums import OrderStatus
 from kargha.orders.queries import count_orders
 from tests.accounts.factories import create_address, create_customer
 from tests.factories.catalog import create_variant
+from tests.support.database import record_statements
 from tests.support.orders import get_cart_quantities, inject_shopify_fault
-from tests.support.shopper import build_item
+from tests.support.shopper import Shopper, build_item
 
 
 def test_acceptance_9_paying_with_a_test_card_marks_the_order_paid_and_empties_the_cart(shopper):
@@ -79,6 +80,18 @@ def test_estimate_includes_the_lead_time_only_when_made_to_order(shopper, stock,
 
     expected_dates = [get_current_time().date() + timedelta(days) for days in expected_days]
     assert [order.estimated_delivery_from, order.estimated_delivery_to] == expected_dates
+
+
+def test_statement_count_does_not_grow_with_the_cart(client, mocks):
+    statement_counts = set()
+    for line_count in (1, 8):
+        items = [build_item(create_variant()) for _ in range(line_count)]
+        shopper = Shopper(client, mocks.shop)
+        with record_statements() as statements:
+            assert shopper.post_checkout(items).status_code == 200
+        statement_counts.add(len(statements))
+
+    assert len(statement_counts) == 1
 
 
 def test_409_names_a_changed_price(shopper):

@@ -4,6 +4,7 @@ They use the test's database through a proxy, so a test arranges and inspects ro
 can cut the processes off from PostgreSQL without disturbing it.
 """
 
+import shutil
 import socket
 import sys
 from contextlib import suppress
@@ -15,7 +16,7 @@ from redis.backoff import NoBackoff
 from redis.retry import Retry
 from sqlalchemy import make_url
 
-from dev.settings import build_environment
+from dev.settings import SERVER_DIRECTORY, build_environment
 from kargha.core.database import db
 from kargha.core.task_queue import Queue
 from tests.faults.harness.process import ManagedProcess
@@ -28,6 +29,7 @@ HOST = "127.0.0.1"
 
 class Cluster:
     def __init__(self, settings, directory):
+        _copy_release(directory)
         api_port, redis_port = find_free_port_pair(), find_free_port_pair()
         self.api_url = f"http://{HOST}:{api_port}"
         self.client = self.create_client()
@@ -113,6 +115,13 @@ class Cluster:
         with suppress(httpx.TransportError):
             return self.client.get("/health").is_success
         return False
+
+
+def _copy_release(directory):
+    """Copy only what production needs, so that a dependency on dev/ would fail every test."""
+    for name in ("kargha", "migrations"):
+        shutil.copytree(SERVER_DIRECTORY / name, directory / name)
+    shutil.copy(SERVER_DIRECTORY / "gunicorn.conf.py", directory)
 
 
 def _create_upstream_connector():

@@ -2,7 +2,6 @@ import os
 import signal
 import subprocess
 
-from dev.settings import SERVER_DIRECTORY
 from tests.faults.harness.waiting import wait_until
 
 
@@ -10,7 +9,8 @@ class ManagedProcess:
     """A command in its own process group, so that killing it also kills its children."""
 
     def __init__(self, command, environment, log_path, is_ready):
-        self.log_path = log_path
+        """The command runs in the directory of `log_path`."""
+        self._log_path = log_path
         self._command = command
         self._environment = {**os.environ, **environment}
         self._is_ready = is_ready
@@ -18,16 +18,15 @@ class ManagedProcess:
 
     def start(self):
         """Start the process unless it is running, and wait until it is ready."""
-        self.spawn()
+        if self._process is None:
+            self._spawn_process()
         wait_until(self._check_readiness, f"{self._command} is ready")
 
-    def spawn(self):
-        if self._process is not None:
-            return
-        with self.log_path.open("ab") as log_file:
+    def _spawn_process(self):
+        with self._log_path.open("ab") as log_file:
             self._process = subprocess.Popen(
                 self._command,
-                cwd=SERVER_DIRECTORY,
+                cwd=self._log_path.parent,
                 env=self._environment,
                 stdout=log_file,
                 stderr=subprocess.STDOUT,
@@ -41,5 +40,5 @@ class ManagedProcess:
             process.wait()
 
     def _check_readiness(self):
-        assert self._process.poll() is None, self.log_path.read_text()
+        assert self._process.poll() is None, self._log_path.read_text()
         return self._is_ready()
