@@ -164,6 +164,7 @@ def upgrade() -> None:
         sa.Column("clip_keys", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("from_price_cents", sa.Integer(), nullable=False),
         sa.Column("variant_count", sa.Integer(), nullable=False),
+        sa.Column("size_band_mask", sa.Integer(), nullable=False),
         sa.Column("rating_avg", sa.Double(), nullable=False),
         sa.Column("rating_count", sa.Integer(), nullable=False),
         sa.Column("featured_rank", sa.Integer(), nullable=False),
@@ -203,6 +204,23 @@ def upgrade() -> None:
         "rugs",
         ["featured_rank", "id"],
         unique=False,
+        postgresql_where=sa.text("active"),
+    )
+    op.create_index(
+        "ix_rugs_filters",
+        "rugs",
+        ["color_family"],
+        unique=False,
+        postgresql_include=[
+            "id",
+            "shape",
+            "materials",
+            "style_category_ids",
+            "size_band_mask",
+            "from_price_cents",
+            "featured_rank",
+            "published_at",
+        ],
         postgresql_where=sa.text("active"),
     )
     op.create_index(
@@ -566,6 +584,14 @@ def upgrade() -> None:
             name=op.f("uq_rug_variants_rug_id_width_cm_length_cm"),
         ),
         sa.UniqueConstraint("sku", name=op.f("uq_rug_variants_sku")),
+    )
+    op.create_index(
+        "ix_rug_variants_filters",
+        "rug_variants",
+        ["rug_id", "price_cents", "id"],
+        unique=False,
+        postgresql_include=["width_cm", "length_cm", "stock"],
+        postgresql_where=sa.text("active"),
     )
     op.create_index(
         "ix_rug_variants_lowercase_sku",
@@ -962,6 +988,12 @@ def downgrade() -> None:
     op.drop_table("user_sessions")
     op.drop_index("ix_rug_variants_size", table_name="rug_variants")
     op.drop_index("ix_rug_variants_lowercase_sku", table_name="rug_variants")
+    op.drop_index(
+        "ix_rug_variants_filters",
+        table_name="rug_variants",
+        postgresql_include=["width_cm", "length_cm", "stock"],
+        postgresql_where=sa.text("active"),
+    )
     op.drop_table("rug_variants")
     op.drop_index(op.f("ix_review_photo_uploads_user_id"), table_name="review_photo_uploads")
     op.drop_table("review_photo_uploads")
@@ -1012,6 +1044,21 @@ def downgrade() -> None:
         postgresql_ops={"name": "gin_trgm_ops"},
     )
     op.drop_index("ix_rugs_lowercase_name", table_name="rugs")
+    op.drop_index(
+        "ix_rugs_filters",
+        table_name="rugs",
+        postgresql_include=[
+            "id",
+            "shape",
+            "materials",
+            "style_category_ids",
+            "size_band_mask",
+            "from_price_cents",
+            "featured_rank",
+            "published_at",
+        ],
+        postgresql_where=sa.text("active"),
+    )
     op.drop_index("ix_rugs_featured", table_name="rugs", postgresql_where=sa.text("active"))
     op.drop_table("rugs")
     op.drop_table("room_scenes")
