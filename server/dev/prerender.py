@@ -7,6 +7,7 @@ import os
 import re
 
 from flask.testing import FlaskClient
+from werkzeug.test import TestResponse
 
 from dev.app import create_app
 
@@ -27,13 +28,14 @@ def prerender_images(client: FlaskClient) -> None:
 
     cursor = "0"
     while cursor:
-        render_linked_images(client, f"/rugs?cursor={cursor}")
-        cursor = client.get(f"/rugs?cursor={cursor}").get_json()["nextCursor"]
+        cursor = render_linked_images(client, f"/rugs?cursor={cursor}").get_json()["nextCursor"]
 
 
-def render_linked_images(client: FlaskClient, api_path: str) -> None:
-    for image_path in IMAGE_PATH_PATTERN.findall(client.get(api_path).text):
+def render_linked_images(client: FlaskClient, api_path: str) -> TestResponse:
+    response = client.get(api_path)
+    for image_path in IMAGE_PATH_PATTERN.findall(response.text):
         client.head(image_path).close()
+    return response
 
 
 if __name__ == "__main__":

@@ -172,4 +172,4 @@ class Canvas:
         for scale, color in ((np.resize([1.15, 0.92], 30), colors[0]), (0.6, colors[1])):
             offsets = 1j * tangents * widths * scale
             self.draw_polygon(np.concatenate([axis + offsets, (axis - offsets)[::-1]]), color)
-        self.draw_rosette(axis[8], radius * 0.3, colors[2:] + colors[:1])
+        self.draw_rosette(axis[8], radius * 0.3, [*colors[2:], colors[0]])

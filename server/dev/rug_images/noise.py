@@ -37,11 +37,12 @@ def create_fractal_noise(
 
 def create_streak_noise(random: Random, size: Size) -> Floats:
     """Return noise that runs along the warp and the weft."""
-    return (
+    streaks: Floats = (
         create_noise(random, size, 15, 1) * 0.58
         + create_noise(random, size, 1, 10) * 0.48
         + create_white_noise(random, size) * 0.52
     )
+    return streaks
 
 
 def create_irregular_coordinates(
@@ -55,7 +56,7 @@ def create_irregular_coordinates(
 
 
 def apply_smoothstep(values: Floats, lower: float, upper: float) -> Floats:
-    ratio = np.clip((values - lower) / (upper - lower), 0, 1)
+    ratio: Floats = np.clip((values - lower) / (upper - lower), 0, 1)
     return ratio * ratio * (3 - 2 * ratio)
 
 

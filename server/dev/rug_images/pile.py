@@ -39,7 +39,7 @@ def render_pile(
     columns = ((grid.x + column_offsets) * (column_count / grid.body_width)).astype(np.intp)
     knot_indexes = rows.clip(0, row_count - 1) * column_count + columns.clip(0, column_count - 1)
 
-    planes = []
+    planes: list[Floats] = []
     for channel, response in enumerate(CHANNEL_RELIEF_RESPONSES):
         samples = np.ascontiguousarray(knot_colors[..., channel]).take(knot_indexes)
         plane = blur_field(samples, 0.28 if style.shag_scale else 0.14)
@@ -112,16 +112,15 @@ def create_abrash(chart: Chart, color_count: int, random: Random) -> Floats:
     """Return the dye deviation of each knot; each color changes dye lot at its own rows."""
     size = get_size(chart)
     row_count = size[0]
-    lot_indexes = np.cumsum(random.random((color_count, row_count)) < DYE_LOT_COUNT / row_count, 1)
+    starts_lot = random.random((color_count, row_count)) < DYE_LOT_COUNT / row_count
+    lot_indexes = np.cumsum(starts_lot, axis=1, dtype=np.intp)
     lot_deviations = random.normal(0, 0.8, (color_count, row_count + 1)).astype(np.float32)
     row_deviations = np.take_along_axis(lot_deviations, lot_indexes, 1)
     rows = np.arange(row_count)[:, None] + create_noise(random, size, 1, 45) * 2.5
     deviation: Floats = row_deviations[chart, rows.astype(int).clip(0, row_count - 1)]
-    return (
-        deviation
-        + create_noise(random, size, 1, 30) * 0.45
-        + create_noise(random, size, 4, 110) * 0.35
-    )
+    deviation += create_noise(random, size, 1, 30) * 0.45
+    deviation += create_noise(random, size, 4, 110) * 0.35
+    return deviation
 
 
 def create_wear(chart: Chart, wear: float, random: Random) -> Floats:

@@ -14,7 +14,7 @@ MIN_REPEAT_DISTANCE = 12
 
 # These open the catalog. Together they cover every category, shape, material and color family.
 FEATURED_SPECS = [
-    RugImageSpec(2001, "medallion", "madder red", Shape.RECTANGLE, Surface.WOOL_PILE),
+    RugImageSpec(2004, "medallion", "madder red", Shape.RECTANGLE, Surface.WOOL_PILE),
     RugImageSpec(2, "brushwork", "French blue", Shape.RECTANGLE, Surface.SILK_PILE),
     RugImageSpec(3, "ogee", "sage", Shape.RECTANGLE, Surface.WOOL_PILE),
     RugImageSpec(4, "open_medallion", "navy", Shape.RECTANGLE, Surface.WOOL_PILE),

@@ -83,17 +83,21 @@ def build_stage_order(
 
 
 def build_cancelled_order(user: User, variant: RugVariant) -> Order:
-    order = build_order(
-        user, [variant], [OrderStatus.CANCELLED], timedelta(days=120), STOCK_STAGE_DURATION
-    )
-    order.cancellation_reason = CancellationReason.EXPIRED
+    statuses = [OrderStatus.PAID, OrderStatus.CANCELLED]
+    order = build_order(user, [variant], statuses, timedelta(days=120), timedelta(hours=20))
+    order.cancellation_reason = CancellationReason.STAFF
     order.lines[0].reserved_qty = 0
+    add_full_refund(order, "Cancelled at your request.")
     return order
 
 
 def build_refunded_order(user: User, variant: RugVariant) -> Order:
     statuses = [OrderStatus.PAID, OrderStatus.SHIPPED, OrderStatus.DELIVERED, OrderStatus.REFUNDED]
     order = build_order(user, [variant], statuses, timedelta(days=150), STOCK_STAGE_DURATION)
-    order.refunded_cents = order.events[-1].refund_cents = order.received_cents
-    order.events[-1].note = "The rug is back with us, and we have refunded you in full."
+    add_full_refund(order, "The rug is back with us, and we have refunded you in full.")
     return order
+
+
+def add_full_refund(order: Order, note: str) -> None:
+    order.refunded_cents = order.events[-1].refund_cents = order.received_cents
+    order.events[-1].note = note

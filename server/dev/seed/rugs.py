@@ -17,6 +17,7 @@ from dev.seed.variants import DemoVariant, plan_variants
 from kargha.catalog.colors import RugColor, classify_color
 from kargha.catalog.enums import ColorFamily
 from kargha.catalog.models import Rug, RugVariant
+from kargha.catalog.sizes import compute_size_band_mask
 from kargha.core.database import db, get_current_time
 
 Row = dict[str, object]
@@ -24,7 +25,7 @@ Row = dict[str, object]
 # Publication dates run backwards from this rug, so that "newest" and "featured" differ.
 NEWEST_RUG_INDEX = 12
 PUBLICATION_PERIOD = timedelta(days=900)
-MIN_OVERRIDE_SHARE = 0.22
+MIN_OVERRIDE_SHARE = 0.17
 
 
 def seed_rugs(rug_count: int) -> None:
@@ -81,19 +82,22 @@ def build_rug(
         "is_color_family_overridden": color_family is not entry.color_family,
         "from_price_cents": variants[0].price_cents,
         "variant_count": len(variants),
+        "size_band_mask": compute_size_band_mask(
+            (variant.width_cm, variant.length_cm) for variant in variants
+        ),
         "active": True,
     }
     return row, variants
 
 
 def choose_color_family(entry: ManifestEntry) -> ColorFamily:
-    """Override a measured beige as staff would, where pale ornament outweighs a colored field."""
+    """Override as staff would where ornament and border outweigh the field that shoppers see."""
     field_family = classify_color(get_field_color(entry.spec.palette_name))
+    if entry.color_family in (field_family, ColorFamily.MULTI):
+        return entry.color_family
     field_share = sum(
         share
         for color, share in entry.color_shares.items()
         if classify_color(color) is field_family
     )
-    if entry.color_family is ColorFamily.BEIGE and field_share >= MIN_OVERRIDE_SHARE:
-        return field_family
-    return entry.color_family
+    return field_family if field_share >= MIN_OVERRIDE_SHARE else entry.color_family

@@ -92,7 +92,8 @@ def create_ogee_field(size: Size, context: DesignContext) -> Chart:
     height = round(width * 1.55)
     canvas = Canvas((height * 2, width + 1), FIELD, context)
     rows = np.arange(height * 2 + 1.0)
-    stem = width / 2 * (1 - np.cos(rows / height * math.pi) * 0.94) + 1j * rows
+    columns = width / 2 * (1 - np.cos(rows / height * math.pi) * 0.94)
+    stem = (columns + 1j * rows).astype(np.complex128)
     canvas.draw_line(stem, canvas.stem, 2)
     for count, index in enumerate(range(3, height * 2 - 2, 6)):
         tangent = stem[index] - stem[index + 1]

@@ -7,7 +7,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from dev.rug_images.bands import paint_bands
-from dev.rug_images.charts import mirror_quadrant, paint_region
+from dev.rug_images.charts import get_size, mirror_quadrant, paint_region
 from dev.rug_images.designs.geometric_borders import create_geometric_border
 from dev.rug_images.model import (
     COOL,
@@ -120,7 +120,7 @@ def paint_central_gul(field: Chart, context: DesignContext) -> None:
     """Paint one large medallion with pendants and stepped corner pieces."""
     height, width = field.shape
     grounds, (corner_ground, *_), _ = pick_gul_grounds(context)
-    rows, columns = np.indices(field.shape)
+    rows, columns = np.indices(get_size(field), np.int64)
     corner_mask = (columns // 3 * 3) / width + (rows // 3 * 3) / height > 1.3
     paint_region(field, corner_mask, corner_ground, [DARK, LIGHT, DARK])
     outline_index, stretch = context.pick_integer(0, 1, 2), min(1.25, height / width)
