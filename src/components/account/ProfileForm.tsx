@@ -15,7 +15,7 @@ import { RowGroup } from './RowGroup';
 type ProfileValues = Pick<Account, 'displayName'>;
 
 /** The `maxLength` of AccountUpdate.displayName in openapi.json. */
-export const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 
 const profileSchema = object({
   displayName: string()

@@ -1,0 +1,78 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { selectThemePreference, selectUnitSystem } from '@/store/preferencesSlice';
+import { selectIsSignedIn } from '@/store/sessionSlice';
+import { buildAccount, SIGN_IN_ACTION } from '@/testing/accountBuilders';
+import { mockApi } from '@/testing/mockApi';
+import { renderScreen } from '@/testing/render';
+
+import { AccountScreen } from '../AccountScreen';
+
+const pressButton = (name: string) =>
+  fireEvent.press(screen.getAllByRole('button', { name }).slice(-1)[0]);
+
+const renderSignedIn = () => renderScreen('Account', AccountScreen, { actions: [SIGN_IN_ACTION] });
+
+async function confirmSignOut() {
+  mockApi.onGet('/account').reply(200, buildAccount());
+  const view = await renderSignedIn();
+  await screen.findByText('Maya Thornton');
+  pressButton('Sign out');
+  pressButton('Sign out');
+  return view;
+}
+
+it('offers a guest sign-in and no private page', async () => {
+  await renderScreen('Account', AccountScreen);
+
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  expect(screen.queryByText('Addresses')).toBeNull();
+});
+
+it('lets a guest change the units and the theme', async () => {
+  const { store } = await renderScreen('Account', AccountScreen);
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Centimetres' }));
+  fireEvent.press(screen.getByRole('radio', { name: 'Light' }));
+
+  expect(selectUnitSystem(store.getState())).toBe('metric');
+  expect(selectThemePreference(store.getState())).toBe('light');
+});
+
+it('shows the customer’s email while offline', async () => {
+  mockApi.onGet('/account').networkError();
+
+  await renderSignedIn();
+
+  expect(await screen.findByText('maya@example.com')).toBeOnTheScreen();
+});
+
+it.each([204, 401])('leaves no customer data after a sign-out answered with %d', async (status) => {
+  mockApi.onDelete('/auth/session').reply(status, '');
+
+  const { store } = await confirmSignOut();
+
+  await screen.findByText('You’re signed out');
+  expect(JSON.stringify(store.getState())).not.toContain('maya@example.com');
+});
+
+it('stays signed in under Retry until the token is revoked', async () => {
+  mockApi.onDelete('/auth/session').networkError();
+
+  const { store } = await confirmSignOut();
+
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(selectIsSignedIn(store.getState())).toBe(true);
+});
+
+it('cancels a scheduled deletion from its notice', async () => {
+  const deletionScheduledAt = '2027-01-24T12:00:00Z';
+  mockApi.onGet('/account').replyOnce(200, buildAccount({ deletionScheduledAt }));
+  mockApi.onGet('/account').reply(200, buildAccount());
+  mockApi.onDelete('/account/deletion').reply(204, '');
+  await renderSignedIn();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Keep my account' }));
+
+  await waitFor(() => expect(screen.queryByText(/Jan 24, 2027/)).toBeNull());
+});

@@ -1,0 +1,39 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { ADDRESS_RULES, buildSavedAddress, SIGN_IN_ACTION } from '@/testing/accountBuilders';
+import { mockApi } from '@/testing/mockApi';
+import { renderScreen } from '@/testing/render';
+
+import { AddressesScreen } from '../AddressesScreen';
+
+async function renderTwoAddresses() {
+  const secondAddress = buildSavedAddress({ id: '2', line1: '48 Hemlock St', isDefault: false });
+  mockApi.onGet('/address-rules').reply(200, ADDRESS_RULES);
+  mockApi.onGet('/addresses').reply(200, { items: [buildSavedAddress(), secondAddress] });
+  await renderScreen('Addresses', AddressesScreen, { actions: [SIGN_IN_ACTION] });
+}
+
+it('asks a guest to sign in', async () => {
+  const { navigationRef } = await renderScreen('Addresses', AddressesScreen);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+
+  expect(navigationRef.getCurrentRoute()?.name).toBe('SignIn');
+});
+
+it('makes another address the default', async () => {
+  mockApi.onPut('/addresses/2').reply(200, buildSavedAddress());
+  await renderTwoAddresses();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Make default: 48 Hemlock St' }));
+
+  await screen.findByText('Default address changed');
+  expect(JSON.parse(mockApi.history.put[0].data).isDefault).toBe(true);
+});
+
+it('names the limit in place of the add button', async () => {
+  await renderTwoAddresses();
+
+  expect(await screen.findByText(/up to 2 addresses/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add an address' })).toBeNull();
+});

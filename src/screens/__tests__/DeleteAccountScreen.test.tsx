@@ -1,0 +1,27 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { SIGN_IN_ACTION } from '@/testing/accountBuilders';
+import { mockApi } from '@/testing/mockApi';
+import { renderScreen } from '@/testing/render';
+
+import { DeleteAccountScreen } from '../DeleteAccountScreen';
+
+async function renderSummary(undeliveredOrderCount: number) {
+  mockApi.onGet('/account/deletion').reply(200, { gracePeriodDays: 14, undeliveredOrderCount });
+  await renderScreen('DeleteAccount', DeleteAccountScreen, { actions: [SIGN_IN_ACTION] });
+}
+
+it('warns that an undelivered order can no longer be followed', async () => {
+  await renderSummary(1);
+
+  expect(await screen.findByText(/won’t be able to follow it in the app/)).toBeOnTheScreen();
+});
+
+it('sends nothing unless the customer confirms', async () => {
+  await renderSummary(0);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Request Data Deletion' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Keep my account' }));
+
+  expect(mockApi.history.post.filter(({ url }) => url === '/account/deletion')).toHaveLength(0);
+});
