@@ -11,8 +11,8 @@ from kargha.orders.enums import OrderStatus
 from kargha.orders.fulfillment import StageChange, advance_order
 from kargha.reviews.models import ReviewStatus
 from kargha.reviews.moderation import moderate_reviews
-from tests.accounts.factories import ADDRESS_FIELDS, create_staff_user
 from tests.accounts.sign_in import sign_in
+from tests.factories.accounts import ADDRESS_FIELDS, create_staff_user
 from tests.factories.catalog import create_variant
 from tests.factories.images import build_image_file
 from tests.notifications.outbox import PUSH_TOKEN, register_device

@@ -16,8 +16,8 @@ from tests.account_deletion.history import (
     list_media_files,
     set_deletion_age,
 )
-from tests.accounts.factories import create_customer
 from tests.accounts.sign_in import sign_in
+from tests.factories.accounts import create_customer
 from tests.factories.reviews import create_review
 from tests.support.tasks import run_queued_tasks, run_task, take_queued_tasks
 

@@ -4,8 +4,8 @@ import pytest
 
 from kargha.core.database import get_current_time
 from kargha.orders.enums import OrderStatus
-from tests.accounts.factories import create_auth_headers, create_customer
 from tests.accounts.sign_in import sign_in
+from tests.factories.accounts import create_auth_headers, create_customer
 from tests.factories.orders import create_order
 from tests.notifications.outbox import notify_shipment, register_device
 from tests.support.tasks import run_queued_tasks

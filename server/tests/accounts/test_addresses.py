@@ -3,7 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from tests.accounts.factories import create_address, create_auth_headers, create_customer
+from tests.factories.accounts import create_address, create_auth_headers, create_customer
 from tests.support.database import record_statements
 
 ADDRESS = {

@@ -1,4 +1,4 @@
-from tests.accounts.factories import create_auth_headers, create_customer
+from tests.factories.accounts import create_auth_headers, create_customer
 
 
 def patch_account(client, customer, **changes):

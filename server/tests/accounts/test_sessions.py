@@ -4,7 +4,7 @@ from sqlalchemy import update
 
 from kargha.accounts.models import UserSession
 from kargha.core.database import db, get_current_time
-from tests.accounts.factories import create_auth_headers, create_customer, create_session_token
+from tests.factories.accounts import create_auth_headers, create_customer, create_session_token
 
 
 def get_account(client, authorization):

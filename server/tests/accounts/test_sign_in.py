@@ -9,7 +9,6 @@ from dev.mocks.faults import Fault, FaultMode, MockService
 from kargha.accounts import sign_in_codes
 from kargha.accounts.models import SignInCode
 from kargha.core.database import db, get_current_time
-from tests.accounts.factories import create_customer
 from tests.accounts.sign_in import (
     EMAIL,
     post_code,
@@ -18,6 +17,7 @@ from tests.accounts.sign_in import (
     receive_code,
     sign_in,
 )
+from tests.factories.accounts import create_customer
 from tests.support.tasks import run_queued_tasks, run_task, take_queued_tasks
 
 WRONG_CODE = "000000"

@@ -4,7 +4,7 @@ from sqlalchemy import select
 from kargha.accounts.models import AuditEntry
 from kargha.accounts.users import find_user
 from kargha.core.database import db
-from tests.accounts.factories import create_staff_user
+from tests.factories.accounts import create_staff_user
 
 
 def run_staff_command(app, *arguments):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.accounts.factories import create_staff_user
+from tests.factories.accounts import create_staff_user
 from tests.support.back_office import BackOffice
 
 

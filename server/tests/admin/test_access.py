@@ -5,7 +5,7 @@ from flask import url_for
 
 from kargha.accounts.users import revoke_staff_role
 from kargha.admin.access import PUBLIC_ENDPOINTS
-from tests.accounts.factories import create_customer, create_staff_user
+from tests.factories.accounts import create_customer, create_staff_user
 from tests.factories.catalog import create_rug
 from tests.support.back_office import BackOffice, get_page_text
 from tests.support.tasks import run_queued_tasks

@@ -4,7 +4,7 @@ from kargha.core.database import get_current_time
 from kargha.notifications.models import Notification, NotificationChannel, NotificationStatus
 from kargha.orders.enums import OrderStatus
 from kargha.reviews.models import ReviewStatus
-from tests.accounts.factories import create_customer
+from tests.factories.accounts import create_customer
 from tests.factories.orders import create_order
 from tests.factories.reviews import create_review
 from tests.support.back_office import get_page_text

@@ -5,7 +5,7 @@ import pytest
 
 from kargha.core.database import get_current_time
 from kargha.orders.enums import OrderEventKind, OrderStatus
-from tests.accounts.factories import create_customer, create_staff_user
+from tests.factories.accounts import create_customer, create_staff_user
 from tests.factories.catalog import create_variant
 from tests.factories.images import build_image_file
 from tests.factories.orders import create_order

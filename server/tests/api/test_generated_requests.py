@@ -10,7 +10,7 @@ from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import response_schema_conformance
 
 from dev.settings import SERVER_DIRECTORY
-from tests.accounts.factories import create_auth_headers
+from tests.factories.accounts import create_auth_headers
 
 EXAMPLE_COUNT = int(os.environ.get("GENERATED_REQUEST_COUNT", "25"))
 

@@ -9,7 +9,7 @@ from kargha.catalog.shop import get_shop_settings
 from kargha.core.database import db, get_current_time
 from kargha.orders.enums import OrderStatus
 from kargha.orders.queries import count_orders
-from tests.accounts.factories import create_address, create_customer
+from tests.factories.accounts import create_address, create_customer
 from tests.factories.catalog import create_variant
 from tests.support.database import record_statements
 from tests.support.orders import get_cart_quantities, inject_shopify_fault

@@ -5,7 +5,7 @@ from dev.mocks.faults import FaultMode
 from kargha.core.database import db
 from kargha.orders.enums import CancellationReason, OrderStatus
 from kargha.orders.queries import count_orders
-from tests.accounts.factories import create_address
+from tests.factories.accounts import create_address
 from tests.factories.catalog import create_variant
 from tests.support.orders import backdate_order, count_notifications, inject_shopify_fault
 from tests.support.shopper import build_item

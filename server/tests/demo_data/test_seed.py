@@ -18,7 +18,7 @@ from kargha.catalog.models import Category, Rug
 from kargha.core.database import db
 from kargha.orders.enums import OrderStatus
 from kargha.reviews.models import Review
-from tests.accounts.factories import create_auth_headers
+from tests.factories.accounts import create_auth_headers
 
 SMALL_RUG_COUNT = 2
 

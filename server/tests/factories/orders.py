@@ -5,7 +5,7 @@ from kargha.cart.pricing import compute_cart_pricing
 from kargha.core.database import get_current_time
 from kargha.orders.enums import OrderStatus
 from kargha.orders.models import Order, OrderEvent, OrderLine
-from tests.accounts.factories import ADDRESS_FIELDS
+from tests.factories.accounts import ADDRESS_FIELDS
 from tests.factories.catalog import create_variant
 from tests.support.database import save
 

@@ -1,7 +1,7 @@
 from kargha.orders.enums import OrderStatus
 from kargha.reviews.models import Review, ReviewStatus
 from kargha.reviews.moderation import moderate_reviews
-from tests.accounts.factories import create_customer
+from tests.factories.accounts import create_customer
 from tests.factories.catalog import create_rug
 from tests.factories.orders import create_order
 from tests.support.database import save

@@ -23,7 +23,7 @@ from kargha.core.errors import ConflictError, InvalidInputError
 from kargha.orders.enums import FULFILLMENT_STATUSES, OrderEventKind, OrderStatus
 from kargha.orders.models import Order
 from kargha.orders.refunds import cancel_order, get_refundable_cents, refund_order
-from tests.accounts.factories import create_staff_user
+from tests.factories.accounts import create_staff_user
 from tests.factories.catalog import create_variant
 from tests.support.database import delete_all_rows
 from tests.support.orders import deliver_webhooks, expire_order, get_cart_quantities, move_to_stage

@@ -4,7 +4,7 @@ from kargha.core.database import db, get_current_time
 from kargha.notifications.content import EmailContent, OrderNotification
 from kargha.notifications.models import Notification
 from kargha.notifications.service import record_order_notification
-from tests.accounts.factories import create_auth_headers
+from tests.factories.accounts import create_auth_headers
 from tests.support.tasks import run_queued_tasks, run_task
 
 PUSH_TOKEN = "ExponentPushToken[phone]"

@@ -8,7 +8,7 @@ from kargha.core.database import db, get_current_time
 from kargha.notifications.delivery import MAX_ATTEMPTS
 from kargha.notifications.models import Notification, NotificationChannel, NotificationStatus
 from kargha.notifications.service import record_order_notification, retry_failed_notification
-from tests.accounts.factories import create_customer
+from tests.factories.accounts import create_customer
 from tests.notifications.outbox import (
     SHIPPED,
     get_notification,

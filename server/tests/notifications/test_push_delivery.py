@@ -5,7 +5,7 @@ from dev.mocks.faults import Fault, FaultMode, MockService
 from dev.mocks.push import DeviceError
 from kargha.core.database import db
 from kargha.notifications.models import NotificationChannel, NotificationStatus, PushToken
-from tests.accounts.factories import create_auth_headers, create_customer
+from tests.factories.accounts import create_auth_headers, create_customer
 from tests.notifications.outbox import (
     PUSH_TOKEN,
     get_notification,

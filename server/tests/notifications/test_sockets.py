@@ -9,7 +9,7 @@ from werkzeug.serving import make_server
 
 from kargha.accounts.sessions import find_session, revoke_session
 from kargha.notifications.sockets import emit_order_update
-from tests.accounts.factories import create_customer, create_session_token
+from tests.factories.accounts import create_customer, create_session_token
 from tests.notifications.outbox import SHIPPED, notify_shipment
 
 RECEIVE_TIMEOUT_SECONDS = 20

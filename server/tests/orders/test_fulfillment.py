@@ -17,7 +17,7 @@ from kargha.orders.fulfillment import (
 from kargha.orders.models import OrderEvent
 from kargha.orders.queries import build_overdue_condition, count_orders
 from kargha.orders.transitions import InvalidTransitionError
-from tests.accounts.factories import create_customer
+from tests.factories.accounts import create_customer
 from tests.factories.orders import create_order
 from tests.support.database import save
 from tests.support.orders import count_notifications, list_status_changes, move_to_stage

@@ -6,7 +6,7 @@ from kargha.core.database import db
 from kargha.media.uploads import save_image
 from kargha.orders.carriers import build_tracking_url
 from kargha.orders.enums import OrderStatus
-from tests.accounts.factories import create_customer
+from tests.factories.accounts import create_customer
 from tests.factories.catalog import create_variant
 from tests.factories.orders import create_order
 from tests.support.database import record_statements

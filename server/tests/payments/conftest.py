@@ -5,7 +5,7 @@ import pytest
 from kargha.payments.deadline import Deadline
 from kargha.payments.gateway import SessionLine, SessionRequest
 from kargha.payments.service import create_payment_gateway
-from tests.accounts.factories import ADDRESS_FIELDS
+from tests.factories.accounts import ADDRESS_FIELDS
 
 
 @pytest.fixture

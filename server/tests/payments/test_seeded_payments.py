@@ -6,7 +6,7 @@ from dev.mocks.shopify.store import RecordStore
 from dev.seed.payments import register_seeded_payments
 from kargha.orders.enums import OrderStatus
 from kargha.orders.refunds import cancel_order
-from tests.accounts.factories import create_staff_user
+from tests.factories.accounts import create_staff_user
 from tests.factories.orders import create_order
 
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.accounts.factories import create_auth_headers, create_customer
+from tests.factories.accounts import create_auth_headers, create_customer
 from tests.factories.images import build_image_file
 from tests.factories.reviews import REVIEW_BODY, create_delivered_line
 

@@ -6,7 +6,7 @@ from kargha.accounts.models import AuditEntry
 from kargha.core.database import db
 from kargha.reviews.models import ReviewStatus
 from kargha.reviews.moderation import count_pending_reviews, moderate_reviews
-from tests.accounts.factories import create_staff_user
+from tests.factories.accounts import create_staff_user
 from tests.factories.catalog import create_rug
 from tests.factories.reviews import create_review
 

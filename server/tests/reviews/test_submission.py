@@ -7,7 +7,7 @@ from kargha.core.database import db
 from kargha.orders.enums import OrderStatus
 from kargha.reviews.models import Review
 from kargha.reviews.submission import abbreviate_name
-from tests.accounts.factories import create_auth_headers, create_customer
+from tests.factories.accounts import create_auth_headers, create_customer
 from tests.factories.orders import create_order
 from tests.factories.reviews import REVIEW_BODY, create_delivered_line, create_review
 from tests.support.database import record_statements

@@ -1,7 +1,7 @@
 import re
 from html import unescape
 
-from tests.accounts.factories import create_session_token
+from tests.factories.accounts import create_session_token
 
 
 class BackOffice:

@@ -5,7 +5,7 @@ from uuid import uuid4
 
 from kargha.core.database import db
 from kargha.orders.models import Order
-from tests.accounts.factories import create_address, create_auth_headers, create_customer
+from tests.factories.accounts import create_address, create_auth_headers, create_customer
 
 
 def build_item(variant, qty=1, **fields):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.accounts.factories import create_auth_headers, create_customer
+from tests.factories.accounts import create_auth_headers, create_customer
 
 
 @pytest.fixture

@@ -3,7 +3,7 @@ import pytest
 from kargha.core.database import db
 from kargha.core.schemas import MAX_ID
 from kargha.wishlist.models import MAX_WISHLIST_RUGS, WishlistItem
-from tests.accounts.factories import create_auth_headers, create_customer
+from tests.factories.accounts import create_auth_headers, create_customer
 from tests.factories.catalog import build_variant, create_rug, create_variant
 from tests.support.database import record_statements
 

@@ -4,7 +4,7 @@ import re
 
 from flask import current_app
 
-from tests.accounts.factories import create_session_token, create_staff_user
+from tests.factories.accounts import create_session_token, create_staff_user
 
 
 class StaffClient:
