@@ -354,7 +354,7 @@ const injectedRtkApi = api
             "Idempotency-Key": queryArg["Idempotency-Key"],
           },
         }),
-        invalidatesTags: ["orders", "checkout"],
+        invalidatesTags: ["checkout", "orders"],
       }),
       listReviews: build.query<ListReviewsApiResponse, ListReviewsApiArg>({
         query: (queryArg) => ({
@@ -876,7 +876,6 @@ export type Facets = {
   materials: FacetCount[];
   sizeBands: FacetCount[];
   categoryIds: FacetCount[];
-  inStockCount: number;
 };
 export type TermKind =
   | "color"
