@@ -23,8 +23,8 @@ import { screenshots } from './screenshots';
 
 const ROOM_PHOTO = require('../../server/dev/rooms/scenes/living_room/photo.jpg');
 /** These approximate the camera that rendered the photo. */
-const CAMERA_PITCH_DEGREES = 27;
-const CAMERA_HEIGHT_CM = 215;
+const CAMERA_PITCH_DEGREES = 34;
+const CAMERA_HEIGHT_CM = 225;
 const CAMERA_POSITION: WorldPoint = [0, CAMERA_HEIGHT_CM / CM_PER_METER, 0];
 
 function findPlaneHits(camera: PhotoCamera, viewPoint: Point): WorldPoint[] {
@@ -99,7 +99,7 @@ export function StillRoomArView({ ref, rug, measurementPoints, ...handlers }: Ar
         source={ROOM_PHOTO}
         contentPosition="bottom"
         accessibilityLabel=""
-        style={StyleSheet.absoluteFill}
+        style={styles.photo}
       />
       {rug && <DraggableRug camera={camera} rug={rug} {...handlers} />}
       <SegmentMarkers
@@ -110,4 +110,8 @@ export function StillRoomArView({ ref, rug, measurementPoints, ...handlers }: Ar
   );
 }
 
-const styles = StyleSheet.create({ view: { ...StyleSheet.absoluteFill, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  view: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+  // Cropped at the top, so that the view's center is on open floor.
+  photo: { ...StyleSheet.absoluteFill, top: '-22%' },
+});

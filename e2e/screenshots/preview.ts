@@ -14,13 +14,13 @@ async function startCamera(page: Page, ar?: 'noFloor') {
 
 async function placeRug(page: Page) {
   await startCamera(page);
-  await tapViewport(page, 0.45, 0.56);
+  await tapViewport(page, 0.48, 0.48);
   for (let step = 0; step < 4; step += 1) await pressButton(page, 'Rotate left');
 }
 
 async function markSegment(page: Page) {
-  await tapViewport(page, 0.15, 0.44);
-  await tapViewport(page, 0.8, 0.48);
+  await tapViewport(page, 0.28, 0.38);
+  await tapViewport(page, 0.72, 0.42);
 }
 
 async function openPhoto(page: Page) {

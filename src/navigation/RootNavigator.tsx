@@ -23,10 +23,9 @@ import { ShippingAndReturnsScreen } from '@/screens/ShippingAndReturnsScreen';
 import { SignInScreen } from '@/screens/SignInScreen';
 import { WriteReviewScreen } from '@/screens/WriteReviewScreen';
 
-import { renderScreenLayout, SLIDE_UP } from './screenOptions';
+import { renderScreenLayout, SLIDE_UP, SLIDE_UP_NO_SWIPE } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
-
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -35,7 +34,7 @@ export function RootNavigator() {
     <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Product" component={ProductScreen} />
-      <Stack.Screen name="RoomPreview" component={RoomPreviewScreen} options={SLIDE_UP} />
+      <Stack.Screen name="RoomPreview" component={RoomPreviewScreen} options={SLIDE_UP_NO_SWIPE} />
       <Stack.Screen name="MeasureFloor" component={MeasureFloorScreen} options={SLIDE_UP} />
       <Stack.Screen name="Reel" component={ReelScreen} options={SLIDE_UP} />
       <Stack.Screen name="Reviews" component={ReviewsScreen} />

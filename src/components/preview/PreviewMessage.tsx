@@ -53,7 +53,7 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.sm,
     paddingTop: sizes.header,
     paddingBottom: spacing.lg,
-    paddingHorizontal: spacing.xxl,
+    paddingHorizontal: spacing.page,
   },
   iconFrame: {
     alignSelf: 'center',

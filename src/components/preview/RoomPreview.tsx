@@ -91,6 +91,7 @@ export function RoomPreview({ initialSelection }: { initialSelection: PreviewSel
             <Button
               label={t('preview.addToCart')}
               compact
+              style={styles.cartButton}
               onPress={() => addToCart(rug, variant)}
             />
           </View>
@@ -114,5 +115,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.page,
   },
+  cartButton: { paddingHorizontal: spacing.md },
   cartColumn: { flex: 1, alignItems: 'flex-end' },
 });

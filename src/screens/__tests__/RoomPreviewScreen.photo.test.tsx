@@ -103,6 +103,14 @@ it('halves the rug when the known length doubles', async () => {
   expect(getRugTransform().scale).toBeCloseTo(initialScale / 2, 5);
 });
 
+it('disables the pinch once the size is calibrated', async () => {
+  await renderWithPhoto();
+
+  await enterKnownLength('120');
+
+  expect(getByGestureTestId('photo-pinch').config.enabled).toBe(false);
+});
+
 it.each(['', 'long', '19', '1001'])('rejects the known length "%s"', async (text) => {
   await renderWithPhoto();
 

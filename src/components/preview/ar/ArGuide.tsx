@@ -34,13 +34,13 @@ export function ArGuide({ onStart }: { onStart(): void }) {
           </View>
         </View>
       ))}
-      <Button label={t('preview.guide.start')} onPress={onStart} />
+      <Button label={t('preview.guide.start')} variant="secondary" onPress={onStart} />
     </PreviewMessage>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  step: { flexDirection: 'row', gap: spacing.lg, marginBottom: spacing.md },
+  step: { flexDirection: 'row', gap: spacing.lg, marginBottom: spacing.sm },
   iconFrame: {
     alignItems: 'center',
     justifyContent: 'center',

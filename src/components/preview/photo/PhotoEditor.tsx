@@ -101,7 +101,7 @@ export function PhotoEditor({ photo, rug, variant, captureRef, onReplacePhoto }:
               <TapSurface onTap={addMark} />
             </>
           ) : (
-            <PhotoGestureSurface scene={scene} isTilting={activeTool === 'perspective'} />
+            <PhotoGestureSurface scene={scene} activeTool={activeTool} />
           )}
         </View>
         <PreviewOverlay

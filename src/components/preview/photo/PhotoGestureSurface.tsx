@@ -5,17 +5,19 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { PhotoScene } from '@/hooks/usePhotoScene';
 import { toDegrees } from '@/utils/geometry/angles';
 
+import type { PhotoTool } from './photoTools';
+
 const PITCH_DEGREES_PER_POINT = 0.12;
 
 interface PhotoGestureSurfaceProps {
   scene: PhotoScene;
-  /** A drag then tilts the floor instead of moving the rug. */
-  isTilting: boolean;
+  activeTool: PhotoTool | null;
 }
 
 /** Gestures work anywhere on the photo, because a distant rug is too small for two fingers. */
-export function PhotoGestureSurface({ scene, isTilting }: PhotoGestureSurfaceProps) {
+export function PhotoGestureSurface({ scene, activeTool }: PhotoGestureSurfaceProps) {
   const { moveRug, rotateRug, scaleRug, tiltCamera, clearCalibration } = scene;
+  const isTilting = activeTool === 'perspective';
 
   const pan = Gesture.Pan()
     .withTestId('photo-pan')
@@ -29,12 +31,13 @@ export function PhotoGestureSurface({ scene, isTilting }: PhotoGestureSurfacePro
     .onChange(({ rotationChange }) => rotateRug(toDegrees(rotationChange)));
   const pinch = Gesture.Pinch()
     .withTestId('photo-pinch')
+    // Every twist pinches a little, which must not undo a calibrated size.
+    .enabled(!scene.isCalibrated || activeTool === 'scale')
     .onStart(() => scheduleOnRN(clearCalibration))
     .onChange(({ scaleChange }) => scaleRug(scaleChange));
 
-  // Exclusive of each other, so that turning the rug does not undo its calibrated size.
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(pan, Gesture.Race(rotation, pinch))}>
+    <GestureDetector gesture={Gesture.Simultaneous(pan, rotation, pinch)}>
       <View collapsable={false} style={StyleSheet.absoluteFill} />
     </GestureDetector>
   );

@@ -9,7 +9,7 @@ export function SegmentMarkers({ points, imageSize }: { points: Point[]; imageSi
   const linePoints = points.map(({ x, y }) => `${x},${y}`).join(' ');
 
   return (
-    <Svg {...imageSize} style={styles.layer}>
+    <Svg width={imageSize.width} height={imageSize.height} style={styles.layer}>
       {points.length > 1 && (
         <>
           <Polyline points={linePoints} stroke={colors.glass} strokeWidth={5} />
