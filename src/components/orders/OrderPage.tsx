@@ -4,6 +4,7 @@ import { PriceSummary } from '@/components/cart/PriceSummary';
 import { Divider } from '@/components/common/Divider';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
+import { OrderLineReview } from '@/components/reviews/OrderLineReview';
 import { t } from '@/i18n';
 import type { OrderDetail } from '@/services/api/generatedApi';
 
@@ -31,6 +32,9 @@ export function OrderPage({ order }: { order: OrderDetail }) {
       {order.items.map((line) => (
         <Fragment key={line.id}>
           <OrderLineRow line={line} />
+          {order.status === 'delivered' && (
+            <OrderLineReview orderId={order.id} orderLineId={line.id} />
+          )}
         </Fragment>
       ))}
       <Divider />

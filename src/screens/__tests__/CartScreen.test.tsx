@@ -93,7 +93,7 @@ describe('CartScreen', () => {
   it('keeps the line when saving it for later fails', async () => {
     mockCartLines([buildCartLine()]);
     mockApi.onPut('/wishlist/items/1').networkError();
-    mockApi.onDelete('/cart/items/12').reply(204);
+    mockApi.onDelete('/cart/items/12').reply(204, '');
     mockApi.onPut('/cart/items/12').reply(200, buildCartLine());
     await renderScreen('Cart', CartScreen, { actions: [buildSignInAction()] });
 

@@ -14,7 +14,7 @@ const pressButton = async (name: string | RegExp) =>
 
 function renderWishlist(items: SavedRug[]) {
   mockApi.onGet('/wishlist').reply(200, { items });
-  mockApi.onDelete('/wishlist/items/1').reply(204);
+  mockApi.onDelete('/wishlist/items/1').reply(204, '');
   return renderScreen('Wishlist', WishlistScreen, { actions: [buildSignInAction()] });
 }
 
