@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import type { RugCard } from '../../src/services/api/generatedApi';
 import { API_URL } from '../support/environment';
 import { failRequests, stallRequests } from '../support/network';
 import { fetchFirstRug } from '../support/reel';
 import type { ScreenState } from '../support/screenState';
-import type { RugCard } from '../../src/services/api/generatedApi';
 
 async function openReel(page: Page, shape: RugCard['shape'] = 'rectangle') {
   const rug = await fetchFirstRug(page, shape);

@@ -75,9 +75,9 @@ def composite_rug(room: Room, rug: RugCutout, rendition: SceneRendition) -> Imag
     flat_rug = warp_rug(rug.image, floor_to_region @ rug_to_floor, region.size)
     shadow = build_contact_shadow(flat_rug.getchannel("A"), pixels_per_cm)
     region.paste(SHADOW_COLOR, mask=ImageChops.multiply(shadow, floor_mask))
-    pile = extrude_pile(flat_rug, min(round(PILE_HEIGHT_CM * pixels_per_cm), MARGIN_PX))
-    shaded_pile = shade_rug(pile.convert("RGB"), shading, get_mean_albedo(rug.image))
-    region.paste(shaded_pile, mask=ImageChops.multiply(pile.getchannel("A"), floor_mask))
+    pile, pile_alpha = extrude_pile(flat_rug, min(round(PILE_HEIGHT_CM * pixels_per_cm), MARGIN_PX))
+    shaded_pile = shade_rug(pile, shading, get_mean_albedo(rug.image))
+    region.paste(shaded_pile, mask=ImageChops.multiply(pile_alpha, floor_mask))
     picture.paste(region, region_box)
     return picture
 
@@ -104,7 +104,7 @@ def resample_layer(layer: Image.Image, crop_box: Box, size: tuple[int, int]) -> 
     pixel_box = (round(left), round(top), round(right), round(bottom))
     if (pixel_box[2] - pixel_box[0], pixel_box[3] - pixel_box[1]) == size:
         return layer.crop(pixel_box)
-    return layer.resize(size, Image.Resampling.BICUBIC, (left, top, right, bottom))
+    return layer.resize(size, Image.Resampling.BILINEAR, (left, top, right, bottom))
 
 
 def warp_rug(image: Image.Image, rug_to_region: FloatArray, size: tuple[int, int]) -> Image.Image:
@@ -139,15 +139,18 @@ def build_contact_shadow(rug_alpha: Image.Image, pixels_per_cm: float) -> Image.
     return shadow.resize(rug_alpha.size, Image.Resampling.BILINEAR)
 
 
-def extrude_pile(flat_rug: Image.Image, height_px: int) -> Image.Image:
-    """Raise the rug by height_px above a darker side. The fringe is too thin to get a side."""
-    blurred_alpha = flat_rug.getchannel("A").filter(ImageFilter.BoxBlur(3))
-    pile = flat_rug.point([round(level * PILE_EDGE_GAIN) for level in range(256)] * 4)
-    pile.putalpha(
-        blurred_alpha.point([min(255, max(0, (level - 130) * 5)) for level in range(256)])
+def extrude_pile(flat_rug: Image.Image, height_px: int) -> tuple[Image.Image, Image.Image]:
+    """Return the color and alpha of the rug, raised by height_px above a darker side."""
+    pile = flat_rug.convert("RGB").point(
+        [round(level * PILE_EDGE_GAIN) for level in range(256)] * 3
     )
-    pile.alpha_composite(flat_rug, source=(0, height_px))
-    return pile
+    pile.paste(flat_rug, (0, -height_px), flat_rug)
+    # Blurring and thresholding removes the fringe, which is too thin to have a side.
+    flat_alpha = flat_rug.getchannel("A")
+    threshold = [min(255, max(0, (level - 130) * 5)) for level in range(256)]
+    pile_alpha = flat_alpha.filter(ImageFilter.BoxBlur(3)).point(threshold)
+    pile_alpha.paste(255, (0, -height_px), flat_alpha)
+    return pile, pile_alpha
 
 
 def get_mean_albedo(image: Image.Image) -> float:

@@ -19,7 +19,7 @@ class SceneRendition(StrEnum):
 RENDITION_SIZES_PX = {
     SceneRendition.FULL_SCREEN: (1080, 1920),
     SceneRendition.GALLERY: (1080, 1350),
-    SceneRendition.CLOSE_UP: (864, 1080),
+    SceneRendition.CLOSE_UP: (768, 960),
 }
 CLOSE_UP_ZOOM = 2.1
 # Position of a close-up's center between the rug's center (0) and its nearest corner (1).

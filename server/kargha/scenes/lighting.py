@@ -14,8 +14,8 @@ PILE_GRAIN_LEVELS = 4
 
 # An estimated map is coarse and has a narrow range, so that planks do not show through a rug.
 ESTIMATE_SIZE_PX = 240
-ESTIMATE_MEDIAN_IRRADIANCE = 0.85
-ESTIMATE_IRRADIANCE_RANGE = (0.45, 1.7)
+ESTIMATE_MEDIAN_IRRADIANCE = 1.05
+ESTIMATE_IRRADIANCE_RANGE = (0.55, 2.1)
 
 
 def decode_srgb(encoded: FloatArray) -> FloatArray:

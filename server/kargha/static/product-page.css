@@ -128,6 +128,7 @@ footer {
 .tile img,
 .photo img {
   position: absolute;
+  inset: 0;
   width: 100%;
   height: 100%;
 }
