@@ -114,8 +114,10 @@ export function describeAdjustments(
 
   const sentences = parsedQuery.corrections.map((item) => t('search.notices.corrected', item));
   if (nearestSize) {
-    const requested = formatRequestedSize(parsedQuery, context.unitSystem);
-    const sold = formatRequestedSize(nearestSize, context.unitSystem);
+    // Non-breaking spaces keep each size on one line.
+    const [requested, sold] = [parsedQuery, nearestSize].map((size) =>
+      formatRequestedSize(size, context.unitSystem).replaceAll(' ', '\u00a0'),
+    );
     sentences.push(t('search.notices.nearestSize', { requested, sold }));
   }
   if (droppedTerms.length > 0) {

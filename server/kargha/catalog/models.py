@@ -77,6 +77,7 @@ class Rug(Base):
     # Summaries of the active variants and the published reviews, so that a card needs no join.
     from_price_cents: Mapped[int] = mapped_column(default=0)
     variant_count: Mapped[int] = mapped_column(default=0)
+    size_band_mask: Mapped[int] = mapped_column(default=0)
     rating_avg: Mapped[float] = mapped_column(default=0.0)
     rating_count: Mapped[int] = mapped_column(default=0)
 

@@ -8,6 +8,7 @@ from sqlalchemy import select
 
 from kargha.catalog.images import analyze_rug_image, crop_texture
 from kargha.catalog.models import Rug
+from kargha.catalog.sizes import compute_size_band_mask
 from kargha.core.database import db, get_current_time
 from kargha.core.errors import ConflictError, InvalidInputError
 from kargha.media.store import get_media_store
@@ -41,10 +42,13 @@ def find_unused_slug(name: str) -> str:
 
 def refresh_variant_summary(rug: Rug) -> None:
     """Call after changing variants. A rug with no size left for sale is retired."""
-    prices_cents = [variant.price_cents for variant in rug.variants if variant.active]
-    rug.from_price_cents = min(prices_cents, default=0)
-    rug.variant_count = len(prices_cents)
-    if not prices_cents:
+    variants = [variant for variant in rug.variants if variant.active]
+    rug.from_price_cents = min((variant.price_cents for variant in variants), default=0)
+    rug.variant_count = len(variants)
+    rug.size_band_mask = compute_size_band_mask(
+        (variant.width_cm, variant.length_cm) for variant in variants
+    )
+    if not variants:
         rug.active = False
 
 

@@ -6,6 +6,7 @@ Sizes are stored in trade centimeters: the rug trade counts 30 cm per foot, so 8
 
 import math
 import re
+from collections.abc import Iterable
 from dataclasses import dataclass
 
 from kargha.catalog.enums import Shape, SizeBand
@@ -19,6 +20,9 @@ MAX_AREA_CM2_BY_SIZE_BAND = {
     SizeBand.MEDIUM: 180 * 270,
     SizeBand.LARGE: 270 * 360,
 }
+
+# These values are stored in Rug.size_band_mask.
+BIT_BY_SIZE_BAND = {SizeBand.SMALL: 1, SizeBand.MEDIUM: 2, SizeBand.LARGE: 4, SizeBand.OVERSIZE: 8}
 
 _CM_PER_UNIT = {"ft": 30.0, "in": 2.5, "cm": 1.0, "mm": 0.1, "m": 100.0}
 _EXACT_CM_PER_INCH = 2.54
@@ -138,6 +142,11 @@ def get_size_band(width_cm: int, length_cm: int) -> SizeBand:
     return SizeBand.OVERSIZE
 
 
+def compute_size_band_mask(sizes_cm: Iterable[tuple[int, int]]) -> int:
+    """Combine the bits of the bands that the (width, length) pairs in `sizes_cm` fall in."""
+    return sum({BIT_BY_SIZE_BAND[get_size_band(*size_cm)] for size_cm in sizes_cm})
+
+
 def format_size_feet(width_cm: int, length_cm: int, shape: Shape) -> str:
     if shape == Shape.ROUND:
         return f"{_format_feet(width_cm)} round"
@@ -161,17 +170,19 @@ def _read_two_sides(match: re.Match[str]) -> SizeMatch | None:
     first, second = _read_side(*match.groups()[:4]), _read_side(*match.groups()[4:])
     inferred_unit = _infer_unit(*sorted((first.amount, second.amount)))
     shared_unit = second.unit or first.unit or inferred_unit
-    width_cm, length_cm = sorted(_convert_side(side, shared_unit) for side in (first, second))
+    max_amount = max(first.amount, second.amount)
+    width_cm, length_cm = sorted(
+        _convert_side(side.amount, side.unit or shared_unit, max_amount) for side in (first, second)
+    )
     if width_cm < MIN_SIDE_CM or length_cm > MAX_SIDE_CM:
         return None
     return SizeMatch(width_cm, length_cm, match.span())
 
 
-def _convert_side(side: _Side, shared_unit: str) -> int:
-    unit = side.unit or shared_unit
-    # 8"x10" and "8x10 in blue" mean feet: no rug has a side that short in inches.
-    is_mislabeled = unit == "in" and side.amount <= _MAX_WIDTH_FEET
-    return _convert_to_cm(side.amount, "ft" if is_mislabeled else unit)
+def _convert_side(amount: float, unit: str, max_amount: float) -> int:
+    # 8"x10" and the first side of 2x96" mean feet: no rug is that small in inches.
+    is_too_small = max_amount <= _MAX_WIDTH_FEET or amount * _CM_PER_UNIT["in"] < MIN_SIDE_CM
+    return _convert_to_cm(amount, "ft" if unit == "in" and is_too_small else unit)
 
 
 def _read_side(number: str, feet: str | None, inches: str | None, unit: str | None) -> _Side:

@@ -28,7 +28,7 @@ from sqlalchemy.types import TypeEngine
 
 from kargha.catalog.enums import SizeBand
 from kargha.catalog.models import Rug, RugVariant
-from kargha.catalog.sizes import MAX_AREA_CM2_BY_SIZE_BAND
+from kargha.catalog.sizes import BIT_BY_SIZE_BAND, MAX_AREA_CM2_BY_SIZE_BAND
 
 Condition = ColumnElement[bool]
 
@@ -39,12 +39,12 @@ MATERIAL_ARRAY = ARRAY(String)
 NAMED_RUG_IDS = bindparam("named_rug_ids", type_=ARRAY(BigInteger))
 NAMED_CATEGORY_IDS = bindparam("named_category_ids", type_=TEXT_ARRAY)
 
-VARIANT_SIZE_BAND = case(
+VARIANT_SIZE_BAND_BIT = case(
     *(
-        (RugVariant.width_cm * RugVariant.length_cm <= max_area_cm2, size_band.value)
+        (RugVariant.width_cm * RugVariant.length_cm <= max_area_cm2, BIT_BY_SIZE_BAND[size_band])
         for size_band, max_area_cm2 in MAX_AREA_CM2_BY_SIZE_BAND.items()
     ),
-    else_=SizeBand.OVERSIZE.value,
+    else_=BIT_BY_SIZE_BAND[SizeBand.OVERSIZE],
 )
 
 
@@ -104,24 +104,29 @@ FIXED_RUG_CONDITION = and_(
     build_optional_condition("keyword_tsquery", Text(), _match_keywords),
 )
 
-RUG_CONDITION = and_(FIXED_RUG_CONDITION, *FACETED_RUG_CONDITIONS.values())
+SIZE_BAND_MASK_CONDITION = build_optional_condition(
+    "size_band_mask", Integer(), lambda mask: Rug.size_band_mask.bitwise_and(mask) > 0
+)
+
+RUG_CONDITION = and_(
+    FIXED_RUG_CONDITION, SIZE_BAND_MASK_CONDITION, *FACETED_RUG_CONDITIONS.values()
+)
 
 SIZE_CONDITION = and_(
     build_optional_condition(
-        "size_bands", TEXT_ARRAY, lambda size_bands: any_(size_bands) == VARIANT_SIZE_BAND
+        "size_band_mask", Integer(), lambda mask: VARIANT_SIZE_BAND_BIT.bitwise_and(mask) > 0
     ),
     build_optional_condition("width_cm", Integer(), lambda cm: RugVariant.width_cm == cm),
     build_optional_condition("length_cm", Integer(), lambda cm: RugVariant.length_cm == cm),
 )
 
-STOCK_CONDITION = build_optional_condition(
-    "min_stock", Integer(), lambda stock: RugVariant.stock >= stock
-)
-
 FIXED_VARIANT_CONDITION = and_(
     RugVariant.active,
+    build_optional_condition("min_stock", Integer(), lambda stock: RugVariant.stock >= stock),
     build_optional_condition(
-        "excluded_size_bands", TEXT_ARRAY, lambda size_bands: all_(size_bands) != VARIANT_SIZE_BAND
+        "excluded_size_band_mask",
+        Integer(),
+        lambda mask: VARIANT_SIZE_BAND_BIT.bitwise_and(mask) == 0,
     ),
     build_optional_condition(
         "min_price_cents", Integer(), lambda cents: RugVariant.price_cents >= cents
@@ -134,4 +139,4 @@ FIXED_VARIANT_CONDITION = and_(
     ),
 )
 
-VARIANT_CONDITION = and_(FIXED_VARIANT_CONDITION, SIZE_CONDITION, STOCK_CONDITION)
+VARIANT_CONDITION = and_(FIXED_VARIANT_CONDITION, SIZE_CONDITION)

@@ -1,8 +1,10 @@
 """The filters and ranking inputs of one search. Field names are the SQL parameter names."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
-from kargha.catalog.enums import Material, RoomType, Shape
+from kargha.catalog.enums import Material, RoomType, Shape, SizeBand
+from kargha.catalog.sizes import BIT_BY_SIZE_BAND
 from kargha.search.schemas import RugListQuery
 from kargha.search.terms import Need, ParsedQuery, TermKind
 
@@ -33,12 +35,12 @@ class Filters:
     shapes: Values = None
     materials: Values = None
     category_ids: Values = None
-    size_bands: Values = None
+    size_band_mask: int | None = None
     excluded_colors: Values = None
     excluded_shapes: Values = None
     excluded_materials: Values = None
     excluded_category_ids: Values = None
-    excluded_size_bands: Values = None
+    excluded_size_band_mask: int | None = None
     unsuitable_materials: Values = None
     width_cm: int | None = None
     length_cm: int | None = None
@@ -49,12 +51,20 @@ class Filters:
     keyword_tsquery: str | None = None
 
     @property
-    def has_variant_filter(self) -> bool:
-        """A maximum price alone needs no variant, because a rug stores its lowest price."""
+    def selects_variant(self) -> bool:
+        """Whether a rug's cheapest variant may fail the filters while another passes."""
+        return bool(self.size_band_mask) or self._has_unsummarized_filter
+
+    @property
+    def needs_variant_rows(self) -> bool:
+        """Whether the summary columns of a rug are too coarse to count size bands."""
+        return self.max_price_cents is not None or self._has_unsummarized_filter
+
+    @property
+    def _has_unsummarized_filter(self) -> bool:
         return any(
             (
-                self.size_bands,
-                self.excluded_size_bands,
+                self.excluded_size_band_mask,
                 self.length_cm,
                 self.min_price_cents,
                 self.min_stock,
@@ -81,8 +91,8 @@ FIELDS_BY_KIND = {
     TermKind.MATERIAL: ("materials",),
     TermKind.COLOR: ("colors",),
     TermKind.IN_STOCK: ("min_stock",),
-    TermKind.SIZE_BAND: ("size_bands", "width_cm", "length_cm"),
-    TermKind.SIZE: ("size_bands", "width_cm", "length_cm"),
+    TermKind.SIZE_BAND: ("size_band_mask", "width_cm", "length_cm"),
+    TermKind.SIZE: ("size_band_mask", "width_cm", "length_cm"),
     TermKind.SHAPE: ("shapes",),
     TermKind.PRICE: ("min_price_cents", "max_price_cents"),
 }
@@ -94,7 +104,7 @@ def build_chosen_filters(query: RugListQuery) -> Filters:
         shapes=[*query.shape] or None,
         materials=[*query.material] or None,
         category_ids=query.category_id or None,
-        size_bands=[*query.size_band] or None,
+        size_band_mask=_combine_size_bands(query.size_band),
         min_price_cents=query.min_price_cents,
         max_price_cents=query.max_price_cents,
         min_stock=1 if query.in_stock else None,
@@ -112,12 +122,14 @@ def build_parsed_filters(parsed_query: ParsedQuery) -> Filters:
         shapes=get_values(TermKind.SHAPE),
         materials=get_values(TermKind.MATERIAL),
         category_ids=get_values(TermKind.CATEGORY),
-        size_bands=get_values(TermKind.SIZE_BAND),
+        size_band_mask=_combine_size_bands(get_values(TermKind.SIZE_BAND)),
         excluded_colors=get_values(TermKind.COLOR, is_negated=True),
         excluded_shapes=get_values(TermKind.SHAPE, is_negated=True),
         excluded_materials=get_values(TermKind.MATERIAL, is_negated=True),
         excluded_category_ids=get_values(TermKind.CATEGORY, is_negated=True),
-        excluded_size_bands=get_values(TermKind.SIZE_BAND, is_negated=True),
+        excluded_size_band_mask=_combine_size_bands(
+            get_values(TermKind.SIZE_BAND, is_negated=True)
+        ),
         unsuitable_materials=[_UNSUITABLE_MATERIAL_BY_NEED[need] for need in needs] or None,
         width_cm=parsed_query.width_cm,
         length_cm=parsed_query.length_cm,
@@ -141,6 +153,10 @@ def build_tsquery(parsed_query: ParsedQuery) -> str | None:
     return f"{' | '.join(parsed_query.ranking_words)}:*" if parsed_query.ranking_words else None
 
 
+def build_parameters(filters: Filters, ranking: Ranking) -> dict[str, object]:
+    return vars(filters) | vars(ranking)
+
+
 def list_active_kinds(filters: Filters) -> list[TermKind]:
     return [
         kind
@@ -153,3 +169,7 @@ def copy_kinds(target: Filters, source: Filters, kinds: list[TermKind]) -> Filte
     """Return `target` with the fields of `kinds` taken from `source`."""
     fields = {field for kind in kinds for field in FIELDS_BY_KIND[kind]}
     return replace(target, **{field: getattr(source, field) for field in fields})
+
+
+def _combine_size_bands(size_bands: Sequence[str] | None) -> int | None:
+    return sum({BIT_BY_SIZE_BAND[SizeBand(size_band)] for size_band in size_bands or ()}) or None

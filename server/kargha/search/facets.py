@@ -11,29 +11,27 @@ from typing import Any
 from sqlalchemy import (
     CTE,
     CompoundSelect,
+    Integer,
     Select,
-    and_,
+    Text,
     cast,
-    exists,
     func,
     literal,
     or_,
     select,
-    true,
     union_all,
 )
 from sqlalchemy.dialects.postgresql import array
 
 from kargha.catalog.models import Rug, RugVariant
+from kargha.catalog.sizes import BIT_BY_SIZE_BAND
 from kargha.core.database import db
 from kargha.search import conditions
-from kargha.search.criteria import Filters, Ranking
+from kargha.search.criteria import Filters, Ranking, build_parameters
 from kargha.search.schemas import FacetCount, Facets
 
 # Counts by facet name and value.
 FacetCounts = Counter[tuple[str, str]]
-
-IN_STOCK_KEY = ("in_stock", "true")
 
 _ARRAY_FACETS = ("materials", "category_ids")
 _RUG_FACET_COLUMNS = {
@@ -42,14 +40,15 @@ _RUG_FACET_COLUMNS = {
     "materials": Rug.materials,
     "category_ids": Rug.style_category_ids,
 }
+_FACET_NAMES = (*_RUG_FACET_COLUMNS, "size_bands")
 
 
 def count_facets(filters: Filters, ranking: Ranking) -> FacetCounts:
-    statement = _build_statement(filters.has_variant_filter)
+    statement = _build_statement(filters.needs_variant_rows)
     counts = FacetCounts()
-    rows = db.session.connection().execute(statement, vars(filters) | vars(ranking))
+    rows = db.session.connection().execute(statement, build_parameters(filters, ranking))
     for facet_name, values, rug_count in rows:
-        for value in set(values):
+        for value in _expand_size_band_mask(values) if facet_name == "size_bands" else set(values):
             counts[facet_name, value] += rug_count
     return counts
 
@@ -64,84 +63,75 @@ def get_total_count(counts: FacetCounts, filters: Filters) -> int:
 
 
 def build_facets(counts: FacetCounts) -> Facets:
-    def list_counts(name: str) -> list[FacetCount]:
-        return [
-            FacetCount(value=value, count=count)
-            for (facet_name, value), count in sorted(counts.items())
-            if facet_name == name
-        ]
+    counts_by_facet: dict[str, list[FacetCount]] = {name: [] for name in _FACET_NAMES}
+    for (facet_name, value), count in sorted(counts.items()):
+        counts_by_facet[facet_name].append(FacetCount(value=value, count=count))
+    return Facets.model_validate(counts_by_facet)
 
-    return Facets(
-        colors=list_counts("colors"),
-        shapes=list_counts("shapes"),
-        materials=list_counts("materials"),
-        size_bands=list_counts("size_bands"),
-        category_ids=list_counts("category_ids"),
-        in_stock_count=counts[IN_STOCK_KEY],
-    )
+
+def _expand_size_band_mask(values: list[str]) -> set[str]:
+    return {band.value for band, bit in BIT_BY_SIZE_BAND.items() if int(values[0]) & bit}
 
 
 @cache
-def _build_statement(has_variant_filter: bool) -> CompoundSelect[*tuple[Any, ...]]:
-    candidates = _build_candidates(has_variant_filter)
-    return union_all(
-        *(_count_rug_facet(candidates, name) for name in _RUG_FACET_COLUMNS),
-        *_count_variant_facets(candidates),
-    )
+def _build_statement(needs_variant_rows: bool) -> CompoundSelect[*tuple[Any, ...]]:
+    groups = _build_groups(needs_variant_rows)
+    return union_all(*(_count_facet(groups, name) for name in _FACET_NAMES))
 
 
-def _build_candidates(has_variant_filter: bool) -> CTE:
-    """The rugs that fail at most one faceted filter, with a flag for each filter."""
+def _build_groups(needs_variant_rows: bool) -> CTE:
+    """Count the rugs by their combination of facet values, with a flag for each filter.
+
+    There are only hundreds of combinations, so each facet is then cheap at any catalog size.
+    """
     faceted = conditions.FACETED_RUG_CONDITIONS
-    has_variant = exists().where(RugVariant.rug_id == Rug.id, conditions.VARIANT_CONDITION)
+    rugs = select(*(column.label(name) for name, column in _RUG_FACET_COLUMNS.items())).where(
+        conditions.FIXED_RUG_CONDITION,
+        # A rug that fails two filters counts in no facet.
+        *(or_(first, second) for first, second in combinations(faceted.values(), 2)),
+    )
+    if needs_variant_rows:
+        sizes = _summarize_variants().subquery()
+        rugs = rugs.join_from(Rug, sizes, sizes.c.rug_id == Rug.id)
+        size_columns = [sizes.c.size_bands, sizes.c.passes_size_bands]
+        rugs = rugs.add_columns(*size_columns).group_by(*size_columns)
+    else:
+        rugs = rugs.add_columns(
+            Rug.size_band_mask.label("size_bands"),
+            conditions.SIZE_BAND_MASK_CONDITION.label("passes_size_bands"),
+        ).group_by(Rug.size_band_mask)
     return (
-        select(
-            Rug.id,
-            *(column.label(name) for name, column in _RUG_FACET_COLUMNS.items()),
+        rugs.add_columns(
             *(condition.label(f"passes_{name}") for name, condition in faceted.items()),
-            (has_variant if has_variant_filter else true()).label("has_variant"),
+            cast(func.count(), Integer).label("rug_count"),
         )
-        .where(
-            conditions.FIXED_RUG_CONDITION,
-            *(or_(first, second) for first, second in combinations(faceted.values(), 2)),
-        )
-        .cte("candidates")
+        .group_by(*_RUG_FACET_COLUMNS.values())
+        .cte("rug_groups")
     )
 
 
-def _pass_other_filters(candidates: CTE, facet_name: str | None = None) -> conditions.Condition:
-    return and_(
-        *(candidates.c[f"passes_{name}"] for name in _RUG_FACET_COLUMNS if name != facet_name)
-    )
-
-
-def _count_rug_facet(candidates: CTE, name: str) -> Select[*tuple[Any, ...]]:
-    column = candidates.c[name]
-    values = column if name in _ARRAY_FACETS else array([column])
+def _summarize_variants() -> Select[*tuple[Any, ...]]:
+    """The counterpart of Rug.size_band_mask over the variants that pass price and stock."""
     return (
-        select(literal(name), cast(values, conditions.TEXT_ARRAY), func.count())
-        .where(candidates.c.has_variant, _pass_other_filters(candidates, name))
-        .group_by(column)
-    )
-
-
-def _count_variant_facets(candidates: CTE) -> list[Select[*tuple[Any, ...]]]:
-    variants = (
         select(
             RugVariant.rug_id,
-            conditions.VARIANT_SIZE_BAND.label("size_band"),
-            conditions.STOCK_CONDITION.label("passes_stock"),
-            and_(conditions.SIZE_CONDITION, RugVariant.stock > 0).label("is_in_stock"),
+            func.bit_or(conditions.VARIANT_SIZE_BAND_BIT).label("size_bands"),
+            func.bool_or(conditions.SIZE_CONDITION).label("passes_size_bands"),
         )
-        .join(candidates, candidates.c.id == RugVariant.rug_id)
-        .where(_pass_other_filters(candidates), conditions.FIXED_VARIANT_CONDITION)
-        .cte("variants")
+        .where(conditions.FIXED_VARIANT_CONDITION)
+        .group_by(RugVariant.rug_id)
     )
-    rug_count = func.count(variants.c.rug_id.distinct())
-    facet_name, value = IN_STOCK_KEY
-    return [
-        select(literal("size_bands"), array([variants.c.size_band]), rug_count)
-        .where(variants.c.passes_stock)
-        .group_by(variants.c.size_band),
-        select(literal(facet_name), array([value]), rug_count).where(variants.c.is_in_stock),
-    ]
+
+
+def _count_facet(groups: CTE, name: str) -> Select[*tuple[Any, ...]]:
+    column = groups.c[name]
+    values = (
+        cast(column, conditions.TEXT_ARRAY)
+        if name in _ARRAY_FACETS
+        else array([cast(column, Text)])
+    )
+    return (
+        select(literal(name), values, func.sum(groups.c.rug_count))
+        .where(*(groups.c[f"passes_{other}"] for other in _FACET_NAMES if other != name))
+        .group_by(column)
+    )

@@ -9,8 +9,10 @@ from sqlalchemy import (
     Select,
     Text,
     any_,
+    asc,
     bindparam,
     case,
+    desc,
     exists,
     func,
     select,
@@ -22,7 +24,7 @@ from kargha.catalog.models import Rug, RugVariant
 from kargha.core.database import db
 from kargha.core.pagination import PageQuery
 from kargha.search import conditions
-from kargha.search.criteria import Filters, Ranking, build_chosen_filters
+from kargha.search.criteria import Filters, Ranking, build_chosen_filters, build_parameters
 from kargha.search.schemas import MatchedVariant, RugListItem, RugListPage, RugListQuery, SortOrder
 
 # ts_rank is about 0.6 for a word in the name and 0.06 for one in the description.
@@ -31,11 +33,19 @@ NAMED_CATEGORY_SCORE = 0.3
 ROOM_SHAPE_SCORE = 0.04
 ROOM_MATERIAL_SCORE = 0.01
 
+_VARIANT_COLUMNS = {
+    "variant_id": RugVariant.id,
+    "width_cm": RugVariant.width_cm,
+    "length_cm": RugVariant.length_cm,
+    "price_cents": RugVariant.price_cents,
+}
+
 
 def list_rug_page(query: RugListQuery) -> RugListPage:
     filters = build_chosen_filters(query)
-    count_statement = _build_count_statement(filters.has_variant_filter)
-    total_count = db.session.execute(count_statement, vars(filters) | vars(Ranking())).scalar_one()
+    count_statement = _build_count_statement(filters.needs_variant_rows)
+    parameters = build_parameters(filters, Ranking())
+    total_count = db.session.connection().execute(count_statement, parameters).scalar_one()
     return RugListPage(
         items=list_items(filters, Ranking(), query.sort, query),
         total_count=total_count,
@@ -46,10 +56,10 @@ def list_rug_page(query: RugListQuery) -> RugListPage:
 def list_items(
     filters: Filters, ranking: Ranking, sort: SortOrder, page: PageQuery
 ) -> list[RugListItem]:
-    statement = _build_page_statement(sort, filters.has_variant_filter, ranking != Ranking())
-    parameters = vars(filters) | vars(ranking) | {"offset": page.offset, "limit": page.limit}
+    statement = _build_page_statement(sort, filters.selects_variant, ranking != Ranking())
+    parameters = build_parameters(filters, ranking) | {"offset": page.offset, "limit": page.limit}
     return [
-        _build_item(row, filters.has_variant_filter)
+        _build_item(row, filters.selects_variant)
         for row in db.session.connection().execute(statement, parameters)
     ]
 
@@ -65,9 +75,9 @@ def _build_item(row: Row[Any], has_variant: bool) -> RugListItem:
 
 
 @cache
-def _build_count_statement(has_variant_filter: bool) -> Select[int]:
+def _build_count_statement(needs_variant_rows: bool) -> Select[int]:
     statement = select(func.count()).select_from(Rug).where(conditions.RUG_CONDITION)
-    if has_variant_filter:
+    if needs_variant_rows:
         return statement.where(
             exists().where(RugVariant.rug_id == Rug.id, conditions.VARIANT_CONDITION)
         )
@@ -76,35 +86,49 @@ def _build_count_statement(has_variant_filter: bool) -> Select[int]:
 
 @cache
 def _build_page_statement(
-    sort: SortOrder, has_variant_filter: bool, is_ranked: bool
+    sort: SortOrder, selects_variant: bool, is_ranked: bool
 ) -> Select[*tuple[Any, ...]]:
-    statement = select(*CARD_COLUMNS).where(conditions.RUG_CONDITION)
+    """Choose the page from the narrow covering indexes, then read only its rows from the table."""
+    matches = select(Rug.id).where(conditions.RUG_CONDITION)
     price_cents: ColumnElement[int] = Rug.from_price_cents.expression
-    if has_variant_filter:
-        variant = (
-            select(
-                RugVariant.id.label("variant_id"),
-                RugVariant.width_cm,
-                RugVariant.length_cm,
-                RugVariant.price_cents,
-            )
-            .where(RugVariant.rug_id == Rug.id, conditions.VARIANT_CONDITION)
-            .order_by(RugVariant.price_cents, RugVariant.id)
-            .limit(1)
-            .lateral()
-        )
-        statement = statement.add_columns(*variant.c).join_from(Rug, variant, true())
+    if selects_variant:
+        variant = _select_cheapest_variant().lateral()
+        matches = matches.add_columns(*variant.c).join_from(Rug, variant, true())
         price_cents = variant.c.price_cents
-    # Rug.id ends every order, so that pages never repeat or skip a rug.
-    orders: dict[SortOrder, list[Any]] = {
-        SortOrder.RELEVANCE: [Rug.featured_rank, Rug.id],
-        SortOrder.PRICE_ASC: [price_cents, Rug.id],
-        SortOrder.PRICE_DESC: [price_cents.desc(), Rug.id.desc()],
-        SortOrder.NEWEST: [Rug.published_at.desc(), Rug.id.desc()],
+    sort_keys: dict[SortOrder, ColumnElement[Any]] = {
+        SortOrder.RELEVANCE: Rug.featured_rank.expression,
+        SortOrder.PRICE_ASC: price_cents,
+        SortOrder.PRICE_DESC: price_cents,
+        SortOrder.NEWEST: Rug.published_at.expression,
     }
+    matches = matches.add_columns(sort_keys[sort].label("sort_key"))
+    # The id ends every order, so that pages never repeat or skip a rug.
+    direction = desc if sort in (SortOrder.PRICE_DESC, SortOrder.NEWEST) else asc
+    order = [(direction, "sort_key"), (direction, "id")]
     if is_ranked and sort == SortOrder.RELEVANCE:
-        statement = statement.order_by(_build_score().desc())
-    return statement.order_by(*orders[sort]).offset(bindparam("offset")).limit(bindparam("limit"))
+        matches = matches.add_columns(_build_score().label("score"))
+        order.insert(0, (desc, "score"))
+    page = (
+        matches.order_by(*(sort_by(matches.selected_columns[name]) for sort_by, name in order))
+        .offset(bindparam("offset"))
+        .limit(bindparam("limit"))
+        .subquery()
+    )
+    variant_columns = [page.c[name] for name in _VARIANT_COLUMNS] if selects_variant else []
+    return (
+        select(*CARD_COLUMNS, *variant_columns)
+        .join_from(page, Rug, Rug.id == page.c.id)
+        .order_by(*(sort_by(page.c[name]) for sort_by, name in order))
+    )
+
+
+def _select_cheapest_variant() -> Select[*tuple[Any, ...]]:
+    return (
+        select(*(column.label(name) for name, column in _VARIANT_COLUMNS.items()))
+        .where(RugVariant.rug_id == Rug.id, conditions.VARIANT_CONDITION)
+        .order_by(RugVariant.price_cents, RugVariant.id)
+        .limit(1)
+    )
 
 
 def _build_score() -> ColumnElement[float]:

@@ -1,6 +1,6 @@
 """Search has no table of its own, only indexes, so an edit is searchable when it commits."""
 
-from sqlalchemy import Index, func
+from sqlalchemy import Index, func, text
 
 from kargha.catalog.models import Rug, RugVariant
 
@@ -17,3 +17,28 @@ Index(
 )
 Index("ix_rug_variants_lowercase_sku", LOWERCASE_SKU)
 Index("ix_rug_variants_size", RugVariant.length_cm, RugVariant.width_cm)
+
+# Covering indexes: rug rows are wide, and facets read these columns for most of the catalog.
+Index(
+    "ix_rugs_filters",
+    Rug.color_family,
+    postgresql_include=[
+        "id",
+        "shape",
+        "materials",
+        "style_category_ids",
+        "size_band_mask",
+        "from_price_cents",
+        "featured_rank",
+        "published_at",
+    ],
+    postgresql_where=text("active"),
+)
+Index(
+    "ix_rug_variants_filters",
+    RugVariant.rug_id,
+    RugVariant.price_cents,
+    RugVariant.id,
+    postgresql_include=["width_cm", "length_cm", "stock"],
+    postgresql_where=text("active"),
+)

@@ -20,6 +20,7 @@ _NON_SIZE_NUMBER = re.compile(
     r"\b(?:(?:set|pack) of|seats|for) \d+(?![\w'\u2019.]| ?(?:x|by|ft|foot|feet|cm|m|round)\b)"
     r"|\b\d+(?: ?%|[ -]?(?:pieces?|pcs?|packs?|sets?|seats?|seater|chairs?|person|years?|kpsi"
     r"|knots?|in \d+)\b)|[\d./]+ ?(?:\"|in|inch|inches|cm|mm) (?:thick|pile)\b"
+    r"|(?<![\w.'])(?<!x )(?<!by )\d+ ?(?:\"|in|inch|inches|cm) wide\b(?! ?(?:x|by))"
 )
 _NEGATABLE_KINDS = (
     TermKind.COLOR,

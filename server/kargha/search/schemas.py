@@ -81,7 +81,6 @@ class Facets(Schema):
     materials: list[FacetCount]
     size_bands: list[FacetCount]
     category_ids: list[FacetCount]
-    in_stock_count: int
 
 
 class QueryTerm(Schema):

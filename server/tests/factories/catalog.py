@@ -2,6 +2,7 @@ from itertools import count
 
 from kargha.catalog.enums import ColorFamily, Material
 from kargha.catalog.models import Category, Rug, RugVariant
+from kargha.catalog.sizes import compute_size_band_mask
 from kargha.core.database import get_current_time
 from tests.factories.images import INDIGO
 from tests.support.database import save
@@ -46,6 +47,9 @@ def create_rug(variants=None, **fields):
         "color_family": ColorFamily.BLUE,
         "from_price_cents": min(prices, default=0),
         "variant_count": len(prices),
+        "size_band_mask": compute_size_band_mask(
+            (variant.width_cm, variant.length_cm) for variant in variants if variant.active
+        ),
         "active": True,
         "published_at": get_current_time(),
     }

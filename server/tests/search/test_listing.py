@@ -2,6 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
+from kargha.catalog.rugs import refresh_variant_summary
 from kargha.core.database import db
 from tests.factories.catalog import build_variant, create_rug
 from tests.search.helpers import create_sized_rug, list_names
@@ -47,6 +48,16 @@ def test_inactive_rugs_and_variants_never_match(client):
 
     assert client.get("/rugs").json["totalCount"] == 1
     assert client.get("/rugs?sizeBand=small").json["totalCount"] == 0
+
+
+def test_size_band_filter_follows_a_size_change(client):
+    rug = create_sized_rug("Amer", (60, 90, 8_900))
+
+    rug.variants[0].width_cm, rug.variants[0].length_cm = 240, 300
+    refresh_variant_summary(rug)
+    db.session.commit()
+
+    assert client.get("/search").json["facets"]["sizeBands"] == [{"value": "large", "count": 1}]
 
 
 def test_in_stock_filter_follows_a_stock_change(client):

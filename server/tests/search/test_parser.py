@@ -65,6 +65,7 @@ def test_words_map_to_term_values(query, kind, expected_values):
         ("3 piece round set", None, None),
         ("set of 2 runners", None, None),
         ("round rug for 6 chairs", None, None),
+        ("runner 27 inches wide", None, None),
         ("1/2 inch thick", None, None),
         ("tbz204x310", None, None),
         ("KR-0412-160X230", None, None),

@@ -12,16 +12,14 @@ import {
   clearFilters,
   getPriceRange,
   hasFilters,
-  isInStockSelected,
   setPriceRange,
-  toggleInStock,
   type InterpretedRequest,
   type SearchRequest,
 } from '@/utils/searchRequest';
 
 import { FILTER_SECTIONS, type FilterSection } from './filterSections';
+import { InStockOption } from './InStockOption';
 import { ListFilterOptions } from './ListFilterOptions';
-import { OptionRow } from './OptionRow';
 import { PriceOptions } from './PriceOptions';
 
 interface OptionsProps {
@@ -80,7 +78,7 @@ export function FilterSheet({ visible, section, totalCount, onClose, ...props }:
 }
 
 function SectionOptions({ section, ...props }: OptionsProps & { section: FilterSection }) {
-  const { search, facets, onChange } = props;
+  const { search, onChange } = props;
   if (section === 'price') {
     return (
       <PriceOptions
@@ -89,17 +87,7 @@ function SectionOptions({ section, ...props }: OptionsProps & { section: FilterS
       />
     );
   }
-  if (section === 'inStock') {
-    return (
-      <OptionRow
-        label={t('search.inStock')}
-        hint={t('search.inStockHint')}
-        count={facets?.inStockCount}
-        selected={isInStockSelected(search)}
-        onPress={() => onChange(toggleInStock(search))}
-      />
-    );
-  }
+  if (section === 'inStock') return <InStockOption search={search} onChange={onChange} />;
   return <ListFilterOptions filter={section} {...props} />;
 }
 

@@ -37,7 +37,9 @@ export function NoResults({ request, nearbyCategories, onChange }: NoResultsProp
             <Chip
               key={id}
               label={name}
-              leading={<Image alt="" source={heroImageUrl} style={styles.thumbnail} />}
+              leading={
+                <Image accessibilityLabel="" source={heroImageUrl} style={styles.thumbnail} />
+              }
               onPress={() => onChange(createRequest({ categoryId: id }))}
             />
           ))}

@@ -13,7 +13,7 @@ COLOR_PHRASES = {
         teal, turquoise, aqua, aquamarine, cyan, seafoam, sea foam, verdigris, petrol, duck egg,
         duck egg blue, teal blue, teal green, turquoise blue, turquoise green, aqua blue,
         aqua green, peacock blue, peacock green, petrol blue, tiffany blue, seafoam green,
-        sea foam green, robins egg, robins egg blue, robin egg blue, turquesa
+        sea foam green, robins egg, robins egg blue, robin egg blue, turquois, turquesa
     """,
     ColorFamily.GREEN: """
         green, greenish, grn, sage, olive, emerald, mint, moss, lime, jade, chartreuse, celadon,
