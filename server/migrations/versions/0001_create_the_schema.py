@@ -386,6 +386,45 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "catalog_imports",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=True),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("file_key", sa.Text(), nullable=False),
+        sa.Column("should_update_stock", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "checking",
+                "ready",
+                "applying",
+                "applied",
+                "failed",
+                name="importstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("progress_pct", sa.Integer(), nullable=False),
+        sa.Column("report_json", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("failure_message", sa.Text(), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_catalog_imports_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_catalog_imports")),
+    )
+    op.create_index(
+        op.f("ix_catalog_imports_user_id"), "catalog_imports", ["user_id"], unique=False
+    )
+    op.create_table(
         "clip_requests",
         sa.Column("rug_id", sa.BigInteger(), nullable=False),
         sa.Column("scene_id", sa.BigInteger(), nullable=False),
@@ -400,6 +439,17 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("rug_id", "scene_id", name=op.f("pk_clip_requests")),
+    )
+    op.create_table(
+        "imported_rugs",
+        sa.Column("rug_id", sa.BigInteger(), nullable=False),
+        sa.Column("image_names", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("photo_keys", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("should_publish", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["rug_id"], ["rugs.id"], name=op.f("fk_imported_rugs_rug_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("rug_id", name=op.f("pk_imported_rugs")),
     )
     op.create_table(
         "orders",
@@ -1011,7 +1061,10 @@ def downgrade() -> None:
         "ix_orders_flag", table_name="orders", postgresql_where=sa.text("flag IS NOT NULL")
     )
     op.drop_table("orders")
+    op.drop_table("imported_rugs")
     op.drop_table("clip_requests")
+    op.drop_index(op.f("ix_catalog_imports_user_id"), table_name="catalog_imports")
+    op.drop_table("catalog_imports")
     op.drop_index(op.f("ix_audit_entries_subject_type_subject_id"), table_name="audit_entries")
     op.drop_index(op.f("ix_audit_entries_actor_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
