@@ -20,6 +20,7 @@ from kargha.accounts.sessions import find_session_user_id
 from kargha.admin.setup import init_admin
 from kargha.cart import routes as cart_routes
 from kargha.cart.reservations import init_reservations
+from kargha.catalog_csv import commands as catalog_commands
 from kargha.checkout import routes as checkout_routes
 from kargha.core import health
 from kargha.core.database import db, init_database
@@ -79,6 +80,7 @@ OTHER_BLUEPRINTS: list[Blueprint] = [
     review_routes.photo_blueprint,
     staff_commands.blueprint,
     search_commands.blueprint,
+    catalog_commands.blueprint,
     checkout_routes.webhook_blueprint,
 ]
 
@@ -90,9 +92,11 @@ TASK_MODULES: list[str] = [
     "kargha.orders.tasks",
     "kargha.reviews.tasks",
     "kargha.checkout.tasks",
+    "kargha.catalog_csv.tasks",
 ]
 
 TASK_SCHEDULE: dict[str, timedelta] = {
+    "catalog_csv.enqueue_unfinished_imports": timedelta(seconds=30),
     "checkout.sweep_webhooks": timedelta(seconds=30),
     "checkout.synchronize_payments": timedelta(minutes=1),
     "checkout.expire_pending_orders": timedelta(minutes=5),

@@ -7,6 +7,7 @@ from kargha.admin.access import ADMIN_PATH, csrf, guard_admin_request
 from kargha.admin.formatting import TEMPLATE_FILTERS, TEMPLATE_GLOBALS
 from kargha.admin.responses import finish_admin_response
 from kargha.admin.views.audit_log import AuditLogView
+from kargha.admin.views.catalog_csv import CatalogCsvView
 from kargha.admin.views.categories import CategoriesView
 from kargha.admin.views.dashboard import DashboardView
 from kargha.admin.views.orders import OrdersView
@@ -48,6 +49,7 @@ def init_admin(app: Flask, settings: Settings) -> None:
         RugMediaView(endpoint="rug_media", url="rug-media"),
         CategoriesView("Categories", endpoint="categories"),
         ScenesView("Room scenes", endpoint="room_scenes", url="room-scenes"),
+        CatalogCsvView("Import and export", endpoint="imports"),
         ShopSettingsView("Settings", endpoint="settings"),
         AuditLogView(AuditEntry, db, "Audit log", endpoint="audit_log", url="audit-log"),
     )

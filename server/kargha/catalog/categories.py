@@ -8,6 +8,8 @@ from kargha.core.errors import ConflictError, InvalidInputError
 from kargha.media.renditions import Rendition
 from kargha.media.urls import build_image_url
 
+MAX_CATEGORY_NAME_LENGTH = 40
+
 
 def list_all_categories() -> list[Category]:
     return list(db.session.scalars(select(Category).order_by(Category.sort_order, Category.id)))

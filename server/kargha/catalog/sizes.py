@@ -94,9 +94,7 @@ class _Side:
 def parse_size(text: str) -> RugSize:
     """Parse a complete size such as `8' x 10'`, `6' Round` or `160x230 cm`."""
     normalized_text = " ".join(text.lower().split())
-    named_shape = next(
-        (shape for shape, pattern in _SHAPE_WORDS.items() if pattern.search(normalized_text)), None
-    )
+    named_shape = find_named_shape(text)
     has_equal_sides = named_shape in (Shape.ROUND, Shape.SQUARE)
     match = find_size(normalized_text, is_unit_optional=has_equal_sides)
     if match is None or (match.width_cm is None and not has_equal_sides):
@@ -108,6 +106,11 @@ def parse_size(text: str) -> RugSize:
     if has_equal_sides and width_cm != match.length_cm:
         raise InvalidSizeError(f"size {text!r} must have equal sides for shape {named_shape}")
     return RugSize(width_cm, match.length_cm, named_shape or infer_shape(width_cm, match.length_cm))
+
+
+def find_named_shape(text: str) -> Shape | None:
+    shapes = (shape for shape, pattern in _SHAPE_WORDS.items() if pattern.search(text.lower()))
+    return next(shapes, None)
 
 
 def find_size(text: str, *, is_unit_optional: bool = False) -> SizeMatch | None:

@@ -81,3 +81,7 @@ a.figure:hover { border-color: var(--color-primary); text-decoration: none; }
 .select-all { margin-right: auto; padding-left: 25px; }
 .review { display: flex; flex-wrap: wrap; align-items: start; gap: 16px; }
 .review > .stack { flex: 1 1 240px; }
+
+.results { gap: 8px; max-height: 360px; overflow-y: auto; }
+.results:empty { display: none; }
+progress { width: 100%; accent-color: var(--color-primary); }

@@ -3,7 +3,7 @@ from flask.typing import ResponseReturnValue
 from flask_admin.base import BaseView, expose
 from flask_wtf.file import FileField
 from wtforms import SelectChoice, StringField
-from wtforms.validators import DataRequired, Length
+from wtforms.validators import DataRequired, Length, Regexp
 
 from kargha.admin.audit import compare_snapshots, record_action, take_snapshot
 from kargha.admin.forms.base import (
@@ -15,6 +15,7 @@ from kargha.admin.forms.base import (
 )
 from kargha.admin.views.base import GET_AND_POST, POST, get_or_404
 from kargha.catalog.categories import (
+    MAX_CATEGORY_NAME_LENGTH,
     delete_category,
     list_all_categories,
     list_category_tiles,
@@ -24,12 +25,19 @@ from kargha.catalog.models import Category
 from kargha.core.database import db
 from kargha.media.uploads import save_uploaded_image
 
-MAX_NAME_LENGTH = 40
 MAX_SORT_ORDER = 10_000
 
 
 class CategoryForm(StaffForm):
-    name = StringField("Name", [DataRequired(), Length(max=MAX_NAME_LENGTH)])
+    name = StringField(
+        "Name",
+        [
+            DataRequired(),
+            Length(max=MAX_CATEGORY_NAME_LENGTH),
+            # A product file separates categories with these.
+            Regexp(r"^[^,;]*$", message="Leave out commas and semicolons."),
+        ],
+    )
     sort_order = create_integer_field(
         "Position", 0, MAX_SORT_ORDER, description="Lower numbers come first on the Home screen."
     )
