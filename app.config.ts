@@ -66,8 +66,6 @@ const config: ExpoConfig = {
           cameraUsagePermission: CAMERA_PERMISSION,
           photosPermission: PHOTO_READ_PERMISSION,
           savePhotosPermission: PHOTO_SAVE_PERMISSION,
-          // react-viro 3.0.1 always declares a microphone string; the app never requests it.
-          microphoneUsagePermission: 'Kargha does not record sound.',
         },
       },
     ],

@@ -24,7 +24,7 @@ async function openChangedProduct(page: Page, change: (rug: RugDetail) => Partia
   const rug = await fetchRug(page);
   await stubResponse(page, `/rugs/${rug.id}`, { ...rug, ...change(rug) });
   await page.goto(`/products/${rug.id}`);
-  await page.getByTestId('rug-card').first().waitFor();
+  await page.getByText('Similar rugs').waitFor();
 }
 
 async function openSizeGuide(page: Page, furniture: string, shape?: RugDetail['shape']) {

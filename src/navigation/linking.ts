@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { getInitialURL } from 'expo-linking';
 
 import type { RootStackParamList } from './types';
 
@@ -7,6 +8,8 @@ const parseList = (value: string) => value.split(',');
 export const linking: LinkingOptions<RootStackParamList> = {
   // The operating system delivers only https links of the host in app.config.ts.
   prefixes: ['kargha://', 'https://*'],
+  // React Navigation 7's default gives up after 150 ms, which can drop a link on a slow start.
+  getInitialURL,
   config: {
     // A link opened from a cold start gets Home beneath it, so Back stays in the app.
     initialRouteName: 'Tabs',

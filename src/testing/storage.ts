@@ -5,8 +5,8 @@ import { KEY_PREFIX } from 'redux-persist';
 import { CATALOG_CACHE_KEY } from '@/store/persistence';
 
 /** Waits until the value persisted under `key` contains `expectedText`, and returns the value. */
-export function waitForStoredText(key: string, expectedText: string): Promise<string> {
-  return waitFor(async () => {
+export async function waitForStoredText(key: string, expectedText: string): Promise<string> {
+  return await waitFor(async () => {
     const storedValue = (await AsyncStorage.getItem(`${KEY_PREFIX}${key}`)) ?? '';
     expect(storedValue).toContain(expectedText);
     return storedValue;

@@ -62,7 +62,7 @@ export const themes: Record<ColorScheme, Theme> = {
     scheme: 'dark',
     colors: darkColors,
     shadows: {
-      rug: '0 5px 14px rgba(8, 4, 2, 0.5)',
+      rug: '0 6px 14px 2px rgba(8, 4, 2, 0.55)',
       floating: '0 8px 24px rgba(8, 4, 2, 0.5)',
     },
   },
@@ -70,7 +70,7 @@ export const themes: Record<ColorScheme, Theme> = {
     scheme: 'light',
     colors: lightColors,
     shadows: {
-      rug: '0 5px 14px rgba(74, 46, 24, 0.32)',
+      rug: '0 6px 14px 3px rgba(74, 46, 24, 0.4)',
       floating: '0 8px 24px rgba(74, 46, 24, 0.2)',
     },
   },

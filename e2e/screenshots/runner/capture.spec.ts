@@ -16,6 +16,9 @@ import type { ScreenState } from '../../support/screenState';
 /** axe finds the same problems at every width, so it runs at one. */
 const AUDITED_WIDTH = '390';
 
+/** The development server draws a demo image on its first request. */
+const IMAGE_TIMEOUT_MS = 60_000;
+
 const selection = parseSelection(JSON.parse(process.env.SCREENSHOT_ARGUMENTS ?? '[]'));
 const loadModule = createRequire(path.join(TOPICS_DIRECTORY, 'index'));
 
@@ -26,6 +29,8 @@ async function waitForVisibleImages(page: Page): Promise<void> {
       const isInViewport = bottom > 0 && right > 0 && top < innerHeight && left < innerWidth;
       return image.complete || !isInViewport;
     }),
+    undefined,
+    { polling: 100, timeout: IMAGE_TIMEOUT_MS },
   );
 }
 

@@ -6,7 +6,7 @@ import { createStyles, durationsMs, radii } from '@/theme';
 
 export const TILE_ASPECT_RATIO = 4 / 5;
 /** The share of the tile's width or height that the rug may take. */
-const RUG_EXTENT = 0.86;
+const RUG_EXTENT = 0.88;
 
 export interface RugImageSource {
   imageUrl: string;

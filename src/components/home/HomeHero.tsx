@@ -14,15 +14,8 @@ import { durationsMs, sizes, spacing, ThemeProvider, themes, withAlpha } from '@
 import { useHeroHeight } from './useHeroHeight';
 
 const shade = (alpha: number) => withAlpha(themes.dark.colors.background, alpha);
-const GRADIENT_COLORS = [
-  shade(0.82),
-  shade(0.58),
-  shade(0),
-  shade(0),
-  shade(0.7),
-  shade(0.92),
-] as const;
-const GRADIENT_LOCATIONS = [0, 0.17, 0.36, 0.5, 0.73, 1] as const;
+const HEADER_GRADIENT = [shade(0.82), shade(0.58), shade(0)] as const;
+const TEXT_GRADIENT = [shade(0), shade(0.7), shade(0.92)] as const;
 
 export function HomeHero({ hero }: { hero: HomeHeroData }) {
   const navigation = useNavigation();
@@ -42,23 +35,21 @@ export function HomeHero({ hero }: { hero: HomeHeroData }) {
           transition={durationsMs.normal}
           style={StyleSheet.absoluteFill}
         />
-        <LinearGradient
-          colors={GRADIENT_COLORS}
-          locations={GRADIENT_LOCATIONS}
-          style={StyleSheet.absoluteFill}
-        />
-        <Text variant="overline">{t('home.heroOverline')}</Text>
-        <Text variant="display">{t('home.heroTitle')}</Text>
-        <PressableScale
-          aria-label={t('home.heroLink', { name })}
-          onPress={() => navigation.navigate('Product', { rugId: hero.rugId })}
-          style={styles.rugLink}
-        >
-          <Text variant="caption" style={styles.rugName}>
-            {hero.isVisualization ? t('home.heroVisualization', { name }) : name}
-          </Text>
-          <Icon icon={ChevronRight} size={14} />
-        </PressableScale>
+        <LinearGradient colors={HEADER_GRADIENT} style={styles.headerShade} />
+        <LinearGradient colors={TEXT_GRADIENT} locations={[0, 0.4, 1]} style={styles.text}>
+          <Text variant="overline">{t('home.heroOverline')}</Text>
+          <Text variant="display">{t('home.heroTitle')}</Text>
+          <PressableScale
+            aria-label={t('home.heroLink', { name })}
+            onPress={() => navigation.navigate('Product', { rugId: hero.rugId })}
+            style={styles.rugLink}
+          >
+            <Text variant="caption" style={styles.rugName}>
+              {hero.isVisualization ? t('home.heroVisualization', { name }) : name}
+            </Text>
+            <Icon icon={ChevronRight} size={14} />
+          </PressableScale>
+        </LinearGradient>
       </View>
     </ThemeProvider>
   );
@@ -67,10 +58,10 @@ export function HomeHero({ hero }: { hero: HomeHeroData }) {
 const styles = StyleSheet.create({
   hero: {
     justifyContent: 'flex-end',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.page,
     backgroundColor: themes.dark.colors.imageBackground,
   },
+  headerShade: { position: 'absolute', top: 0, left: 0, right: 0, height: '35%' },
+  text: { gap: spacing.xs, paddingTop: 72, paddingHorizontal: spacing.page },
   rugLink: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -23,6 +23,8 @@ export function FloorPlanDrawing({ rug, size, arrangement, label }: FloorPlanDra
   const centerY = rugRectangle.y + rugRectangle.height / 2;
   // The texture's length runs along its height.
   const rotationDegrees = rugRectangle.width > rugRectangle.height ? 90 : 0;
+  const rugTransform = `translate(${centerX} ${centerY}) rotate(${rotationDegrees})`;
+  const rugCornerRadius = rug.shape === 'round' ? size.widthCm / 2 : 0;
   const textureRectangle = {
     x: -size.widthCm / 2,
     y: -size.lengthCm / 2,
@@ -37,10 +39,10 @@ export function FloorPlanDrawing({ rug, size, arrangement, label }: FloorPlanDra
         height="100%"
         viewBox={`${bounds.x} ${bounds.y} ${bounds.width} ${bounds.height}`}
       >
-        <G transform={`translate(${centerX} ${centerY}) rotate(${rotationDegrees})`}>
+        <G transform={rugTransform}>
           <Rect
             {...textureRectangle}
-            rx={rug.shape === 'round' ? size.widthCm / 2 : 0}
+            rx={rugCornerRadius}
             fill={rug.colors[0]?.hex ?? colors.primary}
           />
           <Image {...textureRectangle} href={rug.textureUrl} preserveAspectRatio="none" />
@@ -50,6 +52,16 @@ export function FloorPlanDrawing({ rug, size, arrangement, label }: FloorPlanDra
             <Rect key={index} {...rectangle} rx={cornerRadius} />
           ))}
         </G>
+        {/* The outline shows where furniture hides the rug. */}
+        <Rect
+          {...textureRectangle}
+          transform={rugTransform}
+          rx={rugCornerRadius}
+          fill="none"
+          stroke={colors.primary}
+          strokeWidth={1.6}
+          strokeDasharray="5 5"
+        />
       </Svg>
     </View>
   );

@@ -12,7 +12,10 @@ import { formatSize } from '@/utils/sizes';
 
 import type { VariantSelection } from './types';
 
-/** A row of sizes that runs to the edges of the screen and keeps the selected one centered. */
+/** An option centered within this share of the window is fully visible. */
+const VISIBLE_WIDTH_SHARE = 0.72;
+
+/** A row of sizes that runs to the edges of the screen and keeps the selected one in view. */
 export function SizeOptions({ rug, variant: selectedVariant, onVariantChange }: VariantSelection) {
   const styles = useStyles();
   const unitSystem = useUnitSystem();
@@ -23,7 +26,8 @@ export function SizeOptions({ rug, variant: selectedVariant, onVariantChange }: 
   const selectedCenterX = centersByVariantId[selectedVariant.id] ?? 0;
 
   useEffect(() => {
-    const x = Math.max(selectedCenterX - windowWidth / 2, 0);
+    const isVisibleAtStart = selectedCenterX < windowWidth * VISIBLE_WIDTH_SHARE;
+    const x = isVisibleAtStart ? 0 : selectedCenterX - windowWidth / 2;
     scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
   }, [selectedCenterX, windowWidth, isMotionReduced]);
 

@@ -80,7 +80,7 @@ export const product = {
       table: {
         good: 'The chairs stay on the rug when they are pulled out.',
         snug: 'The chairs fit when pushed in, and slip off the edge when pulled out.',
-        small: 'The chairs would stand half on the rug and half on the floor.',
+        small: 'It doesn’t reach under the chairs, which would catch on its edge.',
       },
     },
     chooseBetter: 'Try %{size} · %{price}',
