@@ -1,8 +1,8 @@
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { PreviewMessage } from '@/components/preview/PreviewMessage';
-import { PreviewSkeleton } from '@/components/preview/PreviewSkeleton';
 import { PreviewSurface } from '@/components/preview/PreviewSurface';
 import { RoomPreview } from '@/components/preview/RoomPreview';
+import { RoomPreviewSkeleton } from '@/components/preview/RoomPreviewSkeleton';
 import { useRug } from '@/hooks/useRug';
 import { t } from '@/i18n';
 import type { RootStackScreenProps } from '@/navigation/types';
@@ -17,7 +17,7 @@ export function RoomPreviewScreen({ route }: RootStackScreenProps<'RoomPreview'>
 
   return (
     <PreviewSurface>
-      <QueryBoundary query={rugQuery} skeleton={<PreviewSkeleton />}>
+      <QueryBoundary query={rugQuery} skeleton={<RoomPreviewSkeleton />}>
         {(rug) => {
           const variant =
             rug.variants.find(({ id }) => id === variantId) ??
