@@ -13,7 +13,7 @@ interface ReelClipProps {
   isPlaying: boolean;
   isMuted: boolean;
   /** Receives the position in the clip, from 0 to 1. */
-  progress: SharedValue<number>;
+  progress?: SharedValue<number>;
   onFirstFrame: () => void;
   onError: () => void;
 }
@@ -36,11 +36,15 @@ export function ReelClip({
   });
 
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
-    if (!(player.duration > 0)) return;
-    const position = currentTime / player.duration;
+    if (!progress) return;
+    const position = getPosition(currentTime, player.duration);
     const timing = { duration: PROGRESS_INTERVAL_MS, easing: Easing.linear };
     progress.set(position > progress.get() ? withTiming(position, timing) : position);
   });
+
+  useEffect(() => {
+    progress?.set(getPosition(player.currentTime, player.duration));
+  }, [player, progress]);
 
   useEffect(() => setPlayerMuted(player, isMuted), [player, isMuted]);
 
@@ -62,6 +66,10 @@ export function ReelClip({
       style={styles.video}
     />
   );
+}
+
+function getPosition(currentSeconds: number, durationSeconds: number): number {
+  return durationSeconds > 0 ? currentSeconds / durationSeconds : 0;
 }
 
 function configurePlayer(player: VideoPlayer): void {

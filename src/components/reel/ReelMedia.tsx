@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import type { SharedValue } from 'react-native-reanimated';
 
 import type { ReelItem } from '@/services/api/generatedApi';
 
@@ -28,15 +28,8 @@ export function ReelMedia({
   onError,
 }: ReelMediaProps) {
   const [visibleClipUrl, setVisibleClipUrl] = useState<string>();
-  const progress = useSharedValue(0);
+  const progress = isActive ? activeProgress : undefined;
   const { videoUrl } = item;
-
-  useAnimatedReaction(
-    () => (isActive ? progress.get() : null),
-    (position) => {
-      if (position !== null) activeProgress.set(position);
-    },
-  );
 
   return (
     <>

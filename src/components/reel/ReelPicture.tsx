@@ -25,7 +25,7 @@ interface ReelPictureProps {
   placeholder: string;
   isPlaying: boolean;
   isHidden: boolean;
-  progress: SharedValue<number>;
+  progress?: SharedValue<number>;
   onError: () => void;
 }
 
@@ -50,7 +50,9 @@ export function ReelPicture({
 
   useAnimatedReaction(
     () => loopCount.get() % 1,
-    (position) => progress.set(position),
+    (position) => {
+      if (!isHidden) progress?.set(position);
+    },
   );
 
   const zoomStyle = useAnimatedStyle(() => ({

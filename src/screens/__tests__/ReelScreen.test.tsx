@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { VideoView } from 'expo-video';
 import { AppState, Dimensions, type AppStateStatus } from 'react-native';
 
 import { CLIP_POLLING_INTERVAL_MS } from '@/hooks/useReel';
@@ -129,7 +130,10 @@ it('pauses while another screen covers it', async () => {
 });
 
 it('fills the progress bar as the clip plays', async () => {
-  await openReel();
+  await openReel([buildItem('a')]);
+  await act(() => jest.advanceTimersByTimeAsync(500));
+  fireEvent(screen.UNSAFE_getByType(VideoView), 'firstFrameRender');
+  await act(() => jest.advanceTimersByTimeAsync(500));
 
   players.get('a.mp4')?.emit('timeUpdate', {
     currentTime: 3,
@@ -137,10 +141,10 @@ it('fills the progress bar as the clip plays', async () => {
     currentLiveTimestamp: null,
     currentOffsetFromLive: null,
   });
-  act(() => jest.advanceTimersByTime(100));
+  await act(() => jest.advanceTimersByTimeAsync(500));
 
   const fill = screen.getByTestId('reel-progress', { includeHiddenElements: true });
-  expect(fill).not.toHaveAnimatedStyle({ transform: [{ scaleX: 0 }] });
+  expect(fill).toHaveAnimatedStyle({ transform: [{ scaleX: 0.5 }] });
 });
 
 it('shows the picture until polling finds the rendered clip', async () => {

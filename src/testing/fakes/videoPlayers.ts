@@ -7,6 +7,7 @@ type Listener = (payload: unknown) => void;
 class FakeVideoPlayer implements Pick<VideoPlayer, 'playing' | 'muted' | 'duration' | 'status'> {
   playing = false;
   muted = false;
+  currentTime = 0;
   duration = 6;
   status = 'readyToPlay' as const;
   private readonly listeners = new Map<string, Listener>();
