@@ -53,7 +53,8 @@ export function FilterBar({ search, onChange, onOpenSection }: FilterBarProps) {
       ))}
       {[...unusedSections, ...FILTER_SECTIONS.filter(isInUse)].map((section) => (
         <Chip
-          key={section}
+          // A chip that moves is remounted, or focus would return to it and scroll the bar away.
+          key={`${section}:${isInUse(section)}`}
           label={t(`search.filters.${section}`)}
           trailingIcon={ChevronDown}
           onPress={() => onOpenSection(section)}
