@@ -101,7 +101,7 @@ const injectedRtkApi = api
         CancelAccountDeletionApiArg
       >({
         query: () => ({ url: `/account/deletion`, method: "DELETE" }),
-        invalidatesTags: ["accountDeletion", "account"],
+        invalidatesTags: ["account", "accountDeletion"],
       }),
       listAddresses: build.query<ListAddressesApiResponse, ListAddressesApiArg>(
         {
@@ -176,6 +176,13 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/rugs/${encodeURIComponent(String(queryArg.rugId))}/similar`,
         }),
+        providesTags: ["storefront"],
+      }),
+      getCatalogIndex: build.query<
+        GetCatalogIndexApiResponse,
+        GetCatalogIndexApiArg
+      >({
+        query: () => ({ url: `/catalog/index` }),
         providesTags: ["storefront"],
       }),
       listRugs: build.query<ListRugsApiResponse, ListRugsApiArg>({
@@ -354,7 +361,7 @@ const injectedRtkApi = api
             "Idempotency-Key": queryArg["Idempotency-Key"],
           },
         }),
-        invalidatesTags: ["checkout", "orders"],
+        invalidatesTags: ["orders", "checkout"],
       }),
       listReviews: build.query<ListReviewsApiResponse, ListReviewsApiArg>({
         query: (queryArg) => ({
@@ -472,6 +479,8 @@ export type ListSimilarRugsApiArg = {
   /** The rug's id or slug. */
   rugId: string;
 };
+export type GetCatalogIndexApiResponse = /** status 200 OK */ CatalogIndex;
+export type GetCatalogIndexApiArg = void;
 export type ListRugsApiResponse = /** status 200 OK */ RugListPage;
 export type ListRugsApiArg = {
   cursor?: string | null;
@@ -837,6 +846,26 @@ export type SimilarRugs = {
   items: RugCard[];
   totalCount: number;
   nextCursor: string | null;
+};
+export type IndexRug = {
+  id: string;
+  name: string;
+  imageUrl: string;
+  imagePlaceholder: string;
+  imageAspectRatio: number;
+  shape: Shape;
+  materials: Material[];
+  styleCategoryIds: string[];
+  ratingAvg: number;
+  ratingCount: number;
+  /** Each is [hex, sharePct]. */
+  colors: [string, number][];
+  /** Each is [id, widthCm, lengthCm, priceCents]. */
+  variants: [string, number, number, number][];
+};
+export type CatalogIndex = {
+  categories: CategoryTile[];
+  rugs: IndexRug[];
 };
 export type MatchedVariant = {
   id: string;
@@ -1234,6 +1263,7 @@ export const {
   useListCategoriesQuery,
   useGetRugQuery,
   useListSimilarRugsQuery,
+  useGetCatalogIndexQuery,
   useListRugsQuery,
   useSearchRugsQuery,
   useListSuggestionsQuery,
