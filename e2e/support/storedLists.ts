@@ -15,7 +15,10 @@ export async function storeGuestList(
   // redux-persist serializes each field, and then the whole record.
   const fields = Object.entries(state).map(([name, value]) => [name, JSON.stringify(value)]);
   await page.addInitScript(
-    ([key, value]) => localStorage.setItem(key, localStorage.getItem(key) ?? value),
+    ([key, value]) => {
+      // The script also runs in the payment page's frame.
+      if (window === window.top) localStorage.setItem(key, localStorage.getItem(key) ?? value);
+    },
     [`persist:${listName}`, JSON.stringify(Object.fromEntries(fields))],
   );
 }

@@ -2,30 +2,38 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { isConnectionError, type RequestError } from '@/services/api/errors';
-import { useAppDispatch } from '@/store/hooks';
+import { useAppSelector, useAppStore } from '@/store/hooks';
+import { selectUser } from '@/store/sessionSlice';
 import type { SyncResult } from '@/store/syncedList/createListSync';
 import type { AppThunk } from '@/store/types';
 
 interface RefreshState {
-  hasLoaded: boolean;
   isFetching: boolean;
   error?: RequestError;
+  /** The customer whose list has been fetched. Until then, an empty list proves nothing. */
+  loadedUserId?: string;
 }
 
 /** Synchronizes the cart or the wishlist whenever its screen gains focus. */
 export function useListRefresh(synchronize: () => AppThunk<Promise<SyncResult>>) {
-  const dispatch = useAppDispatch();
-  const [state, setState] = useState<RefreshState>({ hasLoaded: false, isFetching: true });
+  const store = useAppStore();
+  const user = useAppSelector(selectUser);
+  const [{ isFetching, error, loadedUserId }, setState] = useState<RefreshState>({
+    isFetching: true,
+  });
 
   const refetch = useCallback(async () => {
     setState((previous) => ({ ...previous, isFetching: true }));
-    const result = await dispatch(synchronize());
-    const error = isConnectionError(result.error) ? result.error : undefined;
-    setState((previous) => ({ hasLoaded: previous.hasLoaded || !error, isFetching: false, error }));
+    const result = await store.dispatch(synchronize());
+    if (isConnectionError(result.error)) {
+      setState((previous) => ({ ...previous, isFetching: false, error: result.error }));
+    } else {
+      setState({ isFetching: false, loadedUserId: selectUser(store.getState())?.id });
+    }
     return result;
-  }, [dispatch, synchronize]);
+  }, [store, synchronize]);
 
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
 
-  return { ...state, refetch };
+  return { hasLoaded: !user || user.id === loadedUserId, isFetching, error, refetch };
 }

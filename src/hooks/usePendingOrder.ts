@@ -5,7 +5,7 @@ import { selectIsPaymentPageOpen, selectPendingOrderId } from '@/store/checkoutS
 import { useAppSelector } from '@/store/hooks';
 import { selectIsSignedIn } from '@/store/sessionSlice';
 
-export const PAYMENT_POLL_INTERVAL_MS = 2_000;
+const PAYMENT_POLL_INTERVAL_MS = 2_000;
 
 /** The order whose payment page this device opened last, until it is paid or cancelled. */
 export function usePendingOrder() {

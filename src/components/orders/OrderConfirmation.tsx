@@ -44,5 +44,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: withAlpha(colors.success, 0.14),
   },
-  message: { maxWidth: 310 },
+  message: { maxWidth: 310, marginTop: spacing.xs },
 }));

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { RugDetail } from '@/services/api/generatedApi';
 import { createStyles, spacing } from '@/theme';
 import { findClosestVariant } from '@/utils/comparison';
@@ -12,12 +13,15 @@ import { ComparedRugHeading } from './ComparedRugHeading';
 import { COMPARISON_FACTS, type ComparedRug } from './ComparisonFacts';
 
 const COLUMN_GAP = spacing.md;
-/** Part of the third column stays visible, which shows that the table scrolls. */
+/** Part of the next column stays visible, which shows that the table scrolls. */
 const MAX_VISIBLE_COLUMNS = 2.3;
+const LARGE_TEXT_VISIBLE_COLUMNS = 1.3;
 
 export function ComparisonTable({ rugs, size }: { rugs: RugDetail[]; size: Size }) {
   const styles = useStyles();
-  const visibleColumns = Math.min(rugs.length, MAX_VISIBLE_COLUMNS);
+  const visibleColumns = useIsLargeText()
+    ? LARGE_TEXT_VISIBLE_COLUMNS
+    : Math.min(rugs.length, MAX_VISIBLE_COLUMNS);
   const tableWidth = useWindowDimensions().width - 2 * spacing.page;
   const columnWidth = (tableWidth + COLUMN_GAP) / visibleColumns - COLUMN_GAP;
   const columns = rugs.map((rug) => ({ rug, variant: findClosestVariant(rug.variants, size) }));

@@ -62,6 +62,6 @@ export function SavedRugRow({ savedRug, onMoveToCart, onRemove }: SavedRugRowPro
 }
 
 const styles = StyleSheet.create({
-  moveButton: { paddingHorizontal: spacing.md },
+  moveButton: { flexGrow: 1, paddingHorizontal: spacing.xs },
   iconButtons: { flexDirection: 'row', marginLeft: 'auto', marginRight: -spacing.md },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Availability } from '@/components/cart/Availability';
 import { Notice } from '@/components/common/Notice';
@@ -12,7 +12,7 @@ import { useUnitSystem } from '@/hooks/useUnitSystem';
 import { t } from '@/i18n';
 import { getErrorMessage } from '@/services/api/errors';
 import type { Variant } from '@/services/api/generatedApi';
-import { sizes, spacing } from '@/theme';
+import { createStyles, radii, sizes, spacing } from '@/theme';
 import { formatPrice } from '@/utils/money';
 import type { RugSummary } from '@/utils/rugSummary';
 import { formatSize } from '@/utils/sizes';
@@ -25,6 +25,7 @@ interface SizeChoicesProps {
 }
 
 function SizeChoices({ rug, onSelect }: SizeChoicesProps) {
+  const styles = useStyles();
   const unitSystem = useUnitSystem();
   const { currentData, error, refetch } = useRug(rug.id);
 
@@ -68,17 +69,23 @@ function SizeChoices({ rug, onSelect }: SizeChoicesProps) {
 export function SizeChoiceSheet({ onClose, ...props }: SizeChoicesProps & { onClose: () => void }) {
   return (
     <Sheet visible title={t('wishlist.chooseSize')} onClose={onClose}>
-      <Text color="foregroundMuted" style={styles.name}>
-        {props.rug.name}
-      </Text>
+      <Text color="foregroundMuted">{props.rug.name}</Text>
       <SizeChoices {...props} />
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({
-  name: { marginTop: -spacing.xs },
+const useStyles = createStyles(({ colors }) => ({
   list: { gap: spacing.sm },
-  row: { minHeight: sizes.button, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   size: { flex: 1 },
-});
+}));

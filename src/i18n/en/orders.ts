@@ -46,7 +46,7 @@ export const orders = {
     openFailed: 'We couldn’t open the carrier’s page. Copy the number to track it there.',
   },
   lineSummary: '%{size} · Qty %{qty}',
-  moreRugs: { one: '%{name} and 1 more', other: '%{name} and %{count} more' },
+  moreRugs: { one: '%{name} and 1\u00A0more', other: '%{name} and %{count}\u00A0more' },
   address: 'Delivery address',
   contact: {
     title: 'Ask about this order',

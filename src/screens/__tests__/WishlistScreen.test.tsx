@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { SavedRug } from '@/services/api/generatedApi';
 import { selectCartLines } from '@/store/cartSlice';
@@ -35,6 +35,17 @@ describe('WishlistScreen', () => {
     await renderWishlist([buildSavedRug()]);
 
     expect(await screen.findByText('$549 · 5′3″ × 7′7″')).toBeOnTheScreen();
+  });
+
+  it('does not call the account’s wishlist empty when it could not be fetched', async () => {
+    mockApi.onGet('/wishlist').networkError();
+    const { store, navigationRef } = await renderScreen('Wishlist', WishlistScreen);
+    await pressButton('Sign in to see your saved rugs');
+
+    await act(async () => store.dispatch(buildSignInAction()));
+    await act(async () => navigationRef.goBack());
+
+    expect(await screen.findByText('We lost the connection')).toBeOnTheScreen();
   });
 
   it('restores a removed rug with its size on Undo', async () => {
