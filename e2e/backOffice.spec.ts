@@ -15,6 +15,7 @@ const PAGE_PATHS = [
   'categories/edit/oriental',
   'room-scenes/',
   'room-scenes/1',
+  'imports/',
   'settings/',
   'audit-log/',
   'sign-in',

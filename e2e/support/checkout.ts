@@ -39,10 +39,10 @@ export async function checkOutAsNewCustomer(page: Page): Promise<string> {
 }
 
 export async function payWithCard(page: Page, cardNumber = TEST_CARD_NUMBER): Promise<void> {
-  await getPaymentPage(page).getByLabel('Card number').fill(cardNumber);
-  await getPaymentPage(page)
-    .getByRole('button', { name: /^Pay \$/ })
-    .click();
+  const cardField = getPaymentPage(page).getByLabel('Card number');
+  await cardField.fill(cardNumber);
+  // Chromium can drop a click on a cross-site frame that it has not painted yet.
+  await cardField.press('Enter');
 }
 
 export async function closePaymentPage(page: Page): Promise<void> {

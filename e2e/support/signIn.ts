@@ -1,15 +1,14 @@
 import { expect, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import { MOCK_URL } from './environment';
-
 export function createUniqueEmail(): string {
   return `shopper-${randomUUID().slice(0, 8)}@example.com`;
 }
 
 /** Returns the sign-in codes in the mock inbox, newest first. */
 async function listSignInCodes(page: Page, email: string): Promise<string[]> {
-  const response = await page.request.get(`${MOCK_URL}/messages`, { params: { to: email } });
+  const mockUrl = await page.evaluate(() => window.previewOverrides?.mockUrl);
+  const response = await page.request.get(`${mockUrl}/messages`, { params: { to: email } });
   const messages: { subject: string }[] = await response.json();
   return messages.flatMap(({ subject }) => subject.match(/^\d{6}\b/) ?? []);
 }

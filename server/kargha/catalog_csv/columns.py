@@ -1,6 +1,7 @@
 """The columns of Shopify's product CSV that the shop uses, under both header styles."""
 
 import re
+import unicodedata
 from enum import StrEnum
 
 
@@ -49,7 +50,7 @@ _OTHER_HEADERS = {
 
 def normalize_header(header: str) -> str:
     """Ignore case, spacing, punctuation and a suffix in brackets, such as a metafield's key."""
-    return re.sub(r"\(.*|[\W_]", "", header.casefold())
+    return re.sub(r"\(.*|[\W_]", "", unicodedata.normalize("NFKC", header).casefold())
 
 
 _COLUMNS_BY_HEADER = {

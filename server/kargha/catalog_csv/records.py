@@ -114,9 +114,9 @@ def _read_product_fields(slug: str, row: Row) -> ProductRecord:
     return ProductRecord(
         row_number=row.number,
         slug=slug,
-        name=_read_text(cells.get(Column.TITLE), "title", rugs.MAX_NAME_LENGTH),
+        name=_read_line(cells.get(Column.TITLE), "title", rugs.MAX_NAME_LENGTH),
         description=_read_text(description, "description", rugs.MAX_DESCRIPTION_LENGTH),
-        origin=_read_text(cells.get(Column.ORIGIN), "origin", rugs.MAX_NAME_LENGTH),
+        origin=_read_line(cells.get(Column.ORIGIN), "origin", rugs.MAX_NAME_LENGTH),
         care_notes=_read_text(
             cells.get(Column.CARE_NOTES), "care note", rugs.MAX_DESCRIPTION_LENGTH
         ),
@@ -212,6 +212,11 @@ def normalize_image_name(path: str) -> str:
 
 def _read_text(text: str | None, name: str, max_length: int) -> str | None:
     return validate_length(text.replace("\r\n", "\n"), name, max_length) if text else None
+
+
+def _read_line(text: str | None, name: str, max_length: int) -> str | None:
+    """A line break, tab or no-break space in a one-line field becomes a plain space."""
+    return _read_text(" ".join((text or "").split()), name, max_length)
 
 
 def _read_count(row: Row, column: Column, name: str, minimum: int, maximum: int) -> int | None:

@@ -17,6 +17,12 @@ def test_description_becomes_plain_text(import_text):
     assert get_only_rug().description == "Madder & indigo."
 
 
+def test_line_break_in_a_title_becomes_a_space(import_text):
+    import_text('Title,Option1 Value,Price\n"Amer\nMedallion",8x10,89\n')
+
+    assert get_only_rug().name == "Amer Medallion"
+
+
 def test_materials_and_category_come_from_tags(import_text):
     import_text(PRODUCT_FILE)
 

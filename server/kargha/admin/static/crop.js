@@ -4,9 +4,17 @@ const area = document.querySelector('#crop-area');
 
 if (area) {
   const { left, top, right, bottom } = document.querySelector('#crop-form').elements;
-  const corners = [{ x: left, y: top }, { x: right, y: bottom }];
+  const corners = [
+    { x: left, y: top },
+    { x: right, y: bottom },
+  ];
   bindHandles(area, corners, () => {
-    const outline = [[left, top], [right, top], [right, bottom], [left, bottom]]
+    const outline = [
+      [left, top],
+      [right, top],
+      [right, bottom],
+      [left, bottom],
+    ]
       .map(([x, y]) => `${Number(x.value)},${Number(y.value)}`)
       .join(' ');
     area.querySelector('polygon').setAttribute('points', outline);
