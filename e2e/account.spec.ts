@@ -51,6 +51,7 @@ test('an address that the server refuses keeps its input and can be corrected', 
   await fillAddressForm(page, { Phone: '555' });
   await pressButton(page, 'Save address');
   await expect(page.getByText('Enter the full number')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Phone' })).toBeFocused();
 
   await page.getByRole('textbox', { name: 'Phone' }).fill('503 555 0142');
   await pressButton(page, 'Save address');

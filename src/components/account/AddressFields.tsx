@@ -1,5 +1,5 @@
 import { useFormikContext } from 'formik';
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import { FormikTextField } from '@/components/common/FormikTextField';
@@ -17,8 +17,17 @@ const WORDS_INPUT_PROPS = {
 } as const;
 
 export function AddressFields({ rules }: { rules: AddressRules }) {
-  const { values, initialValues, errors, touched, setValues, setFieldValue } =
-    useFormikContext<AddressFormValues>();
+  const {
+    values,
+    initialValues,
+    errors,
+    touched,
+    submitCount,
+    isSubmitting,
+    setValues,
+    setFieldValue,
+  } = useFormikContext<AddressFormValues>();
+  const recipientNameRef = useRef<TextInput>(null);
   const line1Ref = useRef<TextInput>(null);
   const line2Ref = useRef<TextInput>(null);
   const cityRef = useRef<TextInput>(null);
@@ -26,6 +35,25 @@ export function AddressFields({ rules }: { rules: AddressRules }) {
   const phoneRef = useRef<TextInput>(null);
   const country = getCountryRules(rules, values.country);
   const hasLettersInPostalCode = /[A-Z]/.test(country.postalCodeExample);
+
+  // Focusing scrolls the field into view, so a refused form always shows an error.
+  const focusFirstInvalidField = useEffectEvent(() => {
+    const fields = [
+      { error: errors.recipientName, ref: recipientNameRef },
+      { error: errors.line1, ref: line1Ref },
+      { error: errors.line2, ref: line2Ref },
+      { error: errors.city, ref: cityRef },
+      // The region's button cannot take focus; it is directly below the city.
+      { error: errors.region, ref: cityRef },
+      { error: errors.postalCode, ref: postalCodeRef },
+      { error: errors.phone, ref: phoneRef },
+    ];
+    fields.find(({ error }) => error)?.ref.current?.focus();
+  });
+
+  useEffect(() => {
+    if (submitCount > 0 && !isSubmitting) focusFirstInvalidField();
+  }, [submitCount, isSubmitting]);
 
   function changeCountry(countryCode: string): void {
     // Region codes repeat between countries: WA is Washington and Western Australia.
@@ -44,6 +72,7 @@ export function AddressFields({ rules }: { rules: AddressRules }) {
       />
       <FormikTextField
         {...WORDS_INPUT_PROPS}
+        ref={recipientNameRef}
         name="recipientName"
         label={t('addresses.form.recipientName')}
         autoComplete="name"

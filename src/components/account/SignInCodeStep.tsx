@@ -1,6 +1,6 @@
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { LinkButton } from '@/components/common/LinkButton';
@@ -12,6 +12,7 @@ import { useCountdown } from '@/hooks/useCountdown';
 import type { SignInFlow } from '@/hooks/useSignIn';
 import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
+import { sizes, typography } from '@/theme';
 
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { PageIntroduction } from './PageIntroduction';
@@ -20,20 +21,21 @@ const RESEND_DELAY_SECONDS = 30;
 
 export function SignInCodeStep({ flow }: { flow: SignInFlow }) {
   const showToast = useToast();
-  const [code, setCode] = useState('');
+  const [typedCode, setTypedCode] = useState('');
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
   const { problem } = flow;
   const isCodeRefused = problem?.kind === 'invalidCode';
+  const code = isCodeRefused ? '' : typedCode;
 
   function changeCode(nextCode: string): void {
-    setCode(nextCode);
+    setTypedCode(nextCode);
     flow.clearProblem();
     if (nextCode.length === CODE_LENGTH && nextCode !== code) void flow.verifyCode(nextCode);
   }
 
   async function resendCode(): Promise<void> {
     if (!(await flow.sendCode(flow.email))) return;
-    setCode('');
+    setTypedCode('');
     restartCountdown();
     showToast({ message: t('signIn.resent') });
   }
@@ -52,7 +54,9 @@ export function SignInCodeStep({ flow }: { flow: SignInFlow }) {
     >
       <PageIntroduction icon={MailOpen} title={t('signIn.codeTitle')}>
         <Text color="foregroundMuted">
-          {t('signIn.codeMessage')} <Text variant="bodyStrong">{flow.email}</Text>
+          {t('signIn.codeMessage')}
+          {'\n'}
+          <Text variant="bodyStrong">{flow.email}</Text>
         </Text>
       </PageIntroduction>
       <CodeInput value={code} isInvalid={isCodeRefused} onChange={changeCode} />
@@ -68,17 +72,24 @@ export function SignInCodeStep({ flow }: { flow: SignInFlow }) {
         </Text>
       )}
       <View>
-        <LinkButton
-          label={
-            remainingSeconds > 0
-              ? t('signIn.resendCountdown', { seconds: remainingSeconds })
-              : t('signIn.resend')
-          }
-          disabled={remainingSeconds > 0 || flow.isSendingCode}
-          onPress={resendCode}
-        />
+        {remainingSeconds > 0 ? (
+          <Text color="foregroundMuted" style={styles.countdown}>
+            {t('signIn.resendCountdown', { seconds: remainingSeconds })}
+          </Text>
+        ) : (
+          <LinkButton
+            label={t('signIn.resend')}
+            disabled={flow.isSendingCode}
+            onPress={resendCode}
+          />
+        )}
         <LinkButton label={t('signIn.changeEmail')} onPress={flow.changeEmail} />
       </View>
     </Screen>
   );
 }
+
+// As tall as the button that replaces it.
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: (sizes.touchTarget - typography.body.lineHeight) / 2 },
+});

@@ -2,7 +2,7 @@ export const addresses = {
   title: 'Addresses',
   pickerTitle: 'Deliver to',
   emptyTitle: 'No addresses yet',
-  emptyMessage: 'Save where your rugs should go, and checkout takes one tap.',
+  emptyMessage: 'Save where your rugs should go for a quicker checkout.',
   add: 'Add an address',
   default: 'Default',
   edit: 'Edit',

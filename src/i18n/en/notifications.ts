@@ -5,7 +5,7 @@ export const notifications = {
   pushTitle: 'Push notifications',
   pushSubtitle: 'At each stage, from the loom to your door',
   emailTitle: 'Email',
-  emailSubtitle: 'When your payment arrives and when your rug ships',
+  emailSubtitle: 'Payment, shipping, delays and refunds',
   emailNote: 'Sign-in codes and messages about your account always go to %{email}.',
   deniedTitle: 'Notifications are off for Kargha',
   deniedMessage: 'Allow them in your phone’s settings to get order updates here.',

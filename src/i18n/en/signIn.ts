@@ -11,7 +11,7 @@ export const signIn = {
   codeTitle: 'Check your email',
   codeMessage: 'Enter the code we sent to',
   codeLabel: 'Six-digit code',
-  codeHint: 'It works for 10 minutes. If it hasn’t arrived, look in your spam folder.',
+  codeHint: 'It works for 10 minutes. Not there? Look in spam.',
   codeRefusedTitle: 'Try again',
   codeRefusedMessage: 'That code is wrong or has expired. After five tries, ask for a new one.',
   resend: 'Send a new code',

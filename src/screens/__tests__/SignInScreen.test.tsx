@@ -34,13 +34,14 @@ it('signs in with a pasted code, keeping its leading zeros', async () => {
   expect(JSON.parse(listRequests('/auth/verify')[0].data).code).toBe('004217');
 });
 
-it('shows "Try again" for a wrong code', async () => {
+it('shows "Try again" and an empty field for a wrong code', async () => {
   mockApi.onPost('/auth/verify').reply(401);
   const { codeInput } = await openCodeStep();
 
   fireEvent.changeText(codeInput, '123456');
 
   expect(await screen.findByText('Try again')).toBeOnTheScreen();
+  expect(codeInput).toHaveDisplayValue('');
 });
 
 it('refuses an invalid email without a request', async () => {
@@ -90,7 +91,7 @@ it('repeats the request on Retry after a network error', async () => {
 it('offers a new code after 30 seconds', async () => {
   jest.useFakeTimers();
   await openCodeStep();
-  expect(screen.getByRole('button', { name: /Send a new code in/ })).toBeDisabled();
+  expect(screen.queryByRole('button', { name: /Send a new code/ })).toBeNull();
 
   await act(() => jest.advanceTimersByTimeAsync(30_000));
   fireEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
