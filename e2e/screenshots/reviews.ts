@@ -61,7 +61,7 @@ export const states: ScreenState[] = [
     async open(page) {
       await stallRequests(page, '/rugs/1/reviews');
       await page.goto(REVIEWS_PATH);
-      await page.getByLabel('Loading').waitFor();
+      await page.getByLabel('Loading').last().waitFor();
     },
   },
   {

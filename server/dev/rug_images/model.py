@@ -73,7 +73,8 @@ class PileStyle:
     abrash: float = 0.05  # Luminance deviation between dye lots.
     wear: float = 0.12  # 0 is new; 1 exposes most of the foundation.
     fade: float = 0.06  # Blend factor towards the mean color.
-    overdye: float = 0.0  # Blend factor towards shades of the field dye.
+    overdye: float = 0.0  # Blend factor towards shades of `overdye_color`.
+    overdye_color: int = FIELD
     carving: float = 0.03  # Groove depth at color boundaries.
     shag_scale: float = 0.0  # Size multiplier of individual tufts; 0 selects short pile.
     edge_warp: float = 1.3  # Standard deviation of the outline displacement.

@@ -5,7 +5,7 @@ import math
 import numpy as np
 
 from dev.rug_images.charts import get_size
-from dev.rug_images.model import FIELD, LIGHT, Chart, Design, Floats, PileStyle, PixelGrid, Random
+from dev.rug_images.model import LIGHT, Chart, Design, Floats, PileStyle, PixelGrid, Random
 from dev.rug_images.noise import (
     apply_smoothstep,
     blur_field,
@@ -93,7 +93,9 @@ def create_knot_colors(design: Design, palette: Floats, has_sheen: bool, random:
         colors += (foundation_color - colors) * create_wear(chart, style.wear, random)[..., None]
     if style.overdye:
         luminance = colors.mean(axis=2, keepdims=True)
-        overdyed_colors = palette[FIELD] * (0.35 + 0.85 * luminance / luminance.mean())
+        overdyed_colors = palette[style.overdye_color] * (
+            0.35 + 0.85 * luminance / luminance.mean()
+        )
         colors += (overdyed_colors - colors) * style.overdye
 
     nap = create_fractal_noise(random, size, size[0] / 3.5, size[0] / 6, 3) * 0.018

@@ -25,7 +25,7 @@ FEATURED_SPECS = [
     RugImageSpec(9, "jute_rings", "natural", Shape.ROUND, Surface.BRAIDED_JUTE),
     RugImageSpec(10, "washed_oushak", "mist blue", Shape.RECTANGLE, Surface.WOOL_PILE),
     RugImageSpec(11, "gabbeh_landscape", "saffron", Shape.RECTANGLE, Surface.WOOL_PILE),
-    RugImageSpec(12, "central_gul", "indigo", Shape.RUNNER, Surface.WOOL_PILE),
+    RugImageSpec(2015, "central_gul", "indigo", Shape.RUNNER, Surface.WOOL_PILE),
     RugImageSpec(13, "sprigs", "emerald", Shape.RECTANGLE, Surface.WOOL_PILE),
     RugImageSpec(14, "arches", "rust", Shape.RECTANGLE, Surface.WOOL_PILE),
     RugImageSpec(15, "vines", "dusty pink", Shape.RECTANGLE, Surface.WOOL_PILE),

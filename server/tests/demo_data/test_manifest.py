@@ -6,11 +6,19 @@ from dev.seed.design_profiles import DESIGN_PROFILES
 from dev.seed.image_plan import plan_images
 from dev.seed.manifest import load_manifest
 from dev.seed.names import generate_names
+from kargha.catalog.colors import get_color_family
 from kargha.core.pagination import DEFAULT_PAGE_SIZE
 
 
 def test_manifest_matches_image_plan():
     assert [entry.spec for entry in load_manifest()] == plan_images()
+
+
+def test_manifest_families_match_current_classification():
+    for entry in load_manifest():
+        colors = [{"hex": color, "share": share} for color, share in entry.color_shares.items()]
+
+        assert get_color_family(colors) == entry.color_family, entry.spec
 
 
 def test_every_design_has_profile():

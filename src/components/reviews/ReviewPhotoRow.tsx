@@ -46,7 +46,7 @@ export function ReviewPhotoRow({ reviews, thumbnailSize, bleed = 0 }: ReviewPhot
             onPress={() => openViewer(index)}
           >
             <Image
-              alt=""
+              accessibilityLabel=""
               source={photo.thumbnailUrl}
               transition={durationsMs.normal}
               style={[styles.thumbnail, { width: thumbnailSize, height: thumbnailSize }]}

@@ -13,6 +13,7 @@ from dev.rug_images.designs.medallions import paint_heriz_medallion, paint_medal
 from dev.rug_images.model import (
     DARK,
     FIELD,
+    FIELD_SHADE,
     FIELD_TONE,
     Chart,
     Design,
@@ -28,7 +29,7 @@ CHART_ROW_COUNT = 570
 NEW_STYLE = PileStyle(fiber_jitter=0.38, wear=0.14, fade=0.08, abrash=0.06, carving=0.02)
 WASHED_STYLE = PileStyle(wear=0.34, fade=0.26, abrash=0.04, overdye=0.25, fringe_length=0)
 DISTRESSED_STYLE = PileStyle(wear=0.5, fade=0.18, abrash=0.06, row_relief=0.05, fringe_length=11)
-OVERDYED_STYLE = replace(DISTRESSED_STYLE, fade=0.05, overdye=0.82)
+OVERDYED_STYLE = replace(DISTRESSED_STYLE, fade=0.05, overdye=0.82, overdye_color=FIELD_SHADE)
 
 
 def create_classical_design(
