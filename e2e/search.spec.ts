@@ -18,13 +18,6 @@ const RESULT_COUNT = 1200;
 const PAGE_SIZE = 100;
 const MAX_MOUNTED_CARD_COUNT = 40;
 
-// A phone keeps a covered screen laid out. The browser's stack sets `display: none`, under which
-// FlashList measures every card as empty.
-const KEEP_COVERED_SCREEN_LAYOUT = `[aria-hidden='true'][style*='display: none'] {
-  display: flex !important;
-  visibility: hidden !important;
-}`;
-
 const isSearchUrl = (url: URL) => url.pathname === '/search' && url.origin === API_URL;
 
 /** Repeats one real card, because the test catalog is smaller than `RESULT_COUNT`. */
@@ -94,7 +87,6 @@ test('scrolling through 1,200 results keeps few cards mounted', async ({ page })
 
 test('the scroll position survives a visit to Product', async ({ page }) => {
   await openSearch(page);
-  await page.addStyleTag({ content: KEEP_COVERED_SCREEN_LAYOUT });
   const { items }: SearchResults = await (await page.request.get(`${API_URL}/search`)).json();
   const card = getCards(page).getByText(items[4]?.name ?? '', { exact: true });
   await card.click();

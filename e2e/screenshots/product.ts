@@ -71,11 +71,13 @@ export const states: ScreenState[] = [
   },
   {
     name: 'product-made-to-order',
-    open: (page) =>
-      openChangedProduct(page, ({ variants }) => ({
+    open: async (page) => {
+      await openChangedProduct(page, ({ variants }) => ({
         name: LONG_NAME,
         variants: variants.map((variant) => ({ ...variant, stock: 0 })),
-      })),
+      }));
+      await scrollToTop(page.getByRole('heading', { name: LONG_NAME }));
+    },
   },
   {
     name: 'product-retired',

@@ -12,7 +12,7 @@ import { Text } from './Text';
 const MESSAGE_DURATION_MS = 3500;
 const ACTION_DURATION_MS = 7000;
 /** Clears the tab bar or a screen's bottom bar. */
-const BOTTOM_OFFSET = 92;
+const BOTTOM_OFFSET = 112;
 
 export function Toast({ toast }: { toast: ToastOptions }) {
   const styles = useStyles();

@@ -80,7 +80,7 @@ export const product = {
       table: {
         good: 'The chairs stay on the rug when they are pulled out.',
         snug: 'The chairs fit when pushed in, and slip off the edge when pulled out.',
-        small: 'It doesn’t reach under the chairs, which would catch on its edge.',
+        small: 'The chairs don’t fit on it, and would catch on its edge.',
       },
     },
     chooseBetter: 'Try %{size} · %{price}',
