@@ -18,6 +18,7 @@ import {
 } from '@/testing/cartBuilders';
 import { buildShop } from '@/testing/catalogBuilders';
 import { createFakeCheckoutBrowser } from '@/testing/fakes/checkoutBrowser';
+import { pressButton } from '@/testing/interactions';
 import { mockApi } from '@/testing/mockApi';
 import { buildOrder, CHECKOUT_URL } from '@/testing/orderBuilders';
 import { renderScreen } from '@/testing/render';
@@ -64,8 +65,6 @@ async function renderCart(
   return { store, unmount, waitForRoute, goBack, completeSignIn };
 }
 
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const waitForBrowser = (openCount = 1) =>
   waitFor(() => expect(browser.open).toHaveBeenCalledTimes(openCount));
 const listCheckoutRequests = () => mockApi.history.post.filter(({ url }) => url === '/checkout');

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { CartLine } from '@/services/api/generatedApi';
 import { selectSavedRugs } from '@/store/wishlistSlice';
@@ -11,13 +11,11 @@ import {
   mockCartLines,
 } from '@/testing/cartBuilders';
 import { buildShop } from '@/testing/catalogBuilders';
+import { pressButton } from '@/testing/interactions';
 import { mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
 
 import { CartScreen } from '../CartScreen';
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 /** Shows `lines` from the device, which the server then describes as `currentLines`. */
 function renderGuestCart(lines: CartLine[], currentLines = lines) {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 
@@ -7,6 +7,7 @@ import type { Services } from '@/services/types';
 import { buildSignInAction } from '@/testing/cartBuilders';
 import { buildShop } from '@/testing/catalogBuilders';
 import { createFakeOrderEvents } from '@/testing/fakes/orderEvents';
+import { pressButton } from '@/testing/interactions';
 import { mockApi } from '@/testing/mockApi';
 import { buildOrder, buildOrderEvent, CHECKOUT_URL } from '@/testing/orderBuilders';
 import { renderScreen } from '@/testing/render';
@@ -25,8 +26,6 @@ const SHIPPED_ORDER = buildOrder(['paid', 'shipped'], {
 });
 const SCREEN_OPTIONS = { params: { orderId: '7' }, actions: [buildSignInAction()] };
 
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const mockOrder = (order: OrderDetail) => mockApi.onGet('/orders/7').reply(200, order);
 
 function renderOrder(order: OrderDetail, services: Partial<Services> = {}) {

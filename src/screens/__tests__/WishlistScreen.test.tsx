@@ -4,13 +4,11 @@ import type { SavedRug } from '@/services/api/generatedApi';
 import { selectCartLines } from '@/store/cartSlice';
 import { buildCartLine, buildSavedRug, buildSignInAction } from '@/testing/cartBuilders';
 import { buildRug, buildRugCard } from '@/testing/catalogBuilders';
+import { pressButton } from '@/testing/interactions';
 import { mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
 
 import { WishlistScreen } from '../WishlistScreen';
-
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 function renderWishlist(items: SavedRug[]) {
   mockApi.onGet('/wishlist').reply(200, { items });
