@@ -9,6 +9,7 @@ from flask_cors import CORS
 from dev.media_store import DemoMediaStore
 from dev.settings import Stack, build_settings
 from kargha.app import create_app as create_production_app
+from kargha.core.migrations import init_migrations
 from kargha.services import IMAGE_THREAD_COUNT, create_services
 
 
@@ -19,6 +20,7 @@ def create_app(stack: Stack | None = None, image_executor: Executor | None = Non
     app = create_production_app(
         settings, replace(create_services(settings, executor), media_store=media_store)
     )
+    init_migrations(app)
     # The browser preview is served from another port.
     CORS(app, expose_headers=["ETag"], max_age=600)
     return app

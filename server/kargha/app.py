@@ -1,12 +1,10 @@
 """The application factory: the one place that lists the routes, commands and scheduled tasks."""
 
 from datetime import timedelta
-from pathlib import Path
 
 from flask import Blueprint, Response
 from flask_compress import Compress
 from flask_jwt_extended import JWTManager
-from flask_migrate import Migrate
 from flask_openapi3.models.info import Info
 from flask_openapi3.openapi import OpenAPI
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -23,7 +21,7 @@ from kargha.cart.reservations import init_reservations
 from kargha.catalog_csv import commands as catalog_commands
 from kargha.checkout import routes as checkout_routes
 from kargha.core import health
-from kargha.core.database import db, init_database
+from kargha.core.database import init_database
 from kargha.core.errors import ErrorResponse, handle_validation_error, register_error_handlers
 from kargha.core.json_provider import JsonProvider
 from kargha.core.routing import BEARER_SECURITY_SCHEME, ApiBlueprint
@@ -45,7 +43,6 @@ from kargha.services import Services
 from kargha.storefront import routes as storefront_routes
 from kargha.wishlist import routes as wishlist_routes
 
-MIGRATIONS_DIRECTORY = Path(__file__).parents[1] / "migrations"
 # An upload route raises the limit for its own request.
 MAX_JSON_BODY_BYTES = 256 * 1024
 
@@ -96,6 +93,7 @@ TASK_MODULES: list[str] = [
 ]
 
 TASK_SCHEDULE: dict[str, timedelta] = {
+    "catalog_csv.delete_old_imports": timedelta(hours=6),
     "catalog_csv.enqueue_unfinished_imports": timedelta(seconds=30),
     "checkout.sweep_webhooks": timedelta(seconds=30),
     "checkout.synchronize_payments": timedelta(minutes=1),
@@ -148,7 +146,6 @@ def create_app(settings: Settings, services: Services) -> OpenAPI:
 
 def _init_extensions(app: OpenAPI, settings: Settings) -> None:
     init_database(app, settings)
-    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     Compress(app)
     init_reservations(app, get_reserved_quantities)
     JWTManager(app)

@@ -14,6 +14,7 @@ from dev.settings import Stack, build_settings
 from dev.storage import create_database, delete_redis_keys, drop_database
 from kargha.app import create_app
 from kargha.core.database import db
+from kargha.core.migrations import init_migrations
 from kargha.services import IMAGE_THREAD_COUNT, create_services
 from tests.support.client import IsolatedClient
 from tests.support.database import delete_all_rows
@@ -52,6 +53,7 @@ def session_app(settings):
     drop_database(settings)
     create_database(settings)
     app = create_app(settings, create_services(settings, ThreadPoolExecutor(IMAGE_THREAD_COUNT)))
+    init_migrations(app)
     app.test_client_class = IsolatedClient
     with app.app_context():
         upgrade()

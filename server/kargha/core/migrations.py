@@ -1,0 +1,14 @@
+"""The `flask db` commands. API workers do not load them, which saves their memory."""
+
+from pathlib import Path
+
+from flask import Flask
+from flask_migrate import Migrate
+
+from kargha.core.database import db
+
+MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
+
+
+def init_migrations(app: Flask) -> None:
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
