@@ -631,9 +631,13 @@ def upgrade() -> None:
             "rug_id",
             "width_cm",
             "length_cm",
+            deferrable=True,
+            initially="DEFERRED",
             name=op.f("uq_rug_variants_rug_id_width_cm_length_cm"),
         ),
-        sa.UniqueConstraint("sku", name=op.f("uq_rug_variants_sku")),
+        sa.UniqueConstraint(
+            "sku", deferrable=True, initially="DEFERRED", name=op.f("uq_rug_variants_sku")
+        ),
     )
     op.create_index(
         "ix_rug_variants_filters",
