@@ -12,11 +12,13 @@ from kargha.orders.queries import IS_PENDING, lock_order
 from kargha.orders.reconciliation import revoke_session
 from kargha.orders.transitions import transition_order
 from kargha.payments.deadline import Deadline
-from kargha.payments.errors import GatewayRejectedError
+from kargha.payments.errors import PaymentGatewayError
 
 logger = logging.getLogger(__name__)
 
 BATCH_SIZE = 100
+# For the whole batch, so that an outage does not occupy the worker. The next run does the rest.
+TIMEOUT_SECONDS = 20
 
 
 def expire_pending_orders() -> None:
@@ -31,16 +33,17 @@ def expire_pending_orders() -> None:
         .order_by(IS_PENDING.desc(), Order.id)
         .limit(BATCH_SIZE)
     ).all()
+    deadline = Deadline(TIMEOUT_SECONDS)
     for order_id, session_id in rows:
         try:
-            _expire_order(order_id, session_id)
-        except GatewayRejectedError as error:
+            _expire_order(order_id, session_id, deadline)
+        except PaymentGatewayError as error:
             logger.warning("order %d cannot expire yet: %s", order_id, error)
 
 
-def _expire_order(order_id: int, session_id: str | None) -> None:
+def _expire_order(order_id: int, session_id: str | None, deadline: Deadline) -> None:
     if session_id is not None:
-        revoke_session(order_id, session_id, Deadline())
+        revoke_session(order_id, session_id, deadline)
     order = lock_order(order_id)
     # A payment that is still being processed reinstates the order if it succeeds.
     if order.status is OrderStatus.PENDING_PAYMENT and order.payment_ref is None:

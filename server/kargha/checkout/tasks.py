@@ -3,6 +3,7 @@
 from celery import shared_task
 
 from kargha.checkout import expiry, synchronization, webhooks
+from kargha.payments.deadline import Deadline
 from kargha.payments.errors import GatewayUnavailableError
 
 # Celery logs these as expected failures, without a traceback.
@@ -11,10 +12,10 @@ EXPECTED_ERRORS = (GatewayUnavailableError,)
 
 @shared_task(name="checkout.process_webhook", throws=EXPECTED_ERRORS)
 def process_webhook(delivery_id: str) -> None:
-    webhooks.process_webhook(delivery_id)
+    webhooks.process_webhook(delivery_id, Deadline())
 
 
-@shared_task(name="checkout.sweep_webhooks", throws=EXPECTED_ERRORS)
+@shared_task(name="checkout.sweep_webhooks")
 def sweep_webhooks() -> None:
     webhooks.delete_old_webhooks()
     webhooks.process_missed_webhooks()
@@ -25,6 +26,6 @@ def synchronize_payments() -> None:
     synchronization.synchronize_payments()
 
 
-@shared_task(name="checkout.expire_pending_orders", throws=EXPECTED_ERRORS)
+@shared_task(name="checkout.expire_pending_orders")
 def expire_pending_orders() -> None:
     expiry.expire_pending_orders()

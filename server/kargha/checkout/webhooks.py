@@ -1,5 +1,6 @@
 """Webhooks are stored, then answered by fetching the payment that they name."""
 
+import logging
 from datetime import timedelta
 
 from sqlalchemy import delete, select, update
@@ -11,8 +12,11 @@ from kargha.core.errors import InvalidInputError, UnauthorizedError
 from kargha.core.task_queue import enqueue_task_after_commit
 from kargha.orders.reconciliation import reconcile_payment
 from kargha.payments.deadline import Deadline
+from kargha.payments.errors import PaymentGatewayError
 from kargha.payments.gateway import Headers, InvalidSignatureError, InvalidWebhookError
 from kargha.payments.service import get_payment_gateway
+
+logger = logging.getLogger(__name__)
 
 # Shopify stops retrying a delivery after 4 hours.
 RETENTION_PERIOD = timedelta(days=7)
@@ -38,7 +42,7 @@ def receive_webhook(headers: Headers, body: bytes) -> None:
     db.session.commit()
 
 
-def process_webhook(delivery_id: str) -> None:
+def process_webhook(delivery_id: str, deadline: Deadline) -> None:
     is_unprocessed = (PaymentWebhook.delivery_id == delivery_id) & (
         PaymentWebhook.processed_at.is_(None)
     )
@@ -47,7 +51,7 @@ def process_webhook(delivery_id: str) -> None:
     if payment_id is None:
         return
 
-    payment = get_payment_gateway().get_payment(payment_id, Deadline())
+    payment = get_payment_gateway().get_payment(payment_id, deadline)
     if payment is not None:
         reconcile_payment(payment)
     db.session.execute(
@@ -64,11 +68,20 @@ def process_missed_webhooks() -> None:
         .order_by(PaymentWebhook.received_at)
         .limit(BATCH_SIZE)
     ).all()
+    # One deadline for the whole batch, so that an outage does not occupy the worker.
+    deadline = Deadline()
     for delivery_id in delivery_ids:
-        process_webhook(delivery_id)
+        try:
+            process_webhook(delivery_id, deadline)
+        except PaymentGatewayError as error:
+            logger.warning("webhook %s cannot be processed yet: %s", delivery_id, error)
 
 
 def delete_old_webhooks() -> None:
+    """An unprocessed webhook goes too: the synchronization applies its payment without it."""
     cutoff = get_current_time() - RETENTION_PERIOD
-    db.session.execute(delete(PaymentWebhook).where(PaymentWebhook.processed_at < cutoff))
+    is_abandoned = PaymentWebhook.processed_at.is_(None) & (PaymentWebhook.received_at < cutoff)
+    db.session.execute(
+        delete(PaymentWebhook).where((PaymentWebhook.processed_at < cutoff) | is_abandoned)
+    )
     db.session.commit()

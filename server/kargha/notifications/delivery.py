@@ -89,7 +89,7 @@ def check_push_receipts() -> None:
 def delete_old_notifications() -> None:
     db.session.execute(
         delete(Notification).where(
-            Notification.status == NotificationStatus.SENT,
+            Notification.status.in_([NotificationStatus.SENT, NotificationStatus.FAILED]),
             Notification.created_at < get_current_time() - RETENTION_PERIOD,
         )
     )

@@ -16,6 +16,7 @@ from tests.support.database import save
 from tests.support.orders import (
     count_notifications,
     deliver_webhooks,
+    fail_next_shopify_call,
     inject_shopify_fault,
     list_status_changes,
     post_webhook,
@@ -42,7 +43,9 @@ def test_repeated_webhook_pays_once(shopper, client, order, webhooks):
     assert count_notifications(order, "paid") == 1
 
 
-def test_refund_webhook_before_the_payment_webhook(shopper, client, mocks, order, webhooks):
+def test_refund_webhook_can_arrive_before_the_payment_webhook(
+    shopper, client, mocks, order, webhooks
+):
     payment = shopper.pay_order(order)
     mocks.shop.refund_order(payment.id, payment.received_cents)
 
@@ -133,9 +136,22 @@ def test_sweep_processes_a_webhook_that_failed(shopper, client, mocks, order, we
     assert order.status is OrderStatus.PAID
 
 
-def test_sweep_deletes_old_webhooks(app):
-    processed_at = get_current_time() - RETENTION_PERIOD
-    save(PaymentWebhook(delivery_id="old", payment_id="payment", processed_at=processed_at))
+def test_failing_webhook_does_not_block_the_sweep(shopper, client, mocks, order, webhooks):
+    save(PaymentWebhook(delivery_id="failing", payment_id=records.generate_id("Order")))
+    shopper.pay_order(order)
+    post_webhook(client, webhooks[0])
+    fail_next_shopify_call(mocks)
+
+    run_task("checkout.sweep_webhooks")
+
+    assert order.status is OrderStatus.PAID
+
+
+@pytest.mark.parametrize("is_processed", [True, False])
+def test_sweep_deletes_old_webhooks(app, is_processed):
+    cutoff = get_current_time() - RETENTION_PERIOD
+    times = {"received_at": cutoff, "processed_at": cutoff if is_processed else None}
+    save(PaymentWebhook(delivery_id="old", payment_id="payment", **times))
 
     run_task("checkout.sweep_webhooks")
 

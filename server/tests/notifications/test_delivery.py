@@ -39,6 +39,12 @@ def fail_email_permanently(customer, mocks):
     return get_notification(NotificationChannel.EMAIL)
 
 
+def run_cleanup_after_retention_period():
+    db.session.execute(update(Notification).values(created_at=get_current_time() - timedelta(31)))
+    db.session.commit()
+    run_task("notifications.delete_old_notifications")
+
+
 @pytest.mark.parametrize(
     ("disabled_setting", "expected_counts"),
     [
@@ -119,10 +125,17 @@ def test_failed_notification_can_be_retried(customer, mocks):
 
 def test_cleanup_keeps_unfinished_notifications(customer):
     notify_shipment(customer)
-    db.session.execute(update(Notification).values(created_at=get_current_time() - timedelta(31)))
-    db.session.commit()
 
-    run_task("notifications.delete_old_notifications")
+    run_cleanup_after_retention_period()
 
     remaining_statuses = db.session.scalars(select(Notification.status)).all()
     assert remaining_statuses == [NotificationStatus.AWAITING_RECEIPT]
+
+
+def test_cleanup_deletes_failed_notifications(customer):
+    record_shipment(customer)
+    db.session.execute(update(Notification).values(status=NotificationStatus.FAILED))
+
+    run_cleanup_after_retention_period()
+
+    assert db.session.scalars(select(Notification)).all() == []

@@ -3,7 +3,7 @@
 import httpx
 from sqlalchemy import func, select
 
-from dev.mocks.faults import Fault, MockService
+from dev.mocks.faults import Fault, FaultMode, MockService
 from kargha.cart.models import CartItem
 from kargha.checkout.pending_orders import PENDING_ORDER_LIFETIME
 from kargha.core.database import db
@@ -11,6 +11,7 @@ from kargha.notifications.models import Notification, NotificationChannel
 from kargha.orders.enums import OrderEventKind, OrderStatus
 from kargha.orders.fulfillment import StageChange, advance_order
 from kargha.orders.models import OrderEvent
+from kargha.payments.shopify.transport import MAX_ATTEMPT_COUNT
 from tests.support.tasks import run_task, take_queued_tasks
 
 
@@ -73,3 +74,8 @@ def get_cart_quantities(user):
         item.variant_id: item.qty
         for item in db.session.scalars(select(CartItem).filter_by(user_id=user.id))
     }
+
+
+def fail_next_shopify_call(mocks):
+    """Fail each attempt of one call, and let the calls after it succeed."""
+    inject_shopify_fault(mocks, FaultMode.ERROR, count=MAX_ATTEMPT_COUNT)
