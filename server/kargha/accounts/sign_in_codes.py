@@ -5,13 +5,13 @@ import logging
 import secrets
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, delete, func, select, update
+from sqlalchemy import ColumnElement, delete, select, update
 
 from kargha.accounts.models import SignInCode, User
 from kargha.accounts.rate_limits import check_address_rate_limit
 from kargha.accounts.sessions import create_session
 from kargha.accounts.users import get_or_create_user, normalize_email
-from kargha.core.database import db, get_current_time
+from kargha.core.database import acquire_advisory_lock, db, get_current_time
 from kargha.core.errors import UnauthorizedError
 from kargha.core.settings import get_settings
 from kargha.core.task_queue import enqueue_task, enqueue_task_after_commit
@@ -33,7 +33,7 @@ SEND_TASK_NAME = "accounts.send_sign_in_code"
 def request_sign_in_code(email: str) -> None:
     """Replace the address's code. No account is read, so the outcome cannot reveal one."""
     email = normalize_email(email)
-    _lock_address(email)
+    acquire_advisory_lock(f"sign-in:{email}")
     check_address_rate_limit(email)
 
     db.session.execute(
@@ -122,7 +122,7 @@ def delete_old_codes() -> None:
     db.session.commit()
 
 
-def delete_address_codes(email: str) -> None:
+def delete_email_codes(email: str) -> None:
     db.session.execute(delete(SignInCode).where(SignInCode.email == email))
 
 
@@ -132,10 +132,6 @@ def _is_usable() -> ColumnElement[bool]:
 
 def _is_due() -> ColumnElement[bool]:
     return _is_usable() & (SignInCode.send_at <= get_current_time())
-
-
-def _lock_address(email: str) -> None:
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(email, 0))))
 
 
 def _hash_code(sign_in_code_id: int, code: str) -> str:

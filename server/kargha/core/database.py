@@ -7,7 +7,20 @@ from typing import Annotated, Any, ClassVar
 import sqlalchemy
 from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import BigInteger, DateTime, Identity, MetaData, Text, func, make_url
+from psycopg2 import IntegrityError
+from sqlalchemy import (
+    BigInteger,
+    DateTime,
+    Engine,
+    ExceptionContext,
+    Identity,
+    MetaData,
+    Text,
+    event,
+    func,
+    make_url,
+    select,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
@@ -55,6 +68,11 @@ def get_current_time() -> datetime:
     return datetime.now(UTC)
 
 
+def acquire_advisory_lock(name: str) -> None:
+    """Serialize the transactions that use `name`, where they have no row to lock."""
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
+
+
 def init_database(app: Flask, settings: Settings) -> None:
     # SQLAlchemy 2.1 maps postgresql:// to psycopg 3.
     database_url = make_url(settings.database_url).set(drivername="postgresql+psycopg2")
@@ -67,3 +85,11 @@ def init_database(app: Flask, settings: Settings) -> None:
         "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     }
     db.init_app(app)
+
+
+@event.listens_for(Engine, "handle_error")
+def _hide_row_values(context: ExceptionContext) -> None:
+    """The DETAIL line of a constraint violation quotes the row, despite `hide_parameters`."""
+    driver_error = context.original_exception
+    if isinstance(driver_error, IntegrityError) and context.sqlalchemy_exception is not None:
+        driver_error.args = context.sqlalchemy_exception.args = (driver_error.diag.message_primary,)

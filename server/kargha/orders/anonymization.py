@@ -2,7 +2,7 @@
 
 import logging
 
-from sqlalchemy import exists, select, update
+from sqlalchemy import exists, select
 from sqlalchemy.orm import aliased
 
 from kargha.accounts.audit import erase_audit_changes
@@ -38,13 +38,7 @@ def anonymize_customer_orders(user_id: int) -> None:
         if order.status is OrderStatus.PENDING_PAYMENT and order.payment_ref is None:
             reason = CancellationReason.ACCOUNT_DELETED
             transition_order(order, OrderStatus.CANCELLED, cancellation_reason=reason)
-        order.user = order.address = order.checkout_url = None
-        order.tracking_number = order.refund_note = None
-        for event in order.events:
-            if event.photo_key is not None:
-                get_media_store().delete(event.photo_key)
-            event.note = event.photo_key = None
-    erase_audit_changes("order", [order.id for order in orders])
+    _erase_personal_data(orders)
     db.session.flush()
 
 
@@ -69,9 +63,20 @@ def _erase_payment_customer(customer_id: str) -> None:
     except GatewayRejectedError as error:
         logger.warning("erasure of %s was refused and will be repeated: %s", customer_id, error)
         return
-    db.session.execute(
-        update(Order)
-        .where(Order.user_id.is_(None), Order.payment_customer_id == customer_id)
-        .values(payment_customer_id=None)
-    )
+    orders = lock_orders(Order.user_id.is_(None), Order.payment_customer_id == customer_id)
+    # An order that was open at the purge has since gained a tracking number, notes and photos.
+    _erase_personal_data(orders)
+    for order in orders:
+        order.payment_customer_id = None
     db.session.commit()
+
+
+def _erase_personal_data(orders: list[Order]) -> None:
+    for order in orders:
+        order.user = order.address = order.checkout_url = None
+        order.tracking_number = order.refund_note = None
+        for event in order.events:
+            if event.photo_key is not None:
+                get_media_store().delete(event.photo_key)
+            event.note = event.photo_key = None
+    erase_audit_changes("order", [order.id for order in orders])

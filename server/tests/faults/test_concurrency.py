@@ -2,14 +2,24 @@ from collections import Counter
 
 from sqlalchemy import func, select
 
-from kargha.core.database import db
-from kargha.orders.enums import OrderEventKind
+from kargha.account_deletion.purge import purge_account
+from kargha.accounts.models import DELETION_GRACE_PERIOD
+from kargha.core.database import db, get_current_time
+from kargha.orders.enums import OrderEventKind, OrderStatus
 from kargha.orders.models import Order, OrderLine
-from kargha.orders.queries import IS_PENDING, count_orders
+from kargha.orders.queries import IS_PENDING, count_orders, lock_order
+from tests.factories.accounts import create_customer, create_staff_user
 from tests.factories.catalog import create_variant
+from tests.factories.orders import create_order
+from tests.faults.harness.locks import wait_for_blocked_transaction
 from tests.faults.harness.staff import StaffClient
 from tests.faults.harness.waiting import wait_for_status
-from tests.support.orders import count_notifications, list_status_changes, post_webhook
+from tests.support.orders import (
+    count_notifications,
+    list_status_changes,
+    move_to_stage,
+    post_webhook,
+)
 from tests.support.shopper import Shopper, build_item
 
 CUSTOMER_COUNT = 50
@@ -125,3 +135,20 @@ def test_two_staff_at_once_cause_one_refund(cluster, remote_shopper, mocks, exec
 
     [event] = [event for event in order.events if event.kind is OrderEventKind.PARTIAL_REFUND]
     assert mocks.shop.store.get_order(order.payment_ref).refunded_cents == event.refund_cents
+
+
+def test_purge_waits_for_a_stage_change_without_a_deadlock(app, executor):
+    customer = create_customer(deletion_requested_at=get_current_time() - DELETION_GRACE_PERIOD)
+    staff_user, order = create_staff_user(), create_order(customer)
+
+    def run_purge(user_id):
+        with app.app_context():
+            purge_account(user_id)
+
+    lock_order(order.id)
+    purge = executor.submit(run_purge, customer.id)
+    wait_for_blocked_transaction(db.session)
+    move_to_stage(staff_user, order, OrderStatus.WEAVING)
+    purge.result()
+
+    assert (order.status, order.user_id) == (OrderStatus.WEAVING, None)

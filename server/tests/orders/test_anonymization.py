@@ -1,10 +1,8 @@
-from PIL import Image
-
 from kargha.core.database import db
 from kargha.media.store import get_media_store
-from kargha.media.uploads import save_image
 from kargha.orders.anonymization import anonymize_customer_orders, count_undelivered_orders
 from kargha.orders.enums import OrderStatus
+from tests.factories.images import create_image
 from tests.factories.orders import create_order
 from tests.support.orders import deliver_webhooks, move_to_stage
 from tests.support.tasks import run_task
@@ -23,8 +21,10 @@ def test_undelivered_orders_are_counted(shopper):
 
 
 def test_amounts_remain_and_personal_data_does_not(shopper, staff_user, order):
-    photo_key = save_image(Image.new("RGB", (8, 8)))
-    move_to_stage(staff_user, order, OrderStatus.SHIPPED, note="For Maya", photo_key=photo_key)
+    photo_key = create_image(is_private=True)
+    move_to_stage(
+        staff_user, order, OrderStatus.SHIPPED, note="For Test Customer", photo_key=photo_key
+    )
 
     anonymize_orders(shopper)
 
@@ -70,6 +70,18 @@ def test_shopify_customer_is_erased_after_the_last_delivery(shopper, staff_user,
     run_task("orders.erase_payment_customers")
 
     assert (mocks.shop.erased_customer_ids, order.payment_customer_id) == ({customer_id}, None)
+
+
+def test_details_added_after_the_purge_are_erased_after_delivery(shopper, staff_user, order):
+    anonymize_orders(shopper)
+    photo_key = create_image(is_private=True)
+    move_to_stage(staff_user, order, OrderStatus.SHIPPED)
+    move_to_stage(staff_user, order, OrderStatus.DELIVERED, note="Porch", photo_key=photo_key)
+
+    run_task("orders.erase_payment_customers")
+
+    assert (order.tracking_number, order.events[-1].note) == (None, None)
+    assert not get_media_store().get_original_path(photo_key).exists()
 
 
 def test_shopify_customer_with_an_account_is_not_erased(staff_user, mocks, order):

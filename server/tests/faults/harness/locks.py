@@ -20,6 +20,9 @@ def block_writes(model):
     db.session.commit()
     with db.engine.connect() as connection:
         connection.execute(text(f"LOCK TABLE {model.__tablename__} IN SHARE MODE"))
-        yield lambda: wait_until(
-            lambda: connection.scalar(COUNT_WAITERS) > 0, f"a write to {model.__name__} is blocked"
-        )
+        yield lambda: wait_for_blocked_transaction(connection)
+
+
+def wait_for_blocked_transaction(connection):
+    """Wait until another transaction waits for a lock that `connection` holds."""
+    wait_until(lambda: connection.scalar(COUNT_WAITERS) > 0, "a transaction is blocked")
