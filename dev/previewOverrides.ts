@@ -7,6 +7,7 @@ export interface PreviewOverrides {
   mockUrl?: string;
   pushPermissionAnswer?: PushPermission;
   ar?: 'unsupported' | 'noFloor';
+  photoLibrary?: 'denied' | 'browsable' | 'empty';
   cameraPermission?: CameraPermissionStatus;
 }
 

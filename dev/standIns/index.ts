@@ -8,6 +8,7 @@ import { cameraPermission } from './cameraPermission';
 import { checkoutBrowser } from './checkoutBrowser';
 import { gallery } from './gallery';
 import { push } from './push';
+import { roomPhotos } from './roomPhotos';
 import { screenshots } from './screenshots';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
@@ -24,6 +25,7 @@ export const standInServices: Services = {
   checkoutBrowser,
   gallery,
   photoPicker,
+  roomPhotos,
   screenshots,
   sharing,
   uploads,

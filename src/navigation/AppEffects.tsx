@@ -1,3 +1,4 @@
+import { useCatalogIndexSync } from '@/hooks/useCatalogIndex';
 import { usePaymentWatcher } from '@/hooks/usePaymentWatcher';
 import { usePushTaps } from '@/hooks/usePushTaps';
 import { useRefetchTriggers } from '@/hooks/useRefetchTriggers';
@@ -9,5 +10,6 @@ export function AppEffects() {
   useSignInOnExpiry();
   usePaymentWatcher();
   usePushTaps();
+  useCatalogIndexSync();
   return null;
 }

@@ -19,8 +19,10 @@ import { ProfileScreen } from '@/screens/ProfileScreen';
 import { ReelScreen } from '@/screens/ReelScreen';
 import { ReviewsScreen } from '@/screens/ReviewsScreen';
 import { RoomPreviewScreen } from '@/screens/RoomPreviewScreen';
+import { RoomSnapScreen } from '@/screens/RoomSnapScreen';
 import { ShippingAndReturnsScreen } from '@/screens/ShippingAndReturnsScreen';
 import { SignInScreen } from '@/screens/SignInScreen';
+import { StudioQuestionScreen } from '@/screens/StudioQuestionScreen';
 import { WriteReviewScreen } from '@/screens/WriteReviewScreen';
 
 import { renderScreenLayout, SLIDE_UP, SLIDE_UP_NO_SWIPE } from './screenOptions';
@@ -36,6 +38,8 @@ export function RootNavigator() {
       <Stack.Screen name="Product" component={ProductScreen} />
       <Stack.Screen name="RoomPreview" component={RoomPreviewScreen} options={SLIDE_UP_NO_SWIPE} />
       <Stack.Screen name="MeasureFloor" component={MeasureFloorScreen} options={SLIDE_UP} />
+      <Stack.Screen name="RoomSnap" component={RoomSnapScreen} />
+      <Stack.Screen name="StudioQuestion" component={StudioQuestionScreen} />
       <Stack.Screen name="Reel" component={ReelScreen} options={SLIDE_UP} />
       <Stack.Screen name="Reviews" component={ReviewsScreen} />
       <Stack.Screen name="WriteReview" component={WriteReviewScreen} />

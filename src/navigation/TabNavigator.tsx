@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { AccountScreen } from '@/screens/AccountScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
 import { SearchScreen } from '@/screens/SearchScreen';
+import { StudioScreen } from '@/screens/StudioScreen';
 import { WishlistScreen } from '@/screens/WishlistScreen';
 
 import { renderScreenLayout } from './screenOptions';
@@ -17,6 +18,7 @@ export function TabNavigator() {
     <Tab.Navigator screenLayout={renderScreenLayout} screenOptions={getScreenOptions}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Studio" component={StudioScreen} />
       <Tab.Screen name="Wishlist" component={WishlistScreen} />
       <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>

@@ -1,6 +1,8 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { getInitialURL } from 'expo-linking';
 
+import { parseStudioQuestion } from '@/utils/studioQuestions';
+
 import type { RootStackParamList } from './types';
 
 const parseList = (value: string) => value.split(',');
@@ -29,6 +31,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Reviews: 'products/:rugId/reviews',
       MeasureFloor: 'measure',
       RoomSnap: 'snap',
+      StudioQuestion: { path: 'studio/:question', parse: { question: parseStudioQuestion } },
       Cart: 'cart',
       Orders: 'orders',
       OrderDetail: 'orders/:orderId',

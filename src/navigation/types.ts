@@ -2,6 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { StudioQuestion } from '@/utils/studioQuestions';
+
 export type TabParamList = {
   Home: undefined;
   Search: { categoryId?: string; query?: string } | undefined;
@@ -17,6 +19,8 @@ export type RootStackParamList = {
   RoomPreview: { rugId: string; variantId?: string };
   MeasureFloor: undefined;
   RoomSnap: undefined;
+  /** With `isEditing`, the question leads back to the matches instead of on to the next. */
+  StudioQuestion: { question: StudioQuestion; isEditing?: boolean };
   Reel: { rugId: string };
   Cart: undefined;
   OrderSuccess: { orderId: string };

@@ -8,6 +8,7 @@ import type {
   ScreenshotService,
 } from './photos';
 import type { PushService } from './push';
+import type { RoomPhotoService } from './roomPhotos';
 import type { SecureStorageService } from './secureStorage';
 import type { SharingService } from './sharing';
 import type { UploadService } from './uploads';
@@ -21,6 +22,7 @@ export interface Services {
   checkoutBrowser: CheckoutBrowser;
   gallery: GalleryService;
   photoPicker: PhotoPickerService;
+  roomPhotos: RoomPhotoService;
   screenshots: ScreenshotService;
   sharing: SharingService;
   uploads: UploadService;

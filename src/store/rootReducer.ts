@@ -10,6 +10,7 @@ import { preferencesSchema, preferencesSlice } from './preferencesSlice';
 import { recentSearchesSchema, recentSearchesSlice } from './recentSearchesSlice';
 import { reviewDraftsSchema, reviewDraftsSlice } from './reviewDraftsSlice';
 import { sessionSlice } from './sessionSlice';
+import { studioSchema, studioSlice } from './studioSlice';
 import { viewedRugsSchema, viewedRugsSlice } from './viewedRugsSlice';
 import { wishlist } from './wishlistSlice';
 
@@ -29,6 +30,7 @@ export const createRootReducer = () =>
     ),
     reviewDrafts: persistSlice('reviewDrafts', reviewDraftsSlice.reducer, reviewDraftsSchema),
     session: sessionSlice.reducer,
+    studio: persistSlice('studio', studioSlice.reducer, studioSchema),
     viewedRugs: persistSlice('viewedRugs', viewedRugsSlice.reducer, viewedRugsSchema),
     wishlist: persistSlice('wishlist', wishlist.reducer, wishlist.stateSchema),
   });

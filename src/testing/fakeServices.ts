@@ -10,6 +10,7 @@ import {
   createFakeScreenshots,
 } from './fakes/photos';
 import { createFakePush } from './fakes/push';
+import { createFakeRoomPhotos } from './fakes/roomPhotos';
 import { createFakeSecureStorage } from './fakes/secureStorage';
 import { createFakeSharing } from './fakes/sharing';
 import { createFakeUploads } from './fakes/uploads';
@@ -22,6 +23,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     checkoutBrowser: createFakeCheckoutBrowser(),
     gallery: createFakeGallery(),
     photoPicker: createFakePhotoPicker(),
+    roomPhotos: createFakeRoomPhotos(),
     screenshots: createFakeScreenshots(),
     sharing: createFakeSharing(),
     orderEvents: createFakeOrderEvents(),

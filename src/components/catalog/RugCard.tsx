@@ -9,13 +9,15 @@ import { WishlistButton } from '@/components/wishlist/WishlistButton';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useOpenRug } from '@/hooks/useOpenRug';
 import { t } from '@/i18n';
-import type { RugCard as RugCardData } from '@/services/api/generatedApi';
+import type { RugCard as ApiRugCard } from '@/services/api/generatedApi';
 import { spacing } from '@/theme';
 import { formatPrice } from '@/utils/money';
 import { formatCount, formatRating } from '@/utils/numbers';
 import { formatMaterials, formatReviewCount } from '@/utils/rugLabels';
 
 import { RugImage } from './RugImage';
+
+export type RugCardData = Omit<ApiRugCard, 'slug' | 'colorFamily'>;
 
 interface RugCardProps {
   rug: RugCardData;

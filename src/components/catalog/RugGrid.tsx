@@ -3,11 +3,10 @@ import { useCallback, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { useScreenInsets } from '@/hooks/useScreenInsets';
-import type { RugCard as RugCardData } from '@/services/api/generatedApi';
 import { spacing } from '@/theme';
 
 import { cardLayout } from './cardLayout';
-import { RugCard } from './RugCard';
+import { RugCard, type RugCardData } from './RugCard';
 
 interface RugGridProps<Rug> extends Omit<FlashListProps<Rug>, 'data' | 'renderItem'> {
   rugs: readonly Rug[];

@@ -7,17 +7,17 @@ import { createStyles, radii } from '@/theme';
 const DIAMETER = 62;
 const RING_WIDTH = 3;
 
-/** Disabled while `onPress` is null. */
-export function ShutterButton({ onPress }: { onPress: (() => void) | null }) {
+interface ShutterButtonProps {
+  label?: string;
+  /** Null disables the button. */
+  onPress: (() => void) | null;
+}
+
+export function ShutterButton({ label = t('preview.capture.label'), onPress }: ShutterButtonProps) {
   const styles = useStyles();
 
   return (
-    <PressableScale
-      aria-label={t('preview.capture.label')}
-      disabled={!onPress}
-      style={styles.ring}
-      onPress={onPress}
-    >
+    <PressableScale aria-label={label} disabled={!onPress} style={styles.ring} onPress={onPress}>
       <View style={styles.disc} />
     </PressableScale>
   );

@@ -16,6 +16,8 @@ import { reviews } from './reviews';
 import { search } from './search';
 import { sharing } from './sharing';
 import { signIn } from './signIn';
+import { snap } from './snap';
+import { studio } from './studio';
 import { wishlist } from './wishlist';
 
 export const en = {
@@ -30,6 +32,8 @@ export const en = {
   reviews,
   search,
   sharing,
+  snap,
+  studio,
   wishlist,
   account,
   addresses,

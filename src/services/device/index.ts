@@ -1,10 +1,11 @@
 import type { Services } from '../types';
 import { getApiUrl } from './apiUrl';
 import { ar } from './ar';
-import { cameraPermission } from './cameraPermission';
+import { createCameraPermission } from './cameraPermission';
 import { checkoutBrowser } from './checkoutBrowser';
 import { gallery } from './gallery';
 import { photoPicker } from './photoPicker';
+import { roomPhotos } from './roomPhotos';
 import { screenshots } from './screenshots';
 import { sharing } from './sharing';
 import { uploads } from './uploads';
@@ -17,10 +18,11 @@ const apiUrl = getApiUrl();
 export const deviceServices: Services = {
   apiUrl,
   ar,
-  cameraPermission,
+  cameraPermission: createCameraPermission(),
   checkoutBrowser,
   gallery,
   photoPicker,
+  roomPhotos,
   screenshots,
   sharing,
   uploads,

@@ -1,0 +1,52 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { StyleSheet, View } from 'react-native';
+
+import { cardLayout } from '@/components/catalog/cardLayout';
+import { RugGridSkeleton } from '@/components/catalog/RugGridSkeleton';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import type { QueryState } from '@/components/common/QueryBoundary';
+import { Text } from '@/components/common/Text';
+import { t } from '@/i18n';
+import { spacing } from '@/theme';
+import type { MatchableCatalog } from '@/utils/catalogIndex';
+
+/** Takes the rugs' place while they are ranked, or when there are none to rank. */
+export function MatchesPlaceholder({ query }: { query: QueryState<MatchableCatalog> }) {
+  const isUnavailable = !query.currentData && query.error !== undefined;
+  const isCatalogEmpty = query.currentData?.rugs.length === 0;
+
+  if (!isUnavailable && !isCatalogEmpty) {
+    return (
+      <View style={styles.skeleton}>
+        <RugGridSkeleton cardCount={2} />
+      </View>
+    );
+  }
+  return (
+    <View style={cardLayout.gridInset}>
+      <Card style={styles.card}>
+        <Text variant="heading">
+          {t(isUnavailable ? 'snap.matches.unavailableTitle' : 'studio.matches.noRugsTitle')}
+        </Text>
+        <Text color="foregroundMuted">
+          {t(isUnavailable ? 'snap.matches.unavailableMessage' : 'studio.matches.noRugsMessage')}
+        </Text>
+        {isUnavailable && (
+          <Button
+            icon={RotateCw}
+            label={t('common.retry')}
+            loading={query.isFetching}
+            onPress={query.refetch}
+          />
+        )}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The grid and its skeleton both apply the list's padding.
+  skeleton: { marginHorizontal: -cardLayout.list.paddingHorizontal },
+  card: { gap: spacing.sm },
+});

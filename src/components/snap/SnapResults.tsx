@@ -1,0 +1,95 @@
+import Camera from 'lucide-react-native/icons/camera';
+import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { RugCard } from '@/components/catalog/RugCard';
+import { RugGrid } from '@/components/catalog/RugGrid';
+import { IconButton } from '@/components/common/IconButton';
+import { OfflineBanner } from '@/components/common/OfflineBanner';
+import { Screen } from '@/components/common/Screen';
+import { SectionHeader } from '@/components/common/SectionHeader';
+import { StackHeader } from '@/components/common/StackHeader';
+import { useCatalogIndex } from '@/hooks/useCatalogIndex';
+import { useColorMatches } from '@/hooks/useMatches';
+import { useOpenTab } from '@/hooks/useOpenTab';
+import { useRoomPalette } from '@/hooks/useRoomPalette';
+import { useServices } from '@/hooks/useServices';
+import { t } from '@/i18n';
+import { isConnectionError } from '@/services/api/errors';
+import type { RoomPhoto } from '@/services/roomPhotos';
+import { spacing } from '@/theme';
+import type { ColorMatch } from '@/utils/color/colorMatches';
+import type { Pixels } from '@/utils/color/pixels';
+
+import { MatchesPlaceholder } from './MatchesPlaceholder';
+import { PaletteCard } from './PaletteCard';
+
+const VERY_CLOSE_DISTANCE = 8;
+const CLOSE_DISTANCE = 14;
+
+interface SnapResultsProps {
+  photo: RoomPhoto;
+  onRetake(): void;
+  onReadError(): void;
+}
+
+function describeCloseness({ colorDistance }: ColorMatch): string {
+  if (colorDistance <= VERY_CLOSE_DISTANCE) return t('snap.matches.veryClose');
+  return t(colorDistance <= CLOSE_DISTANCE ? 'snap.matches.close' : 'snap.matches.loose');
+}
+
+export function SnapResults({ photo, onRetake, onReadError }: SnapResultsProps) {
+  const { PixelReader } = useServices().roomPhotos;
+  const openTab = useOpenTab();
+  const [pixels, setPixels] = useState<Pixels | null>(null);
+  const palette = useRoomPalette(pixels);
+  const catalogQuery = useCatalogIndex();
+  const matches = useColorMatches(catalogQuery.currentData, palette.colors);
+  const closestId = matches?.[0]?.id;
+
+  const renderCard = useCallback(
+    (match: ColorMatch) => (
+      <RugCard
+        rug={match}
+        subtitle={match.id === closestId ? t('snap.matches.closest') : describeCloseness(match)}
+      />
+    ),
+    [closestId],
+  );
+
+  return (
+    <Screen
+      scrollable={false}
+      header={
+        <StackHeader
+          title={t('snap.title')}
+          right={<IconButton icon={Camera} label={t('snap.photo.retake')} onPress={onRetake} />}
+        />
+      }
+    >
+      {matches && isConnectionError(catalogQuery.error) && (
+        <OfflineBanner retrying={catalogQuery.isFetching} onRetry={catalogQuery.refetch} />
+      )}
+      <RugGrid
+        rugs={matches ?? []}
+        renderCard={renderCard}
+        ListEmptyComponent={<MatchesPlaceholder query={catalogQuery} />}
+        ListHeaderComponent={
+          <>
+            <PaletteCard photo={photo} palette={palette}>
+              {!pixels && <PixelReader photo={photo} onRead={setPixels} onError={onReadError} />}
+            </PaletteCard>
+            <SectionHeader
+              title={t('snap.matches.title')}
+              actionLabel={pixels ? t('snap.matches.useInStudio') : undefined}
+              onActionPress={() => openTab('Studio', { palette: palette.colors })}
+              style={styles.sectionHeader}
+            />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ sectionHeader: { marginBottom: spacing.xs } });

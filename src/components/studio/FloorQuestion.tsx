@@ -1,0 +1,91 @@
+import { FormikProvider } from 'formik';
+import Ruler from 'lucide-react-native/icons/ruler';
+import { useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+
+import { FormikTextField } from '@/components/common/FormikTextField';
+import { LinkButton } from '@/components/common/LinkButton';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { useFloorForm } from '@/hooks/useFloorForm';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useStudioDraft, type StudioStep } from '@/hooks/useStudio';
+import { t } from '@/i18n';
+import { spacing } from '@/theme';
+import { getClearanceCm } from '@/utils/fitScore/clearance';
+import { formatLength, type UnitSystem } from '@/utils/sizes';
+
+import { FloorPlan } from './FloorPlan';
+import { QuestionLayout } from './QuestionLayout';
+
+const UNIT_SYSTEMS: UnitSystem[] = ['imperial', 'metric'];
+const PLAN_HEIGHT_RATIO = 0.24;
+// A numeric keypad has no quotes or letters. Android ignores this type and shows its full keyboard.
+const FIELD_PROPS = {
+  keyboardType: 'numbers-and-punctuation',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  selectTextOnFocus: true,
+  maxLength: 24,
+} as const;
+
+export function FloorQuestion({ step }: { step: StudioStep }) {
+  const { roomType } = useStudioDraft().draft;
+  const { form, floor, unitSystem, changeUnitSystem, measureFloor } = useFloorForm(step.advance);
+  const lengthInputRef = useRef<TextInput>(null);
+  const isLargeText = useIsLargeText();
+  const { height } = useWindowDimensions();
+  const clearanceCm = getClearanceCm(roomType, 'runner');
+  const hint = t(roomType === 'hallway' ? 'studio.floor.hallwayHint' : 'studio.floor.hint', {
+    clearance: formatLength(clearanceCm, unitSystem),
+  });
+  const fieldStyle = isLargeText ? undefined : styles.field;
+
+  // The fields come before the plan, so that the keyboard never covers them.
+  return (
+    <QuestionLayout step={step} hint={hint} onSubmit={form.submitForm}>
+      <FormikProvider value={form}>
+        <View style={[styles.fields, !isLargeText && styles.fieldRow]}>
+          <FormikTextField
+            {...FIELD_PROPS}
+            name="width"
+            label={t('studio.floor.width')}
+            placeholder={t(`studio.floor.widthExample.${unitSystem}`)}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => lengthInputRef.current?.focus()}
+            containerStyle={fieldStyle}
+          />
+          <FormikTextField
+            {...FIELD_PROPS}
+            ref={lengthInputRef}
+            name="length"
+            label={t('studio.floor.length')}
+            placeholder={t(`studio.floor.lengthExample.${unitSystem}`)}
+            returnKeyType="done"
+            containerStyle={fieldStyle}
+          />
+          <SegmentedControl
+            label={t('studio.floor.units')}
+            options={UNIT_SYSTEMS.map((value) => ({
+              value,
+              label: t(`studio.floor.unit.${value}`),
+            }))}
+            value={unitSystem}
+            onChange={changeUnitSystem}
+            style={!isLargeText && styles.units}
+          />
+        </View>
+      </FormikProvider>
+      <FloorPlan floor={floor} clearanceCm={clearanceCm} maxHeight={height * PLAN_HEIGHT_RATIO} />
+      <LinkButton icon={Ruler} label={t('studio.floor.measure')} onPress={measureFloor} />
+    </QuestionLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.sm },
+  fieldRow: { flexDirection: 'row', alignItems: 'flex-start' },
+  field: { flex: 1 },
+  // Level with the inputs, below their labels.
+  units: { marginTop: spacing.xl },
+});

@@ -1,0 +1,24 @@
+import { useStudioDraft, type StudioStep } from '@/hooks/useStudio';
+import { t } from '@/i18n';
+import { TRAFFIC_LEVELS } from '@/utils/studioQuestions';
+
+import { ChoiceQuestion } from './ChoiceQuestion';
+import { TrafficDrawing } from './TrafficDrawing';
+
+export function TrafficQuestion({ step }: { step: StudioStep }) {
+  const { draft, saveAnswer } = useStudioDraft();
+  return (
+    <ChoiceQuestion
+      step={step}
+      layout="row"
+      value={draft.traffic}
+      onChange={(traffic) => saveAnswer({ traffic })}
+      options={TRAFFIC_LEVELS.map((traffic) => ({
+        value: traffic,
+        label: t(`studio.traffic.${traffic}`),
+        description: t(`studio.traffic.${traffic}Detail`),
+        picture: <TrafficDrawing traffic={traffic} />,
+      }))}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import { StudioIntro } from '@/components/studio/StudioIntro';
+import { StudioMatches } from '@/components/studio/StudioMatches';
+import { useStudioAnswers } from '@/hooks/useStudio';
+import type { TabScreenProps } from '@/navigation/types';
+
+export function StudioScreen({ route }: TabScreenProps<'Studio'>) {
+  const answers = useStudioAnswers(route.params?.palette);
+  return answers ? <StudioMatches answers={answers} /> : <StudioIntro />;
+}
