@@ -2,7 +2,7 @@ from typing import Literal
 
 from pydantic import Field
 
-from kargha.catalog.enums import RoomType
+from kargha.catalog.enums import Material, RoomType, Shape
 from kargha.catalog.schemas import CategoryTile, RugCard, Variant
 from kargha.core.pagination import Page
 from kargha.core.schemas import Id, RequestSchema, Schema
@@ -95,3 +95,28 @@ class ShopPolicy(Schema):
 
 class Shop(ShopPolicy):
     discount_tiers: list[ShopDiscountTier]
+
+
+class IndexRug(Schema):
+    """Colors and variants are tuples, which keeps the download and the stored copy small."""
+
+    id: Id
+    name: str
+    image_url: str
+    image_placeholder: str
+    image_aspect_ratio: float
+    shape: Shape
+    materials: list[Material]
+    style_category_ids: list[str]
+    rating_avg: float
+    rating_count: int
+    colors: list[tuple[str, int]] = Field(description="Each is [hex, sharePct].")
+    variants: list[tuple[Id, int, int, int]] = Field(
+        description="Each is [id, widthCm, lengthCm, priceCents]."
+    )
+
+
+class CatalogIndex(Schema):
+    categories: list[CategoryTile]
+    # Featured rugs come first.
+    rugs: list[IndexRug]
