@@ -385,6 +385,18 @@ def upgrade() -> None:
         ["subject_type", "subject_id"],
         unique=False,
     )
+    op.create_index(
+        "ix_audit_entries_trigrams",
+        "audit_entries",
+        ["action", "subject_type", "subject_id"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={
+            "action": "gin_trgm_ops",
+            "subject_type": "gin_trgm_ops",
+            "subject_id": "gin_trgm_ops",
+        },
+    )
     op.create_table(
         "catalog_imports",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -1069,6 +1081,16 @@ def downgrade() -> None:
     op.drop_table("clip_requests")
     op.drop_index(op.f("ix_catalog_imports_user_id"), table_name="catalog_imports")
     op.drop_table("catalog_imports")
+    op.drop_index(
+        "ix_audit_entries_trigrams",
+        table_name="audit_entries",
+        postgresql_using="gin",
+        postgresql_ops={
+            "action": "gin_trgm_ops",
+            "subject_type": "gin_trgm_ops",
+            "subject_id": "gin_trgm_ops",
+        },
+    )
     op.drop_index(op.f("ix_audit_entries_subject_type_subject_id"), table_name="audit_entries")
     op.drop_index(op.f("ix_audit_entries_actor_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
