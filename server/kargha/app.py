@@ -14,7 +14,7 @@ from kargha.accounts import address_routes
 from kargha.accounts import commands as staff_commands
 from kargha.accounts import routes as account_routes
 from kargha.accounts.rate_limits import init_rate_limits
-from kargha.accounts.sessions import find_session_user_id
+from kargha.accounts.sessions import find_session_id, list_session_ids
 from kargha.admin.setup import init_admin
 from kargha.cart import routes as cart_routes
 from kargha.cart.reservations import init_reservations
@@ -29,7 +29,7 @@ from kargha.core.settings import Settings
 from kargha.core.task_queue import init_task_queue
 from kargha.media import routes as media_routes
 from kargha.notifications.mail import init_mail
-from kargha.notifications.sockets import init_sockets
+from kargha.notifications.sockets import SessionQueries, init_sockets
 from kargha.orders import routes as order_routes
 from kargha.orders.queries import get_reserved_quantities
 from kargha.product_pages import app_links
@@ -151,7 +151,7 @@ def _init_extensions(app: OpenAPI, settings: Settings) -> None:
     JWTManager(app)
     init_rate_limits(app, settings)
     init_mail(app, settings)
-    init_sockets(app, settings, find_session_user_id)
+    init_sockets(app, settings, SessionQueries(find_session_id, list_session_ids))
     init_task_queue(app, settings, TASK_MODULES, TASK_SCHEDULE)
 
 

@@ -9,17 +9,19 @@ from flask_migrate import upgrade
 from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
 
-from dev.mocks.server import MockServers
+from dev.mocks.server import MockServers, find_free_port
 from dev.settings import Stack, build_settings
 from dev.storage import create_database, delete_redis_keys, drop_database
 from kargha.app import create_app
 from kargha.core.database import db
 from kargha.core.migrations import init_migrations
 from kargha.services import IMAGE_THREAD_COUNT, create_services
+from tests.factories.accounts import create_auth_headers, create_customer
 from tests.support.client import IsolatedClient
 from tests.support.database import delete_all_rows
-from tests.support.ports import find_free_port_pair
 from tests.support.shopper import Shopper
+
+HOST = "127.0.0.1"
 
 hypothesis_settings.register_profile(
     "seeded",
@@ -35,9 +37,9 @@ hypothesis_settings.load_profile("seeded")
 def stack():
     stack = Stack(
         name=f"test_{os.getpid()}",
-        host="127.0.0.1",
-        port=find_free_port_pair(),
-        mock_port=find_free_port_pair(),
+        host=HOST,
+        port=find_free_port(HOST),
+        mock_port=find_free_port(HOST),
     )
     yield stack
     shutil.rmtree(stack.directory, ignore_errors=True)
@@ -88,6 +90,16 @@ def mocks(session_mocks):
 @pytest.fixture
 def client(app):
     return app.test_client()
+
+
+@pytest.fixture
+def customer(app):
+    return create_customer()
+
+
+@pytest.fixture
+def headers(customer):
+    return create_auth_headers(customer)
 
 
 @pytest.fixture

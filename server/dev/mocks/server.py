@@ -1,6 +1,7 @@
 """Runs the mock servers in background threads."""
 
 import socket
+from contextlib import suppress
 from threading import Thread
 from typing import Self
 
@@ -17,20 +18,19 @@ SMTP_START_TIMEOUT_SECONDS = 30
 
 
 def find_free_port(host: str) -> int:
-    with socket.create_server((host, 0)) as listener:
-        return int(listener.getsockname()[1])
+    """The port after the returned one is free too, because a stack uses it for SMTP."""
+    while True:
+        with socket.create_server((host, 0)) as listener:
+            port: int = listener.getsockname()[1]
+            with suppress(OSError, OverflowError), socket.create_server((host, port + 1)):
+                return port
 
 
 class MockServers:
-    """A context manager that serves HTTP and SMTP. A port of 0 selects a free one."""
+    """A context manager that serves HTTP and SMTP."""
 
     def __init__(
-        self,
-        api_url: str,
-        host: str = "127.0.0.1",
-        port: int = 0,
-        smtp_port: int = 0,
-        shop: MockShop | None = None,
+        self, api_url: str, host: str, port: int, smtp_port: int, shop: MockShop | None = None
     ) -> None:
         self.faults = FaultRegistry()
         self.inbox = Inbox(self.faults)
@@ -39,14 +39,12 @@ class MockServers:
         self.app = create_mock_app(api_url, self.inbox, self.push, self.shop, self.faults)
 
         self._http_server = make_server(host, port, self.app, threaded=True)
-        self.url = f"http://{host}:{self._http_server.port}"
+        self.url = f"http://{host}:{port}"
         self.push_url = f"{self.url}/expo"
-        # aiosmtpd 1.4 connects to its configured port at start-up, so it cannot be given 0.
-        self.smtp_port = smtp_port or find_free_port(host)
         self._smtp_controller = Controller(
             self.inbox,
             hostname=host,
-            port=self.smtp_port,
+            port=smtp_port,
             server_hostname="localhost",
             ready_timeout=SMTP_START_TIMEOUT_SECONDS,
         )

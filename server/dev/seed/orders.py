@@ -7,6 +7,7 @@ from dev.mocks.shopify.records import generate_id
 from kargha.accounts.models import User
 from kargha.cart.pricing import compute_cart_pricing
 from kargha.catalog.models import RugVariant
+from kargha.checkout.pending_orders import build_order_line
 from kargha.core.database import get_current_time
 from kargha.orders.enums import FULFILLMENT_STATUSES, OrderStatus
 from kargha.orders.models import Order, OrderEvent, OrderLine
@@ -56,7 +57,7 @@ def build_order(
         estimated_delivery_from=delivery_date - ESTIMATE_SPREAD / 2,
         estimated_delivery_to=delivery_date + ESTIMATE_SPREAD / 2,
         created_at=first_event_time - PAYMENT_DELAY,
-        lines=[build_order_line(variant, is_made_to_order) for variant in variants],
+        lines=[build_seeded_line(variant, is_made_to_order) for variant in variants],
         events=[
             OrderEvent(status=status, occurred_at=first_event_time + stage_duration * index)
             for index, status in enumerate(statuses)
@@ -72,20 +73,10 @@ def build_order(
     return order
 
 
-def build_order_line(variant: RugVariant, is_made_to_order: bool) -> OrderLine:
-    return OrderLine(
-        rug_id=variant.rug_id,
-        variant_id=variant.id,
-        rug_name=variant.rug.name,
-        sku=variant.sku,
-        shape=variant.rug.shape,
-        width_cm=variant.width_cm,
-        length_cm=variant.length_cm,
-        lead_time_weeks=variant.lead_time_weeks,
-        unit_price_cents=variant.price_cents,
-        qty=1,
-        reserved_qty=0 if is_made_to_order else 1,
-    )
+def build_seeded_line(variant: RugVariant, is_made_to_order: bool) -> OrderLine:
+    line = build_order_line(variant, qty=1)
+    line.reserved_qty = 0 if is_made_to_order else 1
+    return line
 
 
 def add_payment(order: Order, paid_at: datetime) -> None:

@@ -1,5 +1,6 @@
 """Sessions live in PostgreSQL. A bearer token is a JWT whose subject is the session's id."""
 
+from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
@@ -37,9 +38,17 @@ def find_session(token: str) -> UserSession | None:
     )
 
 
-def find_session_user_id(token: str) -> int | None:
+def find_session_id(token: str) -> UUID | None:
     session = find_session(token)
-    return None if session is None else session.user_id
+    return None if session is None else session.id
+
+
+def list_session_ids(user_id: int) -> Sequence[UUID]:
+    return db.session.scalars(
+        select(UserSession.id).where(
+            UserSession.user_id == user_id, UserSession.expires_at > get_current_time()
+        )
+    ).all()
 
 
 def revoke_session(session: UserSession) -> None:

@@ -22,7 +22,7 @@ PENDING_ORDER_LIFETIME = timedelta(hours=24)
 def create_pending_order(
     address: Address, items: list[CheckoutItem], variants: Mapping[int, RugVariant]
 ) -> Order:
-    lines = [_build_line(variants[item.variant_id], item.qty) for item in items]
+    lines = [build_order_line(variants[item.variant_id], item.qty) for item in items]
     pricing = compute_cart_pricing(sum(line.unit_price_cents * line.qty for line in lines))
     order = Order(
         user_id=address.user_id,
@@ -58,7 +58,7 @@ def is_resumable(order: Order, address: Address, items: list[CheckoutItem]) -> b
     )
 
 
-def _build_line(variant: RugVariant, qty: int) -> OrderLine:
+def build_order_line(variant: RugVariant, qty: int) -> OrderLine:
     return OrderLine(
         rug_id=variant.rug_id,
         variant_id=variant.id,

@@ -3,7 +3,7 @@
 import hashlib
 import logging
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
 from kargha.accounts.addresses import get_address
@@ -20,7 +20,7 @@ from kargha.checkout.pending_orders import (
 )
 from kargha.checkout.schemas import CheckoutRequest, CheckoutResponse
 from kargha.checkout.sessions import get_or_create_checkout_url
-from kargha.core.database import db
+from kargha.core.database import acquire_advisory_lock, db
 from kargha.core.errors import ConflictError, UnavailableError
 from kargha.orders.enums import CancellationReason, OrderStatus
 from kargha.orders.models import Order
@@ -52,7 +52,7 @@ def _place_order(
 ) -> Order:
     # The locks are released while a payment page is revoked, so every check then runs again.
     while True:
-        _lock_customer_checkout(user.id)
+        acquire_advisory_lock(f"checkout:{user.id}")
         attempt = db.session.get(CheckoutAttempt, (user.id, idempotency_key))
         if attempt is not None:
             return _get_repeated_order(attempt, request)
@@ -80,12 +80,6 @@ def _place_order(
             transition_order(order, OrderStatus.CANCELLED, cancellation_reason=reason)
         new_order = create_pending_order(address, request.items, variants)
         return _commit_attempt(user, request, idempotency_key, new_order)
-
-
-def _lock_customer_checkout(user_id: int) -> None:
-    """Serialize a customer's checkouts. A first checkout has no order row to lock."""
-    lock_key = func.hashtextextended(f"checkout:{user_id}", 0)
-    db.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
 
 
 def _lock_variants_with_rugs(variant_ids: list[int]) -> dict[int, RugVariant]:

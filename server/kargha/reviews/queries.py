@@ -57,11 +57,13 @@ def list_published_reviews(rug_id: int, query: ReviewListQuery) -> Sequence[Revi
 
 def select_delivered_lines(user_id: int) -> Select[OrderLine, Review]:
     """Select each delivered line of the customer with its review, which may be None."""
+    # A refund ends the right to review, but an existing review stays visible to its author.
+    is_listed = (Order.status == OrderStatus.DELIVERED) | Review.id.is_not(None)
     return (
         select(OrderLine, Review)
         .join(OrderLine.order)
         .outerjoin(Review, Review.order_line_id == OrderLine.id)
-        .where(Order.user_id == user_id, Order.status == OrderStatus.DELIVERED)
+        .where(Order.user_id == user_id, is_listed)
     )
 
 

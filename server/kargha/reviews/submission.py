@@ -35,7 +35,7 @@ def submit_review(user: User, request: ReviewRequest) -> Review:
 
 
 def abbreviate_name(display_name: str) -> str:
-    """Shorten "Maya Thornton" to "Maya T.", because a review is public."""
+    """Shorten "Test Customer" to "Test C.", because a review is public."""
     words = display_name.split()
     return f"{words[0]} {words[-1][0]}." if len(words) > 1 else "".join(words)
 

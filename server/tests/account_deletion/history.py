@@ -11,19 +11,20 @@ from kargha.orders.enums import OrderStatus
 from kargha.orders.fulfillment import StageChange, advance_order
 from kargha.reviews.models import ReviewStatus
 from kargha.reviews.moderation import moderate_reviews
-from tests.accounts.sign_in import sign_in
 from tests.factories.accounts import ADDRESS_FIELDS, create_staff_user
 from tests.factories.catalog import create_variant
 from tests.factories.images import build_image_file
-from tests.notifications.outbox import PUSH_TOKEN, register_device
+from tests.support.outbox import PUSH_TOKEN, register_device
+from tests.support.sign_in import sign_in
 from tests.support.tasks import run_queued_tasks
 
-DISPLAY_NAME = "Zenobia Quillfeather"
-REVIEW_BODY = "It lies in the conservatory at Larkspur Cottage."
-STAFF_NOTE = "Left with the neighbour, Mr Oakenshaw."
+DISPLAY_NAME = "Purged Customer"
+REVIEW_BODY = "It lies in the conservatory of our cottage."
+STAFF_NOTE = "Left with the neighbour at number 12."
 TRACKING_NUMBER = "TRACK-7741-QX"
 PERSONAL_VALUES = [
-    "Zenobia",
+    # The review stores the first word of DISPLAY_NAME.
+    "Purged",
     REVIEW_BODY,
     STAFF_NOTE,
     TRACKING_NUMBER,
@@ -88,7 +89,3 @@ def find_stored_values(values):
         table_text = "\n".join(rows).lower()
         matches.update((table_name, value) for value in values if value.lower() in table_text)
     return matches
-
-
-def list_media_files(settings):
-    return [path for path in settings.media_directory.rglob("*") if path.is_file()]

@@ -13,12 +13,12 @@ from tests.account_deletion.history import (
     PERSONAL_VALUES,
     create_history,
     find_stored_values,
-    list_media_files,
     set_deletion_age,
 )
-from tests.accounts.sign_in import sign_in
 from tests.factories.accounts import create_customer
 from tests.factories.reviews import create_review
+from tests.support.media import list_media_files
+from tests.support.sign_in import sign_in
 from tests.support.tasks import run_queued_tasks, run_task, take_queued_tasks
 
 # Runs a purge on the production entry point, and kills its own process just before the commit.
@@ -70,12 +70,12 @@ def test_no_row_refers_to_the_customer_after_a_purge(shopper, order):
     ] == []
 
 
-def test_media_directory_holds_no_photo_after_a_purge(order, settings):
-    assert len(list_media_files(settings)) == 4
+def test_media_directory_holds_no_photo_after_a_purge(order):
+    assert len(list_media_files()) == 4
 
     run_scheduled_purge()
 
-    assert list_media_files(settings) == []
+    assert list_media_files() == []
 
 
 def test_order_keeps_its_totals(order):
@@ -123,7 +123,7 @@ def test_killed_purge_is_completed_by_the_next_run(shopper, order, settings):
     run_scheduled_purge()
 
     assert find_stored_values([*PERSONAL_VALUES, email]) == set()
-    assert list_media_files(settings) == []
+    assert list_media_files() == []
 
 
 def test_account_within_its_grace_period_is_kept(app):

@@ -4,16 +4,13 @@ import pytest
 
 from kargha.core.database import get_current_time
 from kargha.orders.enums import OrderStatus
-from tests.accounts.sign_in import sign_in
 from tests.factories.accounts import create_auth_headers, create_customer
 from tests.factories.orders import create_order
-from tests.notifications.outbox import notify_shipment, register_device
+from tests.support.outbox import notify_shipment, register_device
+from tests.support.sign_in import sign_in
 from tests.support.tasks import run_queued_tasks
 
-
-@pytest.fixture
-def customer(app, mocks):
-    return create_customer()
+pytestmark = pytest.mark.usefixtures("mocks")
 
 
 def request_deletion(client, customer):

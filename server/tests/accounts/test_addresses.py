@@ -3,11 +3,11 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from tests.factories.accounts import create_address, create_auth_headers, create_customer
+from tests.factories.accounts import create_address, create_customer
 from tests.support.database import record_statements
 
 ADDRESS = {
-    "recipientName": "Maya Thornton",
+    "recipientName": "Test Customer",
     "phone": "(503) 555-0142",
     "line1": "1221 SW Salmon St",
     "city": "Portland",
@@ -15,16 +15,6 @@ ADDRESS = {
     "postalCode": "97205",
     "country": "US",
 }
-
-
-@pytest.fixture
-def customer(app):
-    return create_customer()
-
-
-@pytest.fixture
-def headers(customer):
-    return create_auth_headers(customer)
 
 
 def post_address(client, headers, **fields):

@@ -6,18 +6,18 @@ def patch_account(client, customer, **changes):
 
 
 def test_update_changes_only_the_given_fields(client):
-    customer = create_customer(display_name="Maya")
+    customer = create_customer(display_name="Test Customer")
 
     account = patch_account(client, customer, orderPushEnabled=False).json
 
-    assert (account["displayName"], account["orderPushEnabled"]) == ("Maya", False)
+    assert (account["displayName"], account["orderPushEnabled"]) == ("Test Customer", False)
     assert account["orderEmailEnabled"] is True
 
 
 def test_display_name_is_trimmed(client):
-    response = patch_account(client, create_customer(), displayName="  Maya Thornton ")
+    response = patch_account(client, create_customer(), displayName="  Test Customer ")
 
-    assert response.json["displayName"] == "Maya Thornton"
+    assert response.json["displayName"] == "Test Customer"
 
 
 def test_long_display_name_is_refused_by_field_name(client):

@@ -3,7 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 
 from dev.storage import delete_redis_keys
-from tests.accounts.sign_in import post_code, post_code_request
+from tests.support.sign_in import post_code, post_code_request
 
 
 @pytest.fixture

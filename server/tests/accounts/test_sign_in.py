@@ -9,7 +9,8 @@ from dev.mocks.faults import Fault, FaultMode, MockService
 from kargha.accounts import sign_in_codes
 from kargha.accounts.models import SignInCode
 from kargha.core.database import db, get_current_time
-from tests.accounts.sign_in import (
+from tests.factories.accounts import create_customer
+from tests.support.sign_in import (
     EMAIL,
     post_code,
     post_code_request,
@@ -17,7 +18,6 @@ from tests.accounts.sign_in import (
     receive_code,
     sign_in,
 )
-from tests.factories.accounts import create_customer
 from tests.support.tasks import run_queued_tasks, run_task, take_queued_tasks
 
 WRONG_CODE = "000000"
@@ -50,10 +50,10 @@ def test_emailed_code_gives_a_token_for_a_new_account(client, mocks):
 
 def test_email_is_trimmed_and_compared_without_case(client, mocks):
     customer = create_customer(email=EMAIL)
-    post_code_request(client, "  Maya@Example.COM ")
+    post_code_request(client, "  Shopper@Example.COM ")
     run_queued_tasks()
 
-    response = post_code(client, read_latest_code(mocks), "MAYA@example.com")
+    response = post_code(client, read_latest_code(mocks), "SHOPPER@example.com")
 
     assert response.json["user"]["id"] == str(customer.id)
 
@@ -135,7 +135,7 @@ def test_reply_does_not_reveal_whether_an_account_exists(client):
 
 
 @pytest.mark.parametrize(
-    "email", ["", "maya", "maya@", "a@example.com\nBcc: b@example.com", "mäya@example.com"]
+    "email", ["", "shopper", "shopper@", "a@example.com\nBcc: b@example.com", "shöpper@example.com"]
 )
 def test_invalid_email_is_refused_by_field_name(client, email):
     response = post_code_request(client, email)

@@ -12,9 +12,9 @@ def run_staff_command(app, *arguments):
 
 
 def test_grant_creates_a_staff_account(app):
-    run_staff_command(app, "grant", "Asha@Example.com")
+    run_staff_command(app, "grant", "Staff@Example.com")
 
-    assert find_user("asha@example.com").is_staff
+    assert find_user("staff@example.com").is_staff
 
 
 def test_revoke_removes_the_role(app):
@@ -26,14 +26,14 @@ def test_revoke_removes_the_role(app):
 
 
 def test_role_change_is_audited(app):
-    run_staff_command(app, "grant", "asha@example.com")
+    run_staff_command(app, "grant", "staff@example.com")
 
     entry = db.session.scalars(select(AuditEntry)).one()
 
     assert (entry.subject_type, entry.changes) == ("user", {"is_staff": True})
 
 
-@pytest.mark.parametrize("arguments", [("grant", "asha"), ("revoke", "nobody@example.com")])
+@pytest.mark.parametrize("arguments", [("grant", "invalid"), ("revoke", "nobody@example.com")])
 def test_bad_email_exits_with_a_message(app, arguments):
     result = run_staff_command(app, *arguments)
 

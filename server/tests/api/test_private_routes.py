@@ -8,11 +8,10 @@ from dev.settings import SERVER_DIRECTORY
 from tests.factories.reviews import REVIEW_BODY, create_delivered_line
 from tests.support.shopper import Shopper
 
+PATHS = json.loads((SERVER_DIRECTORY / "openapi.json").read_text())["paths"]
 OPERATIONS = {
     operation["operationId"]: (method.upper(), path, "security" in operation)
-    for path, methods in json.loads((SERVER_DIRECTORY / "openapi.json").read_text())[
-        "paths"
-    ].items()
+    for path, methods in PATHS.items()
     for method, operation in methods.items()
 }
 PRIVATE_OPERATION_IDS = [name for name, (*_, is_private) in OPERATIONS.items() if is_private]

@@ -2,9 +2,10 @@ import pytest
 
 from kargha.cart.models import MAX_CART_LINES
 from kargha.core.schemas import MAX_ID
-from tests.cart.factories import create_cart_item, fill_cart, get_cart_quantities
+from tests.factories.cart import create_cart_item, fill_cart
 from tests.factories.catalog import build_variant, create_rug, create_variant
 from tests.support.database import record_statements
+from tests.support.orders import get_cart_quantities
 
 
 def build_guest_cart(*lines):

@@ -5,10 +5,11 @@ import pytest
 from kargha.cart.models import MAX_CART_LINES
 from kargha.cart.service import subtract_purchased_quantities
 from kargha.core.database import db
-from tests.cart.factories import create_cart_item, fill_cart, get_cart_quantities
 from tests.factories.accounts import create_customer
+from tests.factories.cart import create_cart_item, fill_cart
 from tests.factories.catalog import create_rug, create_variant
 from tests.support.database import record_statements
+from tests.support.orders import get_cart_quantities
 
 
 def put_line(client, headers, variant_id, qty=1):

@@ -94,7 +94,7 @@ def test_statement_count_does_not_grow_with_the_cart(client, mocks):
     assert len(statement_counts) == 1
 
 
-def test_409_names_a_changed_price(shopper):
+def test_conflict_names_a_changed_price(shopper):
     variant = create_variant(price_cents=54_900)
 
     response = shopper.post_checkout([build_item(variant, unitPriceCents=49_900)])
@@ -110,7 +110,7 @@ def test_409_names_a_changed_price(shopper):
     ]
 
 
-def test_409_names_a_changed_availability(shopper):
+def test_conflict_names_a_changed_availability(shopper):
     variant = create_variant(stock=1)
 
     response = shopper.post_checkout([build_item(variant, 3, madeToOrderQty=0)])
@@ -119,7 +119,7 @@ def test_409_names_a_changed_availability(shopper):
     assert (change["kind"], change["madeToOrderQty"]) == ("availability", 2)
 
 
-def test_409_names_each_item_that_is_no_longer_sold(shopper):
+def test_conflict_names_each_item_that_is_no_longer_sold(shopper):
     retired_size, size_of_retired_rug = create_variant(), create_variant()
     retired_size.active = size_of_retired_rug.rug.active = False
     db.session.commit()
@@ -133,7 +133,7 @@ def test_409_names_each_item_that_is_no_longer_sold(shopper):
     assert [change["kind"] for change in changes] == ["retired"] * 3
 
 
-def test_409_reserves_nothing(shopper):
+def test_conflict_reserves_nothing(shopper):
     unchanged_variant = create_variant(stock=5)
 
     shopper.post_checkout(

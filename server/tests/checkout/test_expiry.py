@@ -1,10 +1,7 @@
 from datetime import timedelta
 
-import pytest
-
 from dev.mocks.faults import FaultMode
 from kargha.orders.enums import CancellationReason, OrderFlag, OrderStatus
-from tests.factories.catalog import create_variant
 from tests.support.orders import (
     backdate_order,
     deliver_webhooks,
@@ -15,16 +12,6 @@ from tests.support.orders import (
 )
 from tests.support.shopper import Shopper
 from tests.support.tasks import run_task
-
-
-@pytest.fixture
-def variant(app):
-    return create_variant(stock=1)
-
-
-@pytest.fixture
-def order(shopper, variant):
-    return shopper.start_checkout(variant)
 
 
 def test_order_expires_after_24_hours(mocks, variant, order):

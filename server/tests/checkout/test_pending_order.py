@@ -11,16 +11,6 @@ from tests.support.orders import backdate_order, count_notifications, inject_sho
 from tests.support.shopper import build_item
 
 
-@pytest.fixture
-def variant(app):
-    return create_variant(stock=1)
-
-
-@pytest.fixture
-def order(shopper, variant):
-    return shopper.start_checkout(variant)
-
-
 def test_same_items_and_address_resume_the_order(shopper, variant, order):
     response = shopper.post_checkout([build_item(variant)])
 

@@ -5,7 +5,7 @@ from kargha.accounts.sessions import create_session
 from kargha.core.database import db
 
 ADDRESS_FIELDS = {
-    "recipient_name": "Maya Thornton",
+    "recipient_name": "Test Customer",
     "phone": "+15035550142",
     "line1": "1221 SW Salmon St",
     "city": "Portland",

@@ -2,27 +2,13 @@ from datetime import timedelta
 
 from dev.mocks.shopify.records import generate_id
 from kargha.cart.pricing import compute_cart_pricing
+from kargha.checkout.pending_orders import build_order_line
 from kargha.core.database import get_current_time
 from kargha.orders.enums import OrderStatus
-from kargha.orders.models import Order, OrderEvent, OrderLine
+from kargha.orders.models import Order, OrderEvent
 from tests.factories.accounts import ADDRESS_FIELDS
 from tests.factories.catalog import create_variant
 from tests.support.database import save
-
-
-def build_order_line(variant, qty=1):
-    return OrderLine(
-        rug_id=variant.rug_id,
-        variant_id=variant.id,
-        rug_name=variant.rug.name,
-        sku=variant.sku,
-        shape=variant.rug.shape,
-        width_cm=variant.width_cm,
-        length_cm=variant.length_cm,
-        lead_time_weeks=variant.lead_time_weeks,
-        unit_price_cents=variant.price_cents,
-        qty=qty,
-    )
 
 
 def create_order(user, status=OrderStatus.PAID, variants=None, **fields):
@@ -30,7 +16,7 @@ def create_order(user, status=OrderStatus.PAID, variants=None, **fields):
 
     Tests of money go through tests.support.shopper instead.
     """
-    lines = [build_order_line(variant) for variant in variants or [create_variant()]]
+    lines = [build_order_line(variant, qty=1) for variant in variants or [create_variant()]]
     pricing = compute_cart_pricing(sum(line.unit_price_cents for line in lines))
     now = get_current_time()
     defaults = {

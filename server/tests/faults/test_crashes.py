@@ -22,7 +22,7 @@ from tests.support.shopper import build_item
 
 
 @pytest.mark.slow
-def test_api_killed_before_the_order_is_committed(cluster, remote_shopper, executor):
+def test_checkout_killed_before_its_commit_can_be_repeated(cluster, remote_shopper, executor):
     variant = create_variant(stock=5)
     items = [build_item(variant)]
     with block_writes(CheckoutAttempt) as wait_until_blocked:
@@ -37,7 +37,9 @@ def test_api_killed_before_the_order_is_committed(cluster, remote_shopper, execu
     assert (response.status_code, count_orders(), variant.stock) == (200, 1, 4)
 
 
-def test_api_killed_while_shopify_creates_the_draft(cluster, remote_shopper, mocks, executor):
+def test_checkout_killed_during_the_shopify_call_continues_its_order(
+    cluster, remote_shopper, mocks, executor
+):
     variant = create_variant(stock=5)
     inject_shopify_fault(mocks, FaultMode.TIMEOUT)
     executor.submit(remote_shopper.post_checkout, [build_item(variant)], "key")
@@ -53,7 +55,7 @@ def test_api_killed_while_shopify_creates_the_draft(cluster, remote_shopper, moc
 
 
 @pytest.mark.slow
-def test_api_killed_during_a_stage_change(cluster, remote_shopper, executor):
+def test_killed_stage_change_applies_once_when_repeated(cluster, remote_shopper, executor):
     order = remote_shopper.buy_variant(create_variant())
     staff_client = StaffClient(cluster)
     cluster.wait_until_idle()
@@ -71,7 +73,7 @@ def test_api_killed_during_a_stage_change(cluster, remote_shopper, executor):
 
 
 @pytest.mark.slow
-def test_api_killed_after_shopify_has_refunded(cluster, remote_shopper, mocks, executor):
+def test_killed_refund_is_not_paid_twice_when_repeated(cluster, remote_shopper, mocks, executor):
     order = remote_shopper.buy_variant(create_variant())
     staff_client = StaffClient(cluster)
     with block_writes(AuditEntry) as wait_until_blocked:
@@ -87,7 +89,7 @@ def test_api_killed_after_shopify_has_refunded(cluster, remote_shopper, mocks, e
     assert mocks.shop.store.get_order(order.payment_ref).refunded_cents == 1_000
 
 
-def test_worker_killed_while_recording_a_payment(cluster, remote_shopper, mocks):
+def test_payment_is_recorded_once_after_the_worker_is_killed(cluster, remote_shopper, mocks):
     order = remote_shopper.start_checkout(create_variant())
     remote_shopper.pay_order(order)
     with block_writes(Notification) as wait_until_blocked:

@@ -9,11 +9,11 @@ import sys
 import pytest
 from sqlalchemy import make_url
 
-from dev.settings import SERVER_DIRECTORY, build_environment
+from dev.settings import build_environment
 from dev.storage import create_database, drop_database
 from tests.factories.catalog import create_rug, create_variant
 from tests.factories.images import create_image
-from tests.faults.harness.cluster import Cluster
+from tests.faults.harness.cluster import Cluster, copy_release
 from tests.faults.harness.waiting import wait_until
 from tests.support.shopper import build_item
 
@@ -48,8 +48,7 @@ def copy_through_backup(source, target, archive_path):
 
 
 def test_release_without_dev_directory_migrates_an_empty_database(empty_settings, tmp_path):
-    for name in ("kargha", "migrations"):
-        shutil.copytree(SERVER_DIRECTORY / name, tmp_path / name)
+    copy_release(tmp_path)
 
     result = subprocess.run(
         [sys.executable, "-m", "flask", "--app", "kargha.worker", "db", "upgrade"],

@@ -33,7 +33,7 @@ def kill_worker_at_write(cluster, model, task_name):
     cluster.worker.start()
 
 
-def test_worker_killed_during_an_import(cluster):
+def test_import_completes_after_the_worker_is_killed(cluster):
     staff_user = create_staff_user()
     content = io.BytesIO(build_product_file(rug_count=600).encode())
     job = start_import(staff_user, "rugs.csv", content, should_update_stock=False)
@@ -48,7 +48,7 @@ def test_worker_killed_during_an_import(cluster):
     assert (count_rows(Rug), job.status) == (600, ImportStatus.APPLIED)
 
 
-def test_worker_killed_during_a_purge(cluster):
+def test_purge_completes_after_the_worker_is_killed(cluster):
     customer = create_customer(deletion_requested_at=get_current_time() - DELETION_GRACE_PERIOD)
     order = create_review(customer).order_line.order
     kill_worker_at_write(cluster, User, "account_deletion.enqueue_due_purges")

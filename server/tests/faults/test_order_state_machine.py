@@ -120,17 +120,17 @@ class ShopMachine(RuleBasedStateMachine):
 
     @rule(choice=choices, next_status=st.sampled_from(FULFILLMENT_STATUSES[1:]))
     def advance_stage(self, choice, next_status):
-        self.act_as_staff(move_to_stage, select_candidate(self.orders, choice), next_status)
+        self.run_staff_action(move_to_stage, select_candidate(self.orders, choice), next_status)
 
     @rule(choice=choices)
     def cancel_as_staff(self, choice):
-        self.act_as_staff(cancel_order, select_candidate(self.orders, choice).id)
+        self.run_staff_action(cancel_order, select_candidate(self.orders, choice).id)
 
     @rule(choice=choices, divisor=st.integers(1, 3))
     def refund_as_staff(self, choice, divisor):
         order = select_candidate(self.orders, choice)
         amount_cents = get_refundable_cents(order) // divisor
-        self.act_as_staff(refund_order, order.id, amount_cents, order.refunded_cents)
+        self.run_staff_action(refund_order, order.id, amount_cents, order.refunded_cents)
 
     @precondition(lambda self: self.payment_ids)
     @rule(choice=choices, divisor=st.integers(1, 2))
@@ -196,7 +196,7 @@ class ShopMachine(RuleBasedStateMachine):
             assert order.refunded_cents == payment.refunded_cents
             assert (order.paid_at is None) == (order_id in self.underpaid_order_ids)
 
-    def act_as_staff(self, action, *arguments):
+    def run_staff_action(self, action, *arguments):
         with suppress(ConflictError, InvalidInputError):
             action(self.staff_user, *arguments)
         db.session.rollback()

@@ -1,6 +1,6 @@
-from tests.accounts.sign_in import post_code, post_code_request, read_latest_code
 from tests.factories.accounts import create_customer
 from tests.faults.harness.waiting import wait_for_email
+from tests.support.sign_in import post_code, post_code_request, read_latest_code
 
 
 def test_code_requested_while_redis_is_down_arrives_afterwards(cluster, mocks):

@@ -9,7 +9,7 @@ from kargha.notifications.delivery import MAX_ATTEMPTS
 from kargha.notifications.models import Notification, NotificationChannel, NotificationStatus
 from kargha.notifications.service import record_order_notification, retry_failed_notification
 from tests.factories.accounts import create_customer
-from tests.notifications.outbox import (
+from tests.support.outbox import (
     SHIPPED,
     get_notification,
     notify_shipment,

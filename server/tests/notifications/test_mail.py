@@ -5,7 +5,7 @@ from kargha.notifications.content import EmailAction, EmailContent
 from kargha.notifications.errors import DeliveryError
 from kargha.notifications.mail import send_email
 
-RECIPIENT = "maya@example.com"
+RECIPIENT = "shopper@example.com"
 CONTENT = EmailContent(
     subject="Order K-10007 has shipped",
     heading="On its way",

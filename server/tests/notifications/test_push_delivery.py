@@ -6,7 +6,7 @@ from dev.mocks.push import DeviceError
 from kargha.core.database import db
 from kargha.notifications.models import NotificationChannel, NotificationStatus, PushToken
 from tests.factories.accounts import create_auth_headers, create_customer
-from tests.notifications.outbox import (
+from tests.support.outbox import (
     PUSH_TOKEN,
     get_notification,
     notify_shipment,
@@ -19,9 +19,7 @@ from tests.support.tasks import run_queued_tasks
 TABLET_TOKEN = "ExponentPushToken[tablet]"
 
 
-@pytest.fixture
-def customer(app, mocks):
-    return create_customer()
+pytestmark = pytest.mark.usefixtures("mocks")
 
 
 def list_tokens():

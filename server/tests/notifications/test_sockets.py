@@ -10,7 +10,7 @@ from werkzeug.serving import make_server
 from kargha.accounts.sessions import find_session, revoke_session
 from kargha.notifications.sockets import emit_order_update
 from tests.factories.accounts import create_customer, create_session_token
-from tests.notifications.outbox import SHIPPED, notify_shipment
+from tests.support.outbox import SHIPPED, notify_shipment
 
 RECEIVE_TIMEOUT_SECONDS = 20
 # Engine.IO's message type, followed by Socket.IO's packet type.
@@ -59,6 +59,17 @@ def test_event_does_not_reach_another_customer(connect_socket):
     emit_order_update(other_customer.id, SHIPPED.model_copy(update={"order_id": 8}))
 
     assert receive_event(socket)[1]["orderId"] == "8"
+
+
+def test_socket_left_open_after_sign_out_receives_no_event(app, connect_socket, customer):
+    token = create_session_token(customer)
+    socket, _ = connect_socket({"token": token})
+    revoke_session(find_session(token))
+
+    notify_shipment(customer)
+    app.extensions["socketio"].emit("broadcast")
+
+    assert receive_event(socket) == ["broadcast"]
 
 
 @pytest.mark.parametrize("auth", [{}, {"token": "a.b.c"}, {"token": 7}, ["token"]])

@@ -39,7 +39,7 @@ def get_date(days_from_today):
         (OrderStatus.REFUNDED, []),
     ],
 )
-def test_next_stages(app, status, expected_stages):
+def test_only_later_stages_are_offered(app, status, expected_stages):
     assert get_next_stages(create_order(create_customer(), status)) == expected_stages
 
 

@@ -98,7 +98,7 @@ def test_shipped_order_links_to_its_carrier(shopper, staff_user, order):
         ("Local courier", "12", None),
     ],
 )
-def test_tracking_url(carrier, tracking_number, expected_url):
+def test_tracking_url_is_built_only_for_a_known_carrier(carrier, tracking_number, expected_url):
     assert build_tracking_url(carrier, tracking_number) == expected_url
 
 

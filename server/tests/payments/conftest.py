@@ -18,7 +18,7 @@ def session_request():
     return SessionRequest(
         reference=uuid4(),
         order_number="K-10001",
-        email="maya@example.com",
+        email="shopper@example.com",
         address={"line2": None, **ADDRESS_FIELDS},
         lines=[SessionLine("Amer Medallion, 160 × 230 cm", "AMER-160", 50_005, 1)],
         discount_pct=10,

@@ -31,7 +31,7 @@ class Reviewer:
 
 @pytest.fixture
 def reviewer(client):
-    return Reviewer(client, display_name="Maya Thornton")
+    return Reviewer(client, display_name="Test Customer")
 
 
 @pytest.fixture

@@ -7,7 +7,6 @@ from sqlalchemy import update
 
 from kargha.core.database import db, get_current_time
 from kargha.media.renditions import Rendition
-from kargha.media.store import get_media_store
 from kargha.media.uploads import MAX_PHOTO_BYTES
 from kargha.reviews import photos
 from kargha.reviews.deletion import delete_customer_reviews
@@ -15,13 +14,10 @@ from kargha.reviews.models import ReviewPhotoUpload, ReviewStatus
 from kargha.reviews.moderation import moderate_reviews
 from tests.factories.images import build_image_file
 from tests.factories.reviews import create_review
+from tests.support.media import list_media_files
 from tests.support.tasks import run_task
 
 ROTATE_CLOCKWISE_ORIENTATION = 6
-
-
-def list_stored_files():
-    return [path for path in get_media_store().root_directory.rglob("*") if path.is_file()]
 
 
 def post_review_with_photo(reviewer, status, stream=None):
@@ -41,8 +37,8 @@ def test_every_rendition_is_upright_and_has_no_gps_tags(client, reviewer):
     for rendition in Rendition:
         client.get(f"/media/reviews/{review['id']}/0/{rendition}").close()
 
-    assert len(list_stored_files()) == len(Rendition) + 1
-    for path in list_stored_files():
+    assert len(list_media_files()) == len(Rendition) + 1
+    for path in list_media_files():
         with Image.open(path) as image:
             assert (image.width / image.height, dict(image.getexif())) == (1.5, {})
 
@@ -84,7 +80,7 @@ def test_non_image_is_named_and_nothing_is_stored(reviewer):
     response = reviewer.post_photos(build_image_file(), io.BytesIO(b"not an image"))
 
     assert list(response.json["error"]["details"]["fields"]) == ["photos.1"]
-    assert list_stored_files() == []
+    assert list_media_files() == []
 
 
 def test_oversized_photo_is_refused_with_limit(reviewer):
@@ -136,7 +132,7 @@ def test_cleanup_deletes_only_old_unattached_uploads(reviewer):
 
     run_task("reviews.delete_abandoned_uploads")
 
-    assert {path.name for path in list_stored_files()} == {attached_key, recent_key}
+    assert {path.name for path in list_media_files()} == {attached_key, recent_key}
 
 
 def test_customer_deletion_removes_all_their_photo_files(client, reviewer):
@@ -146,7 +142,7 @@ def test_customer_deletion_removes_all_their_photo_files(client, reviewer):
 
     delete_customer_reviews(reviewer.user.id)
 
-    assert list_stored_files() == []
+    assert list_media_files() == []
 
 
 def test_customer_deletion_recalculates_rating(reviewer):

@@ -4,7 +4,6 @@ import pytest
 from PIL import Image
 
 from kargha.core.errors import InvalidInputError
-from kargha.media.store import get_media_store
 from kargha.scenes.pictures import get_rug_scene_media
 from kargha.scenes.service import (
     SceneImages,
@@ -20,14 +19,11 @@ from tests.factories.scenes import (
     create_renderable_rug,
     create_room_scene,
 )
+from tests.support.media import list_media_files
 
 pytestmark = pytest.mark.usefixtures("app")
 
 CROSSED_POINTS = [[0.25, 0.5], [0.75, 0.5], [0.05, 0.9], [0.95, 0.9]]
-
-
-def list_media_files():
-    return {path for path in get_media_store().root_directory.rglob("*") if path.is_file()}
 
 
 def create_masked_scene():
@@ -58,7 +54,7 @@ def test_invalid_scene_is_refused_by_field_before_any_file_is_stored(
         )
 
     assert list(error.value.fields) == [expected_field]
-    assert list_media_files() == set()
+    assert list_media_files() == []
 
 
 def test_refused_update_leaves_the_scene_unchanged():

@@ -16,21 +16,22 @@ from redis.backoff import NoBackoff
 from redis.retry import Retry
 from sqlalchemy import make_url
 
+from dev.mocks.server import find_free_port
 from dev.settings import SERVER_DIRECTORY, build_environment
 from kargha.core.database import db
 from kargha.core.task_queue import Queue
 from tests.faults.harness.process import ManagedProcess
 from tests.faults.harness.proxy import TcpProxy
 from tests.faults.harness.waiting import TIMEOUT_SECONDS, wait_until
-from tests.support.ports import find_free_port_pair
 
 HOST = "127.0.0.1"
 
 
 class Cluster:
     def __init__(self, settings, directory):
-        _copy_release(directory)
-        api_port, redis_port = find_free_port_pair(), find_free_port_pair()
+        copy_release(directory)
+        self._directory = directory
+        api_port, redis_port = find_free_port(HOST), find_free_port(HOST)
         self.api_url = f"http://{HOST}:{api_port}"
         self.client = self.create_client()
         self.database_proxy = TcpProxy(redis_port + 1, _create_upstream_connector())
@@ -59,7 +60,7 @@ class Cluster:
             "api", [*gunicorn, f"--bind={HOST}:{api_port}"], self._is_api_ready
         )
         self.worker = create_process(
-            "worker", [*worker, f"--queues={','.join(Queue)}"], lambda: True
+            "worker", [*worker, f"--queues={','.join(Queue)}", "--loglevel=info"], lambda: True
         )
         self.scheduler = create_process(
             "scheduler", [*celery, "beat", f"--schedule={directory / 'schedule'}"], lambda: True
@@ -98,6 +99,9 @@ class Cluster:
 
         wait_until(is_idle, "the worker is idle")
 
+    def read_logs(self):
+        return "".join((self._directory / name).read_text() for name in ("api.log", "worker.log"))
+
     def empty_redis(self):
         self._redis_client.flushall()
 
@@ -117,7 +121,7 @@ class Cluster:
         return False
 
 
-def _copy_release(directory):
+def copy_release(directory):
     """Copy only what production needs, so that a dependency on dev/ would fail every test."""
     for name in ("kargha", "migrations"):
         shutil.copytree(SERVER_DIRECTORY / name, directory / name)

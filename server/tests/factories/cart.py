@@ -16,8 +16,3 @@ def fill_cart(user, line_count):
     )
     db.session.commit()
     return variants
-
-
-def get_cart_quantities(user):
-    rows = db.session.query(CartItem.variant_id, CartItem.qty).filter_by(user_id=user.id)
-    return dict(rows.all())

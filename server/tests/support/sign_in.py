@@ -4,7 +4,7 @@ import re
 
 from tests.support.tasks import run_queued_tasks
 
-EMAIL = "maya@example.com"
+EMAIL = "shopper@example.com"
 
 
 def post_code_request(client, email=EMAIL, **options):
