@@ -1,7 +1,7 @@
 import { Camera } from 'expo-camera';
 import { Linking } from 'react-native';
 
-import { cameraPermission } from '../cameraPermission';
+import { createCameraPermission } from '../cameraPermission';
 
 jest.mock('expo-camera', () => ({
   Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
@@ -10,14 +10,34 @@ jest.mock('expo-camera', () => ({
 it('reads the status without prompting', async () => {
   jest.mocked(Camera.getCameraPermissionsAsync).mockResolvedValue({ status: 'denied' } as never);
 
-  expect(await cameraPermission.getStatus()).toBe('denied');
+  expect(await createCameraPermission().getStatus()).toBe('denied');
   expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+});
+
+describe('a refusal that Android would ask about again', () => {
+  beforeEach(() => {
+    const response = { status: 'denied', canAskAgain: true } as never;
+    jest.mocked(Camera.getCameraPermissionsAsync).mockResolvedValue(response);
+    jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValue(response);
+  });
+
+  it('is undetermined after a new launch', async () => {
+    expect(await createCameraPermission().getStatus()).toBe('undetermined');
+  });
+
+  it('is denied once this launch has asked', async () => {
+    const cameraPermission = createCameraPermission();
+
+    await cameraPermission.request();
+
+    expect(await cameraPermission.getStatus()).toBe('denied');
+  });
 });
 
 it("opens the app's page in Settings", async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
 
-  await cameraPermission.openSettings();
+  await createCameraPermission().openSettings();
 
   expect(openSettings).toHaveBeenCalled();
 });
