@@ -5,7 +5,7 @@ const DARK_BACKGROUND = '#1A130F';
 const LIGHT_BACKGROUND = '#FAF6F0';
 
 const CAMERA_PERMISSION =
-  'Kargha uses the camera to show rugs on your floor and to read your room’s colours.';
+  'Kargha uses the camera to show rugs on your floor, read your room’s colours and take photos for your reviews.';
 const PHOTO_READ_PERMISSION =
   'Kargha reads the colours of a room photo you choose. The photo stays on your phone.';
 const PHOTO_SAVE_PERMISSION = 'Kargha saves pictures of rugs in your room to your photos.';
@@ -39,8 +39,11 @@ const config: ExpoConfig = {
     },
     // Library manifests declare these; the app uses none of them.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.NFC',
+      'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'com.oculus.permission.EYE_TRACKING',
