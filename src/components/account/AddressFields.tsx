@@ -1,6 +1,6 @@
 import { useFormikContext } from 'formik';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import type { TextInput } from 'react-native';
+import { Platform, type TextInput } from 'react-native';
 
 import { FormikTextField } from '@/components/common/FormikTextField';
 import { SelectField } from '@/components/common/SelectField';
@@ -8,6 +8,9 @@ import { SwitchRow } from '@/components/common/SwitchRow';
 import { t } from '@/i18n';
 import type { AddressRules } from '@/services/api/generatedApi';
 import { getCountryRules, type AddressFormValues } from '@/utils/addressForm';
+
+// A code of digits can hold a hyphen or a space, which the numeric keypads lack.
+const DIGIT_CODE_KEYBOARD = Platform.OS === 'android' ? 'phone-pad' : 'numbers-and-punctuation';
 
 const WORDS_INPUT_PROPS = {
   autoCapitalize: 'words',
@@ -120,7 +123,7 @@ export function AddressFields({ rules }: { rules: AddressRules }) {
           label={t(`addresses.form.postalCode.${country.postalCodeType}`)}
           autoCapitalize="characters"
           autoComplete="postal-code"
-          keyboardType={hasLettersInPostalCode ? 'default' : 'numbers-and-punctuation'}
+          keyboardType={hasLettersInPostalCode ? 'default' : DIGIT_CODE_KEYBOARD}
           onSubmitEditing={() => phoneRef.current?.focus()}
         />
       )}

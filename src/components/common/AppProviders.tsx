@@ -27,8 +27,7 @@ export function AppProviders({ services, store, children }: AppProvidersProps) {
           <StoreProvider store={store}>
             <PreferredThemeProvider>
               <FeedbackProvider>
-                {children}
-                <FeedbackLayer />
+                <FeedbackLayer>{children}</FeedbackLayer>
               </FeedbackProvider>
             </PreferredThemeProvider>
           </StoreProvider>

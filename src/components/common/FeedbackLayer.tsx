@@ -1,38 +1,52 @@
-import { useContext, useEffect, useId } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useContext, useEffect, useId, type PropsWithChildren } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { useFeedback } from '@/hooks/useFeedback';
-import { t } from '@/i18n';
 
 import { FeedbackStateContext } from './FeedbackProvider';
-import { ModalFrame } from './ModalFrame';
-import { RetryView } from './RetryView';
+import { RetryOverlay } from './RetryOverlay';
 import { Toast } from './Toast';
 
+interface FeedbackLayerProps extends PropsWithChildren {
+  /** False while the window that holds this layer is closing. */
+  isEnabled?: boolean;
+}
+
 /**
- * Draws the toast and the Retry prompt. The app has one layer and each open sheet another, because
- * a sheet is a native window that covers the app's.
+ * Draws the toast and the Retry prompt over `children`. The app has one layer and each open sheet
+ * another, because a sheet is a native window that covers the app's.
  */
-export function FeedbackLayer() {
+export function FeedbackLayer({ isEnabled = true, children }: FeedbackLayerProps) {
   const layerId = useId();
   const { registerLayer } = useFeedback();
-  const { toast, retryPrompt, topLayerId } = useContext(FeedbackStateContext);
+  const { topLayerId, ...feedback } = useContext(FeedbackStateContext);
+  const { toast, retryPrompt }: Partial<typeof feedback> = layerId === topLayerId ? feedback : {};
 
-  useEffect(() => registerLayer(layerId), [registerLayer, layerId]);
+  useEffect(() => {
+    if (isEnabled) return registerLayer(layerId);
+  }, [isEnabled, registerLayer, layerId]);
 
-  if (layerId !== topLayerId) return null;
   return (
-    <View style={styles.layer}>
-      {toast && <Toast toast={toast} />}
-      {retryPrompt && (
-        <ModalFrame visible label={t('common.retry')} onClose={retryPrompt.onBack}>
-          <RetryView {...retryPrompt} />
-        </ModalFrame>
-      )}
-    </View>
+    <>
+      <View
+        // Flattening this view would move the native screens to another parent with each prompt.
+        collapsable={false}
+        // Only iOS hides the siblings of an `aria-modal` view from the screen reader.
+        importantForAccessibility={retryPrompt ? 'no-hide-descendants' : 'auto'}
+        style={styles.content}
+      >
+        {children}
+      </View>
+      <KeyboardAvoidingView behavior="padding" style={styles.toastLayer}>
+        <View style={styles.toastArea}>{toast && <Toast toast={toast} />}</View>
+      </KeyboardAvoidingView>
+      {retryPrompt && <RetryOverlay prompt={retryPrompt} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  content: { flex: 1 },
+  toastLayer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  toastArea: { flex: 1, pointerEvents: 'box-none' },
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -5,6 +6,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenInsetsContext } from '@/hooks/useScreenInsets';
+
+import { FeedbackLayer } from './FeedbackLayer';
 
 interface ModalFrameProps extends PropsWithChildren {
   visible: boolean;
@@ -14,22 +17,26 @@ interface ModalFrameProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-/** A transparent edge-to-edge window above the app, with its own gesture root and insets. */
+/** A transparent edge-to-edge window above the app, with its own gesture root, insets and toasts. */
 export function ModalFrame({ visible, label, onClose, children }: ModalFrameProps) {
   const safeAreaInsets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  // The window would otherwise cover a screen opened by a push, a link or an expired session.
+  const isShown = useIsFocused() && visible;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      visible={visible}
+      visible={isShown}
       aria-label={label}
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.root} onAccessibilityEscape={onClose}>
-        <ScreenInsetsContext value={safeAreaInsets}>{children}</ScreenInsetsContext>
+        <ScreenInsetsContext value={safeAreaInsets}>
+          <FeedbackLayer isEnabled={isShown}>{children}</FeedbackLayer>
+        </ScreenInsetsContext>
       </GestureHandlerRootView>
     </Modal>
   );

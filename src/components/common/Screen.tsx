@@ -1,18 +1,12 @@
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { KeyboardAvoidingView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenInsetsContext, useScreenInsets } from '@/hooks/useScreenInsets';
-import { createStyles, spacing, useTheme } from '@/theme';
+import { createStyles, spacing } from '@/theme';
 
 import { BottomBar } from './BottomBar';
+import { FormScrollView } from './FormScrollView';
 
 interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
@@ -21,8 +15,6 @@ interface ScreenProps extends PropsWithChildren {
   scrollable?: boolean;
   /** Gives scrollable content the page padding and a gap between its children. */
   padded?: boolean;
-  refreshing?: boolean;
-  onRefresh?: () => void;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
@@ -31,13 +23,10 @@ export function Screen({
   bottomBar,
   scrollable = true,
   padded = true,
-  refreshing = false,
-  onRefresh,
   contentStyle,
   children,
 }: ScreenProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const insets = useScreenInsets();
   const safeAreaInsets = useSafeAreaInsets();
   const contentBottomInset = bottomBar ? 0 : insets.bottom;
@@ -47,17 +36,7 @@ export function Screen({
   );
 
   const content = scrollable ? (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      refreshControl={
-        onRefresh && (
-          <RefreshControl
-            refreshing={refreshing}
-            onRefresh={onRefresh}
-            tintColor={colors.foregroundMuted}
-          />
-        )
-      }
+    <FormScrollView
       contentContainerStyle={[
         styles.scrollContent,
         padded && styles.paddedContent,
@@ -66,7 +45,7 @@ export function Screen({
       ]}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   ) : (
     <View style={[styles.fixedContent, contentStyle]}>{children}</View>
   );

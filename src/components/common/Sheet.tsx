@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
@@ -16,7 +16,7 @@ import { createStyles, durationsMs, radii, spacing } from '@/theme';
 
 import { Backdrop } from './Backdrop';
 import { BottomBar } from './BottomBar';
-import { FeedbackLayer } from './FeedbackLayer';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { ModalFrame } from './ModalFrame';
 import { Text } from './Text';
@@ -40,7 +40,6 @@ export function Sheet(props: SheetProps) {
     <ModalFrame visible={props.visible} label={props.title} onClose={props.onClose}>
       <Backdrop onPress={props.onClose} />
       <SheetPanel {...props} />
-      {props.visible && <FeedbackLayer />}
     </ModalFrame>
   );
 }
@@ -66,6 +65,8 @@ function SheetPanel({ title, onClose, footer, scrollable = true, children }: She
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, whose inset the panel already includes.
+      keyboardVerticalOffset={-insets.bottom}
       style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
     >
       <Animated.View style={[styles.panel, slideStyle]}>
@@ -81,9 +82,7 @@ function SheetPanel({ title, onClose, footer, scrollable = true, children }: She
           </View>
         </GestureDetector>
         {scrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
         ) : (
           children
         )}

@@ -18,7 +18,8 @@ export function SwitchRow({ value, onValueChange, disabled, ...rowProps }: Switc
       {...rowProps}
       right={
         <Switch
-          aria-label={rowProps.title}
+          // React Native 0.86 does not translate `aria-label` for a Switch.
+          accessibilityLabel={rowProps.title}
           value={value}
           disabled={disabled}
           onValueChange={onValueChange}

@@ -76,6 +76,7 @@ function ViewerContent(props: ImageViewerProps) {
         <View collapsable={false} onLayout={zoom.measureFrame} style={styles.frame}>
           <Animated.View style={[styles.fill, zoom.zoomStyle]}>
             <Image
+              accessible
               accessibilityLabel={alt}
               source={url}
               contentFit="contain"

@@ -22,6 +22,7 @@ export function AttachmentTile({ attachment, number, onRemove }: AttachmentTileP
   return (
     <View style={styles.tile}>
       <Image
+        accessible
         accessibilityLabel={label}
         source={attachment.photo.uri}
         style={[styles.image, attachment.refusalReason !== undefined && styles.refusedImage]}
