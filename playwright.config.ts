@@ -55,7 +55,7 @@ export default defineConfig({
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots/runner',
-      use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+      use: { contextOptions: { reducedMotion: 'reduce' } },
     },
   ],
 });

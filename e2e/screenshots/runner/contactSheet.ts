@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { getScreenshotPath, OUTPUT_DIRECTORY, type CaptureSet } from './selection';
 
-const COLUMN_COUNT = 5;
+const COLUMN_COUNT = 6;
 
 function listStateNames({ topic, theme, width }: CaptureSet): string[] {
   const topicDirectory = path.join(OUTPUT_DIRECTORY, topic);
