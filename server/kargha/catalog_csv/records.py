@@ -11,7 +11,7 @@ from urllib.parse import unquote
 from kargha.catalog import rugs
 from kargha.catalog.categories import MAX_CATEGORY_NAME_LENGTH
 from kargha.catalog.enums import Material, Shape
-from kargha.catalog.sizes import InvalidSizeError, RugSize, find_named_shape, parse_size
+from kargha.catalog.size_parsing import InvalidSizeError, RugSize, find_named_shape, parse_size
 from kargha.catalog_csv.cells import (
     InvalidCellError,
     convert_html_to_text,
@@ -34,6 +34,7 @@ MAX_IMAGE_POSITION = 250
 _LIST_SEPARATOR = re.compile(r"[,;\n]")
 _STYLE_TAG = re.compile(r"(?:style|category)\s*[:_]\s*(.+)", re.IGNORECASE)
 _MATERIAL_WORD = re.compile(rf"(?<![a-z])({'|'.join(Material)})(?![a-z])")
+_IMITATION_MATERIAL = re.compile(rf"\b(?:faux|art|artificial|bamboo)[ _-](?:{'|'.join(Material)})")
 _SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
 
 
@@ -109,7 +110,6 @@ def _read_product_fields(slug: str, row: Row) -> ProductRecord:
     cells = row.cells
     tags = _split_list(cells.get(Column.TAGS, "")) + _split_list(cells.get(Column.TYPE, ""))
     style_tags = [match[1] for tag in tags if (match := _STYLE_TAG.fullmatch(tag))]
-    material_text = cells.get(Column.MATERIAL) or " ".join(tags)
     description = convert_html_to_text(cells.get(Column.DESCRIPTION, ""))
     return ProductRecord(
         row_number=row.number,
@@ -124,7 +124,7 @@ def _read_product_fields(slug: str, row: Row) -> ProductRecord:
             row, Column.KNOT_DENSITY, "knot density", 1, rugs.MAX_KNOTS_PER_SQ_IN
         ),
         shape=_read_shape(cells.get(Column.SHAPE), tags),
-        materials=list(map(Material, dict.fromkeys(_MATERIAL_WORD.findall(material_text.lower())))),
+        materials=_read_materials(cells.get(Column.MATERIAL) or ", ".join(tags)),
         category_names=[
             validate_length(name, "category name", MAX_CATEGORY_NAME_LENGTH)
             for name in _split_list(cells.get(Column.STYLE, "")) or style_tags
@@ -168,6 +168,11 @@ def _read_size(row: Row) -> RugSize | None:
 
 # A catalog repeats a few dozen sizes.
 _parse_repeated_size = lru_cache(maxsize=1024)(parse_size)
+
+
+def _read_materials(text: str) -> list[Material]:
+    words = _MATERIAL_WORD.findall(_IMITATION_MATERIAL.sub("", text.lower()))
+    return [Material(word) for word in dict.fromkeys(words)]
 
 
 def _read_shape(text: str | None, tags: list[str]) -> Shape | None:

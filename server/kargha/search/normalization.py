@@ -21,6 +21,7 @@ _SPELLED_NUMBER = re.compile(
 )
 _HALF = re.compile(r"(?<=\d)(?: ?\u00bd|[ -]1/2\b)")
 _WORD_BESIDE_DIGIT = re.compile(r"(?<!\w)[a-z]{3,}(?=\d)|(?<=\d)[a-z]{3,}(?!\w)")
+_WORD_BEFORE_RUG = re.compile(r"\b[a-z]{3,}(?=(?:rug|carpet)s?\b)")
 _PRICE_WORDS = frozenset({"below", "over", "than", "max"})
 _SIZE_WITHOUT_SEPARATOR = re.compile(
     r"(?<![\w$.,/'-])(?<!x )([2-9]|1[02])[ /]([3-9]|1[02-5])"
@@ -38,6 +39,7 @@ def normalize_query(query: str) -> str:
     text = _HALF.sub(".5", query).replace("\u00b4", "'")
     text = clean_text(unicodedata.normalize("NFKC", text))
     text = _SPELLED_NUMBER.sub(_replace_spelled_number, text)
+    text = _WORD_BEFORE_RUG.sub(_separate_known_word, text)
     text = clean_text(_WORD_BESIDE_DIGIT.sub(_separate_known_word, text))
     return _SIZE_WITHOUT_SEPARATOR.sub(_insert_size_separator, text)
 
@@ -56,7 +58,7 @@ def _replace_spelled_number(match: re.Match[str]) -> str:
 
 
 def _separate_known_word(match: re.Match[str]) -> str:
-    """Split "rug8x10" and "under500", but not a SKU such as "mnc243"."""
+    """Split "juterug", "rug8x10" and "under500", but not a SKU such as "mnc243"."""
     word = match[0]
     return f" {word} " if word in KNOWN_WORDS or word in _PRICE_WORDS else word
 

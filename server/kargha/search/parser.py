@@ -1,20 +1,21 @@
 """Turns a shopper's query into terms. Pure: it reads no catalog data."""
 
 import re
-from collections.abc import Iterable, Iterator
-from dataclasses import dataclass, replace
+from collections.abc import Iterable
+from dataclasses import replace
 
 from kargha.catalog.enums import Shape
-from kargha.catalog.sizes import SizeMatch, find_size
+from kargha.catalog.size_parsing import SizeMatch, find_size
+from kargha.catalog.sizes import EQUAL_SIDED_SHAPES
 from kargha.search.normalization import normalize_query
+from kargha.search.phrases import FURNITURE_CLAUSE, WORD, Phrase, read_phrases, read_word
 from kargha.search.prices import find_price
 from kargha.search.spelling import correct_spelling
 from kargha.search.terms import Correction, ParsedQuery, Span, Term, TermKind
-from kargha.search.vocabulary import MAX_PHRASE_WORD_COUNT, Meaning, get_meanings, grammar
+from kargha.search.vocabulary import grammar
 
 MAX_RANKING_WORD_COUNT = 8
 
-_WORD = re.compile(r"[^\W_]+(?:['\u2019][st]\b)?")
 _PRODUCT_CODE = re.compile(r"\b[a-z]+-?\d{3}[\w-]*")
 _NON_SIZE_NUMBER = re.compile(
     r"\b(?:(?:set|pack) of|seats|for) \d+(?![\w'\u2019.]| ?(?:x|by|ft|foot|feet|cm|m|round)\b)"
@@ -30,17 +31,8 @@ _NEGATABLE_KINDS = (
     TermKind.SIZE_BAND,
 )
 _DESCRIPTIVE_KINDS = (TermKind.COLOR, TermKind.CATEGORY, TermKind.NEED, TermKind.KEYWORD)
-_EQUAL_SIDED_SHAPES = {Shape.ROUND, Shape.SQUARE}
 # Stricter than catalog.sizes.infer_shape: a shopper who types 2x5 may accept a small rectangle.
 _MIN_IMPLIED_RUNNER_ASPECT_RATIO = 3
-
-
-@dataclass(frozen=True)
-class _Phrase:
-    text: str
-    span: Span
-    meanings: list[Meaning]
-    is_negated: bool = False
 
 
 def parse_query(query: str) -> ParsedQuery:
@@ -53,7 +45,7 @@ def parse_query(query: str) -> ParsedQuery:
     size_terms = [Term(TermKind.SIZE, "", (size.span,))] if size else []
     remaining_text = _mask_spans(text_without_price, [size.span] if size else ())
 
-    phrases = list(_apply_negations(_read_phrases(remaining_text)))
+    phrases = read_phrases(remaining_text)
     word_terms = _merge_terms(term for phrase in phrases for term in _create_terms(phrase))
     if size:
         word_terms = _reconcile_with_size(word_terms, size)
@@ -72,7 +64,7 @@ def parse_query(query: str) -> ParsedQuery:
 def parse_as_keywords(text: str) -> ParsedQuery:
     """Read cleaned `text` literally, as for a rug's name: "Ivory Garden" asks for no color."""
     terms = _merge_terms(
-        Term(TermKind.KEYWORD, _read_word(match), (match.span(),)) for match in _WORD.finditer(text)
+        Term(TermKind.KEYWORD, read_word(match), (match.span(),)) for match in WORD.finditer(text)
     )
     ranking_words = tuple(term.value for term in terms[:MAX_RANKING_WORD_COUNT])
     return ParsedQuery(text, tuple(terms), ranking_words=ranking_words)
@@ -85,9 +77,9 @@ def remove_term(parsed_query: ParsedQuery, term: Term) -> str:
         if word != "\0":
             words.append(word)
             continue
-        while words and (words[-1] in grammar.CONNECTIVE_WORDS or not _WORD.search(words[-1])):
+        while words and (words[-1] in grammar.CONNECTIVE_WORDS or not WORD.search(words[-1])):
             words.pop()
-    while words and (words[0] in grammar.CONNECTIVE_WORDS or not _WORD.search(words[0])):
+    while words and (words[0] in grammar.CONNECTIVE_WORDS or not WORD.search(words[0])):
         words.pop(0)
     remaining_query = " ".join(words).strip("/,&-")
     return remaining_query if set(words) - grammar.STOP_WORDS else ""
@@ -101,16 +93,18 @@ def _mask_spans(text: str, spans: Iterable[Span]) -> str:
 
 
 def _find_requested_size(text: str) -> SizeMatch | None:
-    ignored_matches = [*_PRODUCT_CODE.finditer(text), *_NON_SIZE_NUMBER.finditer(text)]
-    text = _mask_spans(text, (match.span() for match in ignored_matches))
+    patterns = (_PRODUCT_CODE, _NON_SIZE_NUMBER, FURNITURE_CLAUSE)
+    text = _mask_spans(
+        text, [match.span() for pattern in patterns for match in pattern.finditer(text)]
+    )
     shapes = {
         value
-        for phrase in _apply_negations(_read_phrases(text))
+        for phrase in read_phrases(text)
         for kind, value in phrase.meanings
         if kind == TermKind.SHAPE and not phrase.is_negated
     }
     size = find_size(text) or find_size(text, is_unit_optional=bool(shapes))
-    if size and size.width_cm is None and shapes and shapes <= _EQUAL_SIDED_SHAPES:
+    if size and size.width_cm is None and shapes and shapes <= EQUAL_SIDED_SHAPES:
         return replace(size, width_cm=size.length_cm)
     return size
 
@@ -127,45 +121,7 @@ def _reconcile_with_size(terms: list[Term], size: SizeMatch) -> list[Term]:
     return terms
 
 
-def _read_word(match: re.Match[str]) -> str:
-    word = re.sub("['\u2019]", "", match[0])
-    return grammar.WORD_ALIASES.get(word, word)
-
-
-def _read_phrases(text: str) -> Iterator[_Phrase]:
-    """Split `text` into the longest vocabulary phrases and single other words."""
-    matches = list(_WORD.finditer(text))
-    words = [correct_spelling(_read_word(match)) for match in matches]
-    start = 0
-    while start < len(words):
-        end = min(start + MAX_PHRASE_WORD_COUNT, len(words))
-        while end > start + 1 and not get_meanings(" ".join(words[start:end])):
-            end -= 1
-        phrase = " ".join(words[start:end])
-        yield _Phrase(
-            phrase, (matches[start].start(), matches[end - 1].end()), get_meanings(phrase)
-        )
-        start = end
-
-
-def _apply_negations(phrases: Iterable[_Phrase]) -> Iterator[_Phrase]:
-    """Mark the phrases that a negation governs, and extend their spans over the negation."""
-    negation_start: int | None = None
-    is_previous_negated = False
-    for phrase in phrases:
-        if phrase.text in grammar.NEGATION_WORDS:
-            negation_start = phrase.span[0] if negation_start is None else negation_start
-        elif is_previous_negated and phrase.text in grammar.ALTERNATIVE_WORDS:
-            negation_start = phrase.span[0]
-        elif negation_start is None:
-            is_previous_negated = False
-            yield phrase
-        elif phrase.text not in grammar.FILLER_WORDS:
-            yield replace(phrase, span=(negation_start, phrase.span[1]), is_negated=True)
-            negation_start, is_previous_negated = None, True
-
-
-def _create_terms(phrase: _Phrase) -> list[Term]:
+def _create_terms(phrase: Phrase) -> list[Term]:
     meanings = phrase.meanings
     is_keyword = len(phrase.text) > 1 and phrase.text not in grammar.STOP_WORDS
     if not meanings and is_keyword:
@@ -189,7 +145,7 @@ def _merge_terms(terms: Iterable[Term]) -> list[Term]:
     ]
 
 
-def _list_ranking_words(phrases: list[_Phrase]) -> tuple[str, ...]:
+def _list_ranking_words(phrases: list[Phrase]) -> tuple[str, ...]:
     words = [
         word
         for phrase in phrases
@@ -204,6 +160,6 @@ def _list_ranking_words(phrases: list[_Phrase]) -> tuple[str, ...]:
 
 
 def _list_corrections(text: str) -> tuple[Correction, ...]:
-    words = dict.fromkeys(_read_word(match) for match in _WORD.finditer(text))
+    words = dict.fromkeys(read_word(match) for match in WORD.finditer(text))
     corrections = (Correction(word, correct_spelling(word)) for word in words)
     return tuple(item for item in corrections if item.corrected != item.original)

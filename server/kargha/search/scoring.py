@@ -5,7 +5,7 @@ from collections.abc import Collection, Iterable
 from dataclasses import dataclass
 from decimal import Decimal, InvalidOperation
 
-from kargha.catalog.sizes import find_size
+from kargha.catalog.size_parsing import find_size
 from kargha.search.parser import parse_query
 from kargha.search.terms import TermKind
 

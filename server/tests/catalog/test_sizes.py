@@ -3,13 +3,11 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from kargha.catalog.enums import Shape, SizeBand
+from kargha.catalog.size_parsing import InvalidSizeError, RugSize, parse_size
 from kargha.catalog.sizes import (
-    InvalidSizeError,
-    RugSize,
     format_size_cm,
     format_size_feet,
     get_size_band,
-    parse_size,
 )
 
 
@@ -72,7 +70,8 @@ def test_parse_size_infers_shape(text, shape):
 
 
 @pytest.mark.parametrize(
-    "text", ["", "Large", "Default Title", "8 ft", "0x0", "5x7 cm", "90 x 120 m", "5x7 round"]
+    "text",
+    ["", "Large", "Default Title", "8 ft", "0x0", "5x7 cm", "90 x 120 m", "5x7 round", "5x7 oval"],
 )
 def test_parse_size_rejects_incomplete_or_implausible_size(text):
     with pytest.raises(InvalidSizeError, match="size"):

@@ -6,6 +6,7 @@ from kargha.search.terms import TermKind
 from kargha.search.vocabulary import attributes
 from kargha.search.vocabulary.colors import COLOR_PHRASES
 from kargha.search.vocabulary.grammar import NEGATION_WORDS, STOP_WORDS
+from kargha.search.vocabulary.literals import LITERAL_PHRASES
 from kargha.search.vocabulary.styles import STYLE_PHRASES
 
 Meaning = tuple[TermKind, str]
@@ -25,7 +26,7 @@ def _list_phrase_groups() -> Iterator[tuple[Meaning, str]]:
             yield (kind, str(value)), phrases
     yield (TermKind.LOW_PRICE, ""), attributes.LOW_PRICE_PHRASES
     yield (TermKind.IN_STOCK, ""), attributes.IN_STOCK_PHRASES
-    for phrase in attributes.LITERAL_PHRASES.split(","):
+    for phrase in LITERAL_PHRASES.split(","):
         yield (TermKind.KEYWORD, phrase.strip()), phrase
 
 

@@ -14,7 +14,7 @@ SHAPE_PHRASES = {
     Shape.RECTANGLE: "rectangle, rectangular, oblong",
     Shape.ROUND: "round, circle, circular, diameter, redonda, redondo",
     Shape.RUNNER: "runner, long narrow, long and narrow, long thin, long skinny",
-    Shape.SQUARE: "square",
+    Shape.SQUARE: "square, cuadrada",
 }
 
 SIZE_BAND_PHRASES = {
@@ -72,15 +72,4 @@ LOW_PRICE_PHRASES = """
 IN_STOCK_PHRASES = """
     in stock, instock, ready to ship, quick ship, fast shipping, fast delivery, ships fast,
     ships now, available now, next day, asap
-"""
-
-# Phrases that contain a vocabulary word without its meaning. They stay keywords.
-LITERAL_PHRASES = """
-    faux silk, art silk, artificial silk, bamboo silk, cactus silk, silk road, faux wool, faux jute,
-    steel wool, half round, half circle, semi circle, semi circular, year round, all round,
-    square feet, square foot, square ft, square inch, square meter, square metre, blade runner,
-    road runner, black friday, black panther, black bear, black light, red sox, white sox,
-    green bay, pink floyd, pink panther, golden retriever, golden state, ice cream, coral reef,
-    coral fleece, coral velvet, multi purpose, multi use, multi pack, wine bottle, wine glass,
-    medium pile
 """

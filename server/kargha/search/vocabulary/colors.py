@@ -7,7 +7,8 @@ COLOR_PHRASES = {
         blue, bluish, blueish, blu, navy, indigo, cobalt, denim, azure, sapphire, cerulean,
         periwinkle, cornflower, ultramarine, chambray, lapis, delft, wedgwood, azul, sky blue,
         baby blue, royal blue, powder blue, steel blue, slate blue, ice blue, ocean blue, sea blue,
-        midnight blue, french blue, prussian blue, smoke blue, navyblue, lightblue, darkblue
+        midnight blue, french blue, prussian blue, smoke blue, navyblue, lightblue, darkblue,
+        skyblue, lavender blue
     """,
     ColorFamily.TEAL: """
         teal, turquoise, aqua, aquamarine, cyan, seafoam, sea foam, verdigris, petrol, duck egg,
@@ -18,7 +19,8 @@ COLOR_PHRASES = {
     ColorFamily.GREEN: """
         green, greenish, grn, sage, olive, emerald, mint, moss, lime, jade, chartreuse, celadon,
         pistachio, viridian, malachite, verde, forest green, hunter green, kelly green, army green,
-        bottle green, apple green, sea green, grass green, pine green, avocado green, khaki green
+        bottle green, apple green, sea green, grass green, pine green, avocado green, khaki green,
+        darkgreen, lightgreen
     """,
     ColorFamily.RED: """
         red, reddish, burgundy, maroon, crimson, scarlet, ruby, wine, merlot, bordeaux, claret,
@@ -28,26 +30,26 @@ COLOR_PHRASES = {
     ColorFamily.ORANGE: """
         orange, orangey, rust, rusty, terracotta, terra cotta, terracota, tangerine, copper, amber,
         apricot, persimmon, paprika, sienna, naranja, burnt orange, burnt sienna, pumpkin color,
-        clay color
+        clay color, coral orange, peach orange
     """,
     ColorFamily.YELLOW: """
         yellow, yellowish, gold, golden, mustard, ochre, ocher, saffron, goldenrod, canary, citron,
-        marigold, turmeric, maize, amarillo, dorado, lemon yellow, butter yellow, honey color,
-        lemon color
+        marigold, turmeric, maize, amarillo, amarilla, dorado, dorada, lemon yellow,
+        butter yellow, honey color, lemon color
     """,
     ColorFamily.PINK: """
         pink, pinkish, blush, fuchsia, fuschia, fushia, magenta, coral, salmon, peach, cerise,
         hot pink, baby pink, rose pink, dusty rose, dusky rose, old rose, rose gold, rose color,
-        bubblegum, raspberry
+        bubblegum, raspberry, rosada, rosado
     """,
     ColorFamily.PURPLE: """
         purple, purplish, violet, lavender, lilac, plum, mauve, eggplant, aubergine, amethyst,
-        mulberry, morado, grape color, orchid color
+        mulberry, morado, morada, grape color, orchid color
     """,
     ColorFamily.BROWN: """
         brown, brownish, brn, chocolate, mocha, espresso, chestnut, walnut, mahogany, cocoa,
         caramel, cognac, bronze, umber, sepia, toffee, cinnamon, russet, tobacco, marron,
-        coffee brown, coffee color
+        coffee brown, coffee color, rust brown, golden brown, camel brown, copper brown
     """,
     ColorFamily.BEIGE: """
         beige, tan, taupe, khaki, camel, sand, oatmeal, ecru, champagne, greige, fawn, flax, buff,
@@ -55,14 +57,16 @@ COLOR_PHRASES = {
     """,
     ColorFamily.WHITE: """
         white, whitish, wht, ivory, cream, creme, creamy, off white, offwhite, eggshell, alabaster,
-        vanilla, blanco, blanca, snow white, pearl white, bone color
+        vanilla, blanco, blanca, snow white, pearl white, bone color, bone white, b w
     """,
     ColorFamily.GREY: """
         grey, gray, greyish, grayish, gry, silver, silvery, charcoal, slate, pewter, graphite,
         gunmetal, anthracite, platinum, gris, ash grey, ash gray, dove grey, dove gray, steel grey,
-        steel gray, smoke grey, smoke gray, stone grey, stone gray
+        steel gray, smoke grey, smoke gray, stone grey, stone gray, lightgrey,
+        lightgray, darkgrey, darkgray
     """,
-    ColorFamily.BLACK: "black, blk, ebony, onyx, noir, obsidian, jet black, negra",
+    # "b w" is also listed under white: it is how "b&w" splits into words.
+    ColorFamily.BLACK: "black, blk, ebony, onyx, noir, obsidian, jet black, negra, b w",
     ColorFamily.MULTI: """
         multi, multicolor, multicolored, multicolour, multicoloured, multi color, colorful,
         colourful, rainbow, many color, mixed color, bright color

@@ -19,7 +19,8 @@ STYLE_PHRASES = {
     "geometric": """
         geometric, geometrical, geometry, geo, chevron, zigzag, zig zag, herringbone, stripe,
         striped, stripy, checkered, chequered, checked, checker, checkerboard, plaid, gingham,
-        diamond, hexagon, honeycomb, triangle, greek key, art deco, bauhaus, trellis, lattice
+        diamond, hexagon, honeycomb, triangle, greek key, art deco, bauhaus, trellis, lattice,
+        circles, squares
     """,
     "tribal": """
         tribal, boho, bohemian, ethnic, nomadic, kilim, kelim, kazak, gabbeh, baluch, qashqai,
