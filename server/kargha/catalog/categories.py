@@ -61,7 +61,7 @@ def delete_category(category: Category) -> None:
     )
     if rug_count:
         raise ConflictError(
-            f"Move the {rug_count} rugs in {category.name} to another category first."
+            f"{category.name} still has rugs ({rug_count}). Move them to another category first."
         )
     remaining_ids = func.array_remove(Category.related_category_ids, category.id)
     db.session.execute(update(Category).values(related_category_ids=remaining_ids))

@@ -108,7 +108,9 @@ class RugVariant(Base):
 
     __tablename__ = "rug_variants"
     __table_args__ = (
-        UniqueConstraint("rug_id", "width_cm", "length_cm"),
+        # Deferred, so that one save can swap the sizes or SKUs of two variants.
+        UniqueConstraint("rug_id", "width_cm", "length_cm", deferrable=True, initially="DEFERRED"),
+        UniqueConstraint("sku", deferrable=True, initially="DEFERRED"),
         CheckConstraint("width_cm > 0 AND length_cm >= width_cm", name="valid_size"),
         CheckConstraint("price_cents > 0", name="positive_price"),
         CheckConstraint("stock >= 0", name="non_negative_stock"),
@@ -117,7 +119,7 @@ class RugVariant(Base):
 
     id: Mapped[PrimaryKey]
     rug_id: Mapped[int] = mapped_column(BigInteger, ForeignKey("rugs.id", ondelete="CASCADE"))
-    sku: Mapped[str] = mapped_column(unique=True)
+    sku: Mapped[str]
     width_cm: Mapped[int]
     length_cm: Mapped[int]
     price_cents: Mapped[int]

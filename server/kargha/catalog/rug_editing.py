@@ -1,5 +1,6 @@
 """Applying a staff member's edit of one rug and its sizes. Nothing here commits."""
 
+from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import TypeVar
@@ -59,12 +60,12 @@ class StaleStockError(ConflictError):
 def update_rug(rug: Rug, fields: RugFields, variant_edits: Sequence[VariantFields]) -> None:
     """Also creates the rug when it is new. The slug never changes, so shared links keep working."""
     with db.session.no_autoflush:
-        _validate_variants_are_distinct(rug, variant_edits)
         lock_variants(variant.id for variant in rug.variants)
         rug.slug = rug.slug or find_unused_slug(fields.name)
         _apply_rug_fields(rug, fields)
         for edit in variant_edits:
             _apply_variant_edit(rug, edit)
+        _validate_variants_are_distinct(rug)
         refresh_variant_summary(rug)
         if rug.active:
             # Refuses an edit that removes something which a rug for sale must have.
@@ -130,12 +131,13 @@ def _apply_stock_edit(locked_variant: RugVariant, edit: VariantFields) -> None:
     locked_variant.stock = edit.stock
 
 
-def _validate_variants_are_distinct(rug: Rug, edits: Sequence[VariantFields]) -> None:
-    if len({(edit.width_cm, edit.length_cm) for edit in edits}) < len(edits):
-        raise ConflictError("Two rows have the same size.")
-    skus = [edit.sku for edit in edits]
-    if len(set(skus)) < len(skus):
-        raise ConflictError("Two rows have the same SKU.")
+def _validate_variants_are_distinct(rug: Rug) -> None:
+    """Also covers variants that were added after the form was loaded."""
+    sizes = Counter(f"{variant.width_cm} × {variant.length_cm} cm" for variant in rug.variants)
+    skus = Counter(variant.sku for variant in rug.variants)
+    for label, counts in (("size", sizes), ("SKU", skus)):
+        if repeated_values := [value for value, count in counts.items() if count > 1]:
+            raise ConflictError(f"Two rows have the same {label}: {repeated_values[0]}.")
     other_variant = db.session.scalar(
         select(RugVariant).where(
             RugVariant.sku.in_(skus), RugVariant.rug_id.is_distinct_from(rug.id)

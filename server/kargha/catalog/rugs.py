@@ -6,9 +6,11 @@ from PIL import Image
 from slugify import slugify
 from sqlalchemy import select
 
+from kargha.catalog.enums import Shape
 from kargha.catalog.images import analyze_rug_image, crop_texture
 from kargha.catalog.models import Rug
-from kargha.catalog.sizes import compute_size_band_mask
+from kargha.catalog.size_parsing import RugSize
+from kargha.catalog.sizes import EQUAL_SIDED_SHAPES, compute_size_band_mask
 from kargha.core.database import db, get_current_time
 from kargha.core.errors import ConflictError, InvalidInputError
 from kargha.media.store import get_media_store
@@ -50,6 +52,15 @@ def refresh_variant_summary(rug: Rug) -> None:
     )
     if not variants:
         rug.active = False
+
+
+def find_shape_problem(shape: Shape, size: RugSize) -> str | None:
+    """Why a rug of `shape` cannot have `size`, in words for staff."""
+    if shape in EQUAL_SIDED_SHAPES and size.width_cm != size.length_cm:
+        return f"A {shape} rug needs equal sides, not {size.width_cm} × {size.length_cm} cm."
+    if size.shape is Shape.ROUND and shape is not Shape.ROUND:
+        return f"The size is round, but the rug is a {shape}."
+    return None
 
 
 def list_missing_requirements(rug: Rug) -> list[str]:

@@ -1,7 +1,13 @@
 from typing import Literal
 
+from pydantic import Field
+
 from kargha.catalog.enums import ColorFamily, Material, Shape
-from kargha.core.schemas import Id, Schema
+from kargha.core.schemas import Id, RequestSchema, Schema
+
+
+class RugPath(RequestSchema):
+    rug_id: str = Field(max_length=200, description="The rug's id or slug.")
 
 
 class RugCard(Schema):

@@ -4,7 +4,6 @@ from kargha.core.database import Base
 from kargha.core.money import format_dollars
 
 FIELD_LABELS = {
-    "active": "for sale",
     "knots_per_sq_in": "knot density",
     "price_cents": "price",
     "should_publish": "status",

@@ -12,12 +12,14 @@ from kargha.catalog.categories import list_all_categories
 from kargha.catalog.enums import Shape
 from kargha.catalog.models import Category, Rug, RugVariant
 from kargha.catalog.rugs import (
+    find_shape_problem,
     list_missing_requirements,
     publish_rug,
     refresh_variant_summary,
     set_body_box,
 )
 from kargha.catalog.shop import get_shop_settings
+from kargha.catalog.size_parsing import RugSize
 from kargha.catalog_csv.cells import InvalidCellError, convert_html_to_text, convert_text_to_html
 from kargha.catalog_csv.changes import apply_values
 from kargha.catalog_csv.models import ImportedRug
@@ -28,7 +30,7 @@ from kargha.catalog_csv.variants import VariantImporter
 from kargha.core.database import db
 
 BATCH_SIZE = 500
-# The key of the advisory lock that makes imports take turns.
+# The key of the advisory lock that serializes imports.
 IMPORT_LOCK_KEY = 0x4B_43_53_56
 
 
@@ -109,6 +111,11 @@ class _ProductImporter:
     def _update_rug(
         self, product: ProductRecord, rug: Rug, imported_rug: ImportedRug | None
     ) -> None:
+        if problem := _find_shape_change_problem(rug, product.shape):
+            self._add_entry(
+                Outcome.REFUSED, product, rug.name, f"{problem} Change its sizes first."
+            )
+            return
         changes = apply_values(rug, {"shape": product.shape})
         if changes and rug.image_key and not self._options.is_dry_run:
             set_body_box(rug, rug.body_box)
@@ -173,7 +180,21 @@ class _ProductImporter:
 
 def _infer_shape(product: ProductRecord) -> Shape:
     shapes = Counter(variant.size.shape for variant in product.variants if variant.size)
+    if len(shapes) > 1:
+        # A rectangular rug can have square sizes, but not the reverse.
+        shapes[Shape.RECTANGLE] += shapes.pop(Shape.SQUARE, 0)
     return shapes.most_common(1)[0][0] if shapes else Shape.RECTANGLE
+
+
+def _find_shape_change_problem(rug: Rug, shape: Shape | None) -> str | None:
+    if shape is None or shape is rug.shape:
+        return None
+    problems = (
+        find_shape_problem(shape, RugSize(variant.width_cm, variant.length_cm, shape))
+        for variant in rug.variants
+        if variant.active
+    )
+    return next(filter(None, problems), None)
 
 
 def _apply_publication(

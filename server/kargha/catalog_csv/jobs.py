@@ -3,10 +3,11 @@
 import logging
 import os
 import shutil
+from datetime import timedelta
 from pathlib import Path
 from typing import IO
 
-from sqlalchemy import func, select, update
+from sqlalchemy import delete, func, select, update
 from sqlalchemy.exc import OperationalError
 
 from kargha.accounts.audit import record_audit_entry
@@ -14,13 +15,14 @@ from kargha.accounts.models import User
 from kargha.catalog_csv.importer import IMPORT_LOCK_KEY, ImportOptions, import_catalog
 from kargha.catalog_csv.models import RUNNING_STATUSES, CatalogImport, ImportStatus
 from kargha.catalog_csv.reader import UnreadableFileError, validate_file_size
-from kargha.core.database import db
+from kargha.core.database import db, get_current_time
 from kargha.core.task_queue import Queue, enqueue_task, enqueue_task_after_commit
 from kargha.media.store import get_media_store
 
 logger = logging.getLogger(__name__)
 
 RUN_TASK_NAME = "catalog_csv.run_import"
+IMPORT_RETENTION = timedelta(days=7)
 
 
 def start_import(
@@ -81,6 +83,20 @@ def enqueue_unfinished_imports() -> None:
     statement = select(CatalogImport.id).where(CatalogImport.status.in_(RUNNING_STATUSES))
     for job_id in db.session.scalars(statement):
         enqueue_task(RUN_TASK_NAME, job_id, queue=Queue.RENDERING)
+
+
+def delete_old_imports() -> None:
+    file_keys = db.session.scalars(
+        delete(CatalogImport)
+        .where(
+            CatalogImport.created_at < get_current_time() - IMPORT_RETENTION,
+            CatalogImport.status.not_in(RUNNING_STATUSES),
+        )
+        .returning(CatalogImport.file_key)
+    ).all()
+    db.session.commit()
+    for file_key in file_keys:
+        get_media_store().delete(file_key)
 
 
 def _run_job(job: CatalogImport) -> None:

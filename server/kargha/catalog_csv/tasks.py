@@ -11,3 +11,8 @@ def run_import(job_id: int) -> None:
 @shared_task(name="catalog_csv.enqueue_unfinished_imports")
 def enqueue_unfinished_imports() -> None:
     jobs.enqueue_unfinished_imports()
+
+
+@shared_task(name="catalog_csv.delete_old_imports")
+def delete_old_imports() -> None:
+    jobs.delete_old_imports()

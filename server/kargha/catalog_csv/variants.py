@@ -1,16 +1,14 @@
 """Applying one row of a product file to a rug's variants."""
 
-from kargha.catalog.enums import Shape
 from kargha.catalog.models import Rug, RugVariant
-from kargha.catalog.rugs import MAX_SKU_LENGTH
-from kargha.catalog.sizes import RugSize
+from kargha.catalog.rugs import MAX_SKU_LENGTH, find_shape_problem
 from kargha.catalog_csv.cells import InvalidCellError
 from kargha.catalog_csv.changes import apply_values
 from kargha.catalog_csv.records import VariantRecord
 
 
 class VariantImporter:
-    """Variants that the file does not list are left alone."""
+    """Variants that the file does not list are left alone, and withdrawn ones stay withdrawn."""
 
     def __init__(
         self, used_skus: set[str], default_lead_time_weeks: int, *, should_update_stock: bool
@@ -22,8 +20,8 @@ class VariantImporter:
 
     def apply_record(self, rug: Rug, record: VariantRecord) -> list[str]:
         """Return what changed, or raise InvalidCellError without changing anything."""
-        if record.size:
-            _validate_shape(rug.shape, record.size)
+        if record.size and (problem := find_shape_problem(rug.shape, record.size)):
+            raise InvalidCellError(f"{problem} Give each shape its own handle.")
         variant = _find_variant(rug, record)
         if variant in self._row_numbers:
             raise InvalidCellError(f"Row {self._row_numbers[variant]} has the same size or SKU.")
@@ -65,7 +63,6 @@ class VariantImporter:
             "price_cents": record.price_cents,
             "stock": record.stock if self._should_update_stock else None,
             "lead_time_weeks": record.lead_time_weeks,
-            "active": True,
         }
         size = f"{variant.width_cm} × {variant.length_cm} cm"
         return [f"{size} {change}" for change in apply_values(variant, values)]
@@ -84,12 +81,3 @@ def _find_variant(rug: Rug, record: VariantRecord) -> RugVariant | None:
     )
     same_sku = (variant for variant in rug.variants if variant.sku == record.sku)
     return next(same_size, None) or next(same_sku, None)
-
-
-def _validate_shape(shape: Shape, size: RugSize) -> None:
-    is_round_size = size.shape is Shape.ROUND
-    fits = size.width_cm == size.length_cm if shape is Shape.ROUND else not is_round_size
-    if not fits:
-        raise InvalidCellError(
-            f"The size is a {size.shape}, but the rug is a {shape}. Give each shape its own handle."
-        )

@@ -1,11 +1,17 @@
 import io
+from datetime import timedelta
 
 import pytest
+from sqlalchemy import select
 
+from kargha.catalog_csv.models import CatalogImport
+from kargha.core.database import db
+from kargha.media.store import get_media_store
 from tests.factories.catalog import create_rug
 from tests.factories.images import build_image_file
 from tests.factories.product_files import PRODUCT_FILE, get_only_rug
 from tests.support.back_office import get_page_text
+from tests.support.database import save
 from tests.support.tasks import run_queued_tasks, run_task, take_queued_tasks
 
 
@@ -52,6 +58,19 @@ def test_sweep_finishes_an_import_whose_task_was_lost(staff):
     run_queued_tasks()
 
     assert get_only_rug() is not None
+
+
+@pytest.mark.parametrize(("age_days", "is_kept"), [(6, True), (8, False)])
+def test_uploaded_file_is_deleted_after_a_week(staff, age_days, is_kept):
+    preview_file(staff, PRODUCT_FILE.encode())
+    job = db.session.scalars(select(CatalogImport)).one()
+    path = get_media_store().get_original_path(job.file_key)
+    job.created_at -= timedelta(days=age_days)
+    save(job)
+
+    run_task("catalog_csv.delete_old_imports")
+
+    assert path.exists() is is_kept
 
 
 def test_first_listed_image_puts_the_rug_on_sale(staff, client, imported_rug):

@@ -123,3 +123,21 @@ def test_unpaid_order_can_be_cancelled(staff, shopper):
     submit_form(staff, order.id, "cancel")
 
     assert order.status is OrderStatus.CANCELLED
+
+
+def test_estimate_with_a_two_digit_year_is_refused(staff, order):
+    to_date = get_current_time().date() + timedelta(days=30)
+
+    response = submit_form(
+        staff, order.id, "estimate", {"from_date": "0027-03-01", "to_date": to_date}
+    )
+
+    assert "Check the year" in get_page_text(response)
+
+
+def test_stale_stage_form_is_explained_in_plain_words(staff, order):
+    submit_form(staff, order.id, "stage", WEAVING)
+
+    response = submit_form(staff, order.id, "stage", {**WEAVING, "next_status": "finishing"})
+
+    assert "The order changed after you opened the page" in get_page_text(response)

@@ -120,7 +120,9 @@ def test_stock_edit_on_a_stale_count_is_refused(staff):
     [
         ({"size": "large"}, "Write a size such as"),
         ({"price": "0"}, "Number must be between"),
-        ({"price": "NaN"}, "Number must be between"),
+        ({"price": "sNaN"}, "Enter dollars and cents"),
+        ({"price": "5.499"}, "Enter dollars and cents"),
+        ({"size": "6 ft round"}, "The size is round, but the rug is a rectangle"),
         ({"stock": -1}, "Number must be between"),
         ({"sku": "TAKEN"}, "The SKU TAKEN belongs to"),
     ],
@@ -144,6 +146,51 @@ def test_two_rows_of_one_size_are_refused(staff):
     response = staff.post("/admin/rugs/add", {**DETAILS, **build_row(0), **build_row(1)})
 
     assert "Two rows have the same size" in get_page_text(response)
+
+
+@pytest.mark.parametrize("shape", ["round", "square"])
+def test_shape_with_equal_sides_refuses_an_oblong_size(staff, shape):
+    rug = create_rug()
+
+    response = staff.post(f"/admin/rugs/{rug.id}", build_edit(rug, {"shape": shape}))
+
+    assert "needs equal sides, not 160 × 230 cm" in get_page_text(response)
+
+
+def test_two_sizes_can_swap_their_skus(staff):
+    rug = create_rug([build_variant(sku="A"), build_variant(sku="B", length_cm=300)])
+    second_row = build_row(
+        1, variant_id=rug.variants[1].id, sku="A", size="160x300", displayed_stock=5
+    )
+
+    staff.post(f"/admin/rugs/{rug.id}", build_edit(rug, sku="B") | second_row)
+
+    assert [variant.sku for variant in rug.variants] == ["B", "A"]
+
+
+def test_two_skus_can_swap_their_sizes(staff):
+    rug = create_rug([build_variant(sku="A"), build_variant(sku="B", length_cm=300)])
+    second_row = build_row(1, variant_id=rug.variants[1].id, sku="B", displayed_stock=5)
+
+    staff.post(f"/admin/rugs/{rug.id}", build_edit(rug, size="160x300") | second_row)
+
+    assert [variant.sku for variant in rug.variants] == ["B", "A"]
+
+
+def test_resubmitted_new_size_is_refused(staff):
+    rug = create_rug()
+    fields = build_edit(rug) | build_row(1, size="8 x 10")
+    staff.post(f"/admin/rugs/{rug.id}", fields)
+
+    response = staff.post(f"/admin/rugs/{rug.id}", fields)
+
+    assert "Two rows have the same size: 240 × 300 cm" in get_page_text(response)
+
+
+def test_rug_with_many_imported_sizes_can_be_opened(staff):
+    rug = create_rug([build_variant(length_cm=200 + index) for index in range(101)])
+
+    assert staff.get(f"/admin/rugs/{rug.id}").status_code == 200
 
 
 def test_rug_for_sale_cannot_lose_its_materials(staff):

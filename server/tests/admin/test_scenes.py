@@ -9,7 +9,7 @@ from tests.support.back_office import get_page_text
 CORNERS = [(30, 60), (70, 60), (90, 90), (10, 90)]
 
 
-def add_scene(staff, corners=CORNERS):
+def build_fields(corners=CORNERS):
     fields = {
         "name": "Loft",
         "room_type": "living_room",
@@ -21,7 +21,11 @@ def add_scene(staff, corners=CORNERS):
     }
     for index, (x, y) in enumerate(corners):
         fields |= {f"corners-{index}-x": x, f"corners-{index}-y": y}
-    return staff.post("/admin/room-scenes/add", fields)
+    return fields
+
+
+def add_scene(staff, corners=CORNERS):
+    return staff.post("/admin/room-scenes/add", build_fields(corners))
 
 
 def get_scene():
@@ -47,6 +51,17 @@ def test_preview_shows_a_rug_in_the_scene(staff):
     response = staff.get(f"/admin/room-scenes/{get_scene().id}/preview/{rug.variants[0].id}")
 
     assert response.mimetype == "image/jpeg"
+
+
+def test_stale_form_keeps_a_colleagues_name(staff):
+    add_scene(staff)
+    path = f"/admin/room-scenes/{get_scene().id}"
+    revision = staff.get_revision(path)
+    staff.post(path, build_fields() | revision | {"name": "Attic"})
+
+    staff.post(path, build_fields() | revision)
+
+    assert get_scene().name == "Attic"
 
 
 def test_scene_can_be_deleted(staff):

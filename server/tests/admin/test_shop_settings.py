@@ -13,7 +13,7 @@ FIELDS = {
 
 
 def test_saved_policy_reaches_the_app(staff, client):
-    staff.post("/admin/settings/", FIELDS)
+    staff.post("/admin/settings/", FIELDS | staff.get_revision("/admin/settings/"))
 
     assert client.get("/shop").json["shippingCents"] == 1950
 

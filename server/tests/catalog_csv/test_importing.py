@@ -95,6 +95,27 @@ def test_existing_stock_changes_only_on_request(
     assert rug.variants[0].stock == expected_stock
 
 
+def test_price_update_leaves_a_withdrawn_size_withdrawn(import_text):
+    withdrawn_variant = build_variant(sku="OLD", width_cm=60, active=False)
+    create_rug([build_variant(), withdrawn_variant], slug="amer")
+
+    import_text("Handle,SKU,Price\namer,OLD,600\n")
+
+    assert not withdrawn_variant.active
+
+
+def test_square_sizes_beside_an_oblong_one_make_a_rectangle(import_text):
+    import_text("Title,Option1 Value,Price\nAmer,4x4,89\nAmer,6x6,99\nAmer,5x8,99\n")
+
+    assert get_only_rug().shape is Shape.RECTANGLE
+
+
+def test_imitation_silk_is_not_silk(import_text):
+    import_text("Title,Material,Option1 Value,Price\nAmer,Wool and art silk,8x10,89\n")
+
+    assert get_only_rug().materials == [Material.WOOL]
+
+
 def test_archived_status_retires_the_rug(import_text, rug):
     import_text("Handle,Status\namer,Archived\n")
 
@@ -113,6 +134,8 @@ def test_archived_status_retires_the_rug(import_text, rug):
         ("new,New,,,8x10,,89,2.5,", "whole number"),
         ("new,New,Red, blue,,8x10,,89,1,a.jpg", "more cells than the header"),
         ("amer,,,,6 ft round,,89,,", "Give each shape its own handle"),
+        ("new,New,,,5x7 oval,,89,,", "is not a rug size"),
+        ("amer,,,round,,,,,", "A round rug needs equal sides"),
         (",,,,8x10,,89,,", "no handle or title"),
     ],
 )

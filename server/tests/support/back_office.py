@@ -21,6 +21,12 @@ class BackOffice:
         data = {"csrf_token": self.get_csrf_token(), **(fields or {})}
         return self.client.post(path, data=data, follow_redirects=follow_redirects)
 
+    def get_revision(self, path):
+        """The hidden field with which the edit form at `path` detects a colleague's change."""
+        return {
+            "revision": re.search(r'name="revision"[^>]* value="(\w+)"', self.get(path).text)[1]
+        }
+
     def get_csrf_token(self):
         return re.search(r'name="csrf_token" value="([^"]+)"', self.get("/admin/sign-in").text)[1]
 

@@ -1,6 +1,8 @@
 """What the back office's forms share: trimming, field types and showing a service's refusal."""
 
-from collections.abc import Iterable, Iterator
+import hashlib
+import re
+from collections.abc import Iterable, Iterator, Mapping
 from contextlib import contextmanager
 from decimal import Decimal
 from enum import StrEnum
@@ -8,15 +10,19 @@ from typing import Any
 
 from flask import flash
 from flask_wtf import FlaskForm
+from psycopg2.errors import UniqueViolation
 from pydantic.alias_generators import to_snake
+from sqlalchemy.exc import IntegrityError
 from wtforms import (
     DecimalField,
     Field,
     Form,
+    HiddenField,
     IntegerField,
     SelectChoice,
     SelectMultipleField,
     StringField,
+    ValidationError,
     widgets,
 )
 from wtforms.form import BaseForm
@@ -29,6 +35,8 @@ from kargha.core.database import db
 from kargha.core.errors import InvalidInputError, ServiceError
 
 IMAGE_INPUT_ATTRIBUTES = {"accept": "image/jpeg,image/png,image/webp"}
+
+_DOLLAR_AMOUNT = re.compile(r"-?\d*(\.\d{0,2}0*)?")
 
 
 class TrimmingMeta(DefaultMeta):
@@ -57,6 +65,24 @@ class StaffForm(FlaskForm):  # type: ignore[misc]
             )
 
 
+class EditForm(StaffForm):
+    """Refuses to save, once, when `stored_values` changed after the form was loaded."""
+
+    revision = HiddenField()
+
+    def __init__(self, stored_values: Mapping[str, object], **options: object) -> None:
+        self._stored_revision = hashlib.sha256(repr(stored_values).encode()).hexdigest()
+        super().__init__(revision=self._stored_revision, **options)
+
+    def validate_revision(self, field: HiddenField) -> None:
+        loaded_revision, field.data = field.data, self._stored_revision
+        if loaded_revision != self._stored_revision:
+            raise ValidationError(
+                "This was changed after you opened the page, so nothing was saved. Open it in a "
+                "new tab to see the changes, or save again to replace them with yours."
+            )
+
+
 class CheckboxListField(SelectMultipleField):
     widget = widgets.ListWidget(prefix_label=False)
     option_widget = widgets.CheckboxInput()
@@ -68,6 +94,12 @@ class DollarField(DecimalField):
         super().__init__(
             label, [InputRequired(), price_range], render_kw={"step": "0.01"}, **options
         )
+
+    def process_formdata(self, valuelist: list[Any]) -> None:
+        if valuelist and not _DOLLAR_AMOUNT.fullmatch(valuelist[0].strip()):
+            self.data = None
+            raise ValueError("Enter dollars and cents, such as 549.00.")
+        super().process_formdata(valuelist)
 
     @property
     def cents(self) -> int:
@@ -97,6 +129,11 @@ def report_refusal(form: Form | None = None) -> Iterator[None]:
     except ServiceError as error:
         db.session.rollback()
         flash(error.message, "error")
+    except IntegrityError as error:
+        if not isinstance(error.orig, UniqueViolation):
+            raise
+        db.session.rollback()
+        flash("Someone else just saved the same name or SKU. Check it and save again.", "error")
 
 
 def _report_field_problem(form: Form | None, field_name: str, problem: str) -> None:

@@ -1,11 +1,20 @@
+from datetime import timedelta
 from decimal import Decimal
 
 from flask_wtf.file import FileField
-from wtforms import DateField, IntegerField, SelectField, StringField, TextAreaField
+from wtforms import (
+    DateField,
+    IntegerField,
+    SelectField,
+    StringField,
+    TextAreaField,
+    ValidationError,
+)
 from wtforms.validators import DataRequired, InputRequired, Length
 from wtforms.widgets import HiddenInput
 
 from kargha.admin.forms.base import IMAGE_INPUT_ATTRIBUTES, DollarField, StaffForm, build_choices
+from kargha.core.database import get_current_time
 from kargha.orders.enums import OrderStatus
 from kargha.orders.fulfillment import get_next_stages
 from kargha.orders.models import Order
@@ -13,6 +22,7 @@ from kargha.orders.refunds import get_refundable_cents
 
 MAX_NOTE_LENGTH = 500
 MAX_TRACKING_LENGTH = 60
+MAX_ESTIMATE_DISTANCE = timedelta(days=5 * 365)
 
 
 class OrderForm(StaffForm):
@@ -42,9 +52,15 @@ class StageForm(OrderForm):
         self.next_status.choices = build_choices(get_next_stages(order))
 
 
+def _validate_estimate_date(_form: StaffForm, field: DateField) -> None:
+    """A browser's date input reads the typed year 27 as 0027."""
+    if field.data and abs(field.data - get_current_time().date()) > MAX_ESTIMATE_DISTANCE:
+        raise ValidationError("Check the year.")
+
+
 class EstimateForm(OrderForm):
-    from_date = DateField("First day", [InputRequired()])
-    to_date = DateField("Last day", [InputRequired()])
+    from_date = DateField("First day", [InputRequired(), _validate_estimate_date])
+    to_date = DateField("Last day", [InputRequired(), _validate_estimate_date])
 
     def __init__(self, order: Order, submitted_name: str | None) -> None:
         super().__init__(

@@ -1,11 +1,10 @@
+from contextlib import suppress
 from decimal import Decimal
 from typing import Any
 
-from flask_wtf.file import FileField, FileRequired, MultipleFileField
 from wtforms import (
     BooleanField,
     FieldList,
-    FloatField,
     Form,
     FormField,
     IntegerField,
@@ -15,14 +14,13 @@ from wtforms import (
     TextAreaField,
     ValidationError,
 )
-from wtforms.validators import DataRequired, InputRequired, Length, NumberRange, Optional
-from wtforms.widgets import HiddenInput, NumberInput
+from wtforms.validators import DataRequired, Length, Optional
+from wtforms.widgets import HiddenInput
 
 from kargha.admin.forms.base import (
-    IMAGE_INPUT_ATTRIBUTES,
     CheckboxListField,
     DollarField,
-    StaffForm,
+    EditForm,
     TrimmingMeta,
     build_choices,
     create_integer_field,
@@ -32,9 +30,7 @@ from kargha.catalog.categories import list_all_categories
 from kargha.catalog.enums import ColorFamily, Material, Shape
 from kargha.catalog.models import UNRANKED, Rug, RugVariant
 from kargha.catalog.rug_editing import RugFields, VariantFields
-from kargha.catalog.sizes import InvalidSizeError, parse_size
-
-MAX_VARIANT_COUNT = 100
+from kargha.catalog.size_parsing import InvalidSizeError, parse_size
 
 
 class VariantForm(Form):
@@ -68,7 +64,7 @@ class VariantForm(Form):
         )
 
 
-class RugForm(StaffForm):
+class RugForm(EditForm):
     name = StringField("Name", [DataRequired(), Length(max=rugs.MAX_NAME_LENGTH)])
     description = TextAreaField("Description", [Length(max=rugs.MAX_DESCRIPTION_LENGTH)])
     shape = SelectField("Shape", choices=build_choices(Shape), coerce=Shape)
@@ -90,17 +86,27 @@ class RugForm(StaffForm):
         "Colour family",
         choices=[SelectChoice("", "As measured"), *build_choices(ColorFamily)],
     )
-    variants = FieldList(FormField(VariantForm), max_entries=MAX_VARIANT_COUNT)
+    variants = FieldList(FormField(VariantForm))
 
     def __init__(self, rug: Rug) -> None:
-        super().__init__(data=_describe_rug(rug) if rug.id and not self.is_submitted() else None)
+        values = _describe_rug(rug) if rug.id else {}
+        super().__init__(_remove_stock(values), data=None if self.is_submitted() else values)
         self.style_category_ids.choices = [
             SelectChoice(category.id, category.name) for category in list_all_categories()
         ]
 
+    def validate_shape(self, field: SelectField) -> None:
+        for row in self.variants:
+            # A size that does not parse has its own error, and a withdrawn one cannot be deleted.
+            with suppress(InvalidSizeError):
+                size = parse_size(row.form.size.data or "")
+                problem = rugs.find_shape_problem(field.data, size)
+                if problem and row.form.active.data:
+                    raise ValidationError(f"{problem} Change the shape or that size.")
+
     def get_rug_fields(self) -> RugFields:
         values = self.data
-        del values["variants"]
+        del values["variants"], values["revision"]
         override, rank = values["color_family_override"], values["featured_rank"]
         values["color_family_override"] = ColorFamily(override) if override else None
         values["featured_rank"] = UNRANKED if rank is None else rank
@@ -121,40 +127,6 @@ class RugForm(StaffForm):
             row.displayed_stock.raw_data = current_stock
 
 
-class TopDownImageForm(StaffForm):
-    image = FileField("Top-down image", [FileRequired()], render_kw=IMAGE_INPUT_ATTRIBUTES)
-
-
-class PhotosForm(StaffForm):
-    photos = MultipleFileField("Add photos", [FileRequired()], render_kw=IMAGE_INPUT_ATTRIBUTES)
-
-
-class ClipForm(StaffForm):
-    clip = FileField(
-        "Add a clip", [FileRequired()], render_kw={"accept": "video/mp4,video/quicktime"}
-    )
-
-
-def _create_edge_field(label: str) -> FloatField:
-    return FloatField(label, [InputRequired(), NumberRange(0, 100)], widget=NumberInput(step="any"))
-
-
-class CropForm(StaffForm):
-    left = _create_edge_field("Left (%)")
-    top = _create_edge_field("Top (%)")
-    right = _create_edge_field("Right (%)")
-    bottom = _create_edge_field("Bottom (%)")
-
-    def __init__(self, rug: Rug) -> None:
-        percentages = (round(edge * 100, 1) for edge in rug.body_box)
-        super().__init__(
-            data=dict(zip(("left", "top", "right", "bottom"), percentages, strict=True))
-        )
-
-    def get_body_box(self) -> list[float]:
-        return [field.data / 100 for field in self]
-
-
 def _describe_rug(rug: Rug) -> dict[str, Any]:
     return {
         "name": rug.name,
@@ -169,6 +141,12 @@ def _describe_rug(rug: Rug) -> dict[str, Any]:
         "color_family_override": rug.color_family.value if rug.is_color_family_overridden else "",
         "variants": [_describe_variant(variant) for variant in rug.variants],
     }
+
+
+def _remove_stock(values: dict[str, Any]) -> dict[str, Any]:
+    """Every sale changes the stock, so it has its own check and is no part of the revision."""
+    no_stock = {"stock": None, "displayed_stock": None}
+    return values | {"variants": [row | no_stock for row in values.get("variants", [])]}
 
 
 def _describe_variant(variant: RugVariant) -> dict[str, Any]:

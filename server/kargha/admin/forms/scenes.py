@@ -4,9 +4,10 @@ from wtforms import BooleanField, FieldList, FloatField, Form, FormField, Select
 from wtforms.validators import DataRequired, InputRequired
 from wtforms.widgets import NumberInput
 
+from kargha.admin.audit import take_snapshot
 from kargha.admin.forms.base import (
     IMAGE_INPUT_ATTRIBUTES,
-    StaffForm,
+    EditForm,
     build_choices,
     create_integer_field,
 )
@@ -26,7 +27,7 @@ class PointForm(Form):
     y = FloatField("Down (%)", [InputRequired()], widget=NumberInput(step="any"))
 
 
-class SceneForm(StaffForm):
+class SceneForm(EditForm):
     name = StringField("Name", [DataRequired()])
     room_type = SelectField("Room", choices=build_choices(RoomType), coerce=RoomType)
     photo = FileField(
@@ -57,7 +58,8 @@ class SceneForm(StaffForm):
     def __init__(self, scene: RoomScene | None) -> None:
         floor_points = scene.floor_points if scene else INITIAL_FLOOR_POINTS
         corners = [{"x": round(x * 100, 4), "y": round(y * 100, 4)} for x, y in floor_points]
-        super().__init__(obj=scene, corners=corners, sort_order=0, active=True)
+        stored_values = take_snapshot(scene) if scene else {}
+        super().__init__(stored_values, obj=scene, corners=corners, sort_order=0, active=True)
 
     def get_scene_fields(self) -> SceneFields:
         values = self.data

@@ -13,13 +13,13 @@ function askForConfirmation(question, confirmLabel) {
   });
 }
 
-let hasUnsavedInput = false;
+let hasUnsavedInput = document.querySelector('[data-unsaved]') !== null;
 
 for (const form of document.querySelectorAll('form[method=post]')) {
-  let isConfirmed = !form.dataset.confirm;
+  let isConfirmed = false;
 
   form.addEventListener('submit', async (event) => {
-    if (isConfirmed) {
+    if (isConfirmed || !form.dataset.confirm) {
       hasUnsavedInput &&= !form.hasAttribute('data-warn-unsaved');
       form.ariaBusy = String(!hasUnsavedInput);
       return;
@@ -27,6 +27,8 @@ for (const form of document.querySelectorAll('form[method=post]')) {
     event.preventDefault();
     isConfirmed = await askForConfirmation(form.dataset.confirm, event.submitter.textContent);
     if (isConfirmed) form.requestSubmit(event.submitter);
+    // The page outlives a submission that is stopped or gone back from; the next one asks again.
+    isConfirmed = false;
   });
 
   form.addEventListener('input', () => {

@@ -2,7 +2,7 @@ from typing import Any
 
 from sqlalchemy.orm import joinedload
 
-from kargha.accounts.models import AuditEntry
+from kargha.accounts.models import AUDIT_SEARCH_COLUMNS, AuditEntry
 from kargha.admin.views.base import ListView
 
 
@@ -11,7 +11,7 @@ class AuditLogView(ListView):
     column_list = ("created_at", "actor", "action", "subject_type", "changes")
     column_labels = {"created_at": "When", "actor": "Who", "subject_type": "Record"}  # noqa: RUF012
     column_sortable_list = ()
-    column_searchable_list = ("action", "subject_type", "subject_id")
+    column_searchable_list = AUDIT_SEARCH_COLUMNS
     column_default_sort = ("id", True)
     search_hint = "Action, record type or id"
 

@@ -59,6 +59,11 @@ class ListView(ModelView):
         return super().get_list(min(max(page or 0, 0), MAX_PAGE_INDEX), *args, **kwargs)
 
 
+def get_for_edit(model: type[Model], key: int | str) -> Model:
+    """A POST locks the row, which serializes concurrent edits."""
+    return get_or_404(model, key, should_lock=request.method == "POST")
+
+
 def get_or_404(model: type[Model], key: int | str, *, should_lock: bool = False) -> Model:
     instance = db.session.get(
         model, key, with_for_update={"key_share": True} if should_lock else None

@@ -1,14 +1,13 @@
 from flask import Response, redirect, stream_with_context, url_for
 from flask.typing import ResponseReturnValue
 from flask_admin.base import BaseView, expose
-from flask_wtf.file import FileField, FileRequired
 from sqlalchemy import select
-from wtforms import BooleanField
 
 from kargha.admin.access import get_staff_user
 from kargha.admin.audit import record_action
-from kargha.admin.forms.base import StaffForm, report_refusal
-from kargha.admin.forms.rugs import TopDownImageForm
+from kargha.admin.forms.base import report_refusal
+from kargha.admin.forms.catalog_csv import ProductFileForm
+from kargha.admin.forms.rug_media import TopDownImageForm
 from kargha.admin.views.base import GET_AND_POST, ID, POST, get_or_404
 from kargha.catalog.models import Rug
 from kargha.catalog.rugs import list_missing_requirements
@@ -21,11 +20,6 @@ from kargha.core.database import db
 from kargha.core.errors import InvalidInputError, NotFoundError
 
 RECENT_IMPORT_COUNT = 10
-
-
-class ProductFileForm(StaffForm):
-    file = FileField("Product file", [FileRequired()], render_kw={"accept": ".csv,.tsv,.txt"})
-    should_update_stock = BooleanField("Also overwrite the stock of existing sizes")
 
 
 class CatalogCsvView(BaseView):

@@ -1,21 +1,14 @@
 from flask import flash, redirect, url_for
 from flask.typing import ResponseReturnValue
 from flask_admin.base import BaseView, expose
-from flask_wtf.file import FileField
-from wtforms import SelectChoice, StringField
-from wtforms.validators import DataRequired, Length, Regexp
 
 from kargha.admin.audit import compare_snapshots, record_action, take_snapshot
 from kargha.admin.forms.base import (
-    IMAGE_INPUT_ATTRIBUTES,
-    CheckboxListField,
-    StaffForm,
-    create_integer_field,
     report_refusal,
 )
-from kargha.admin.views.base import GET_AND_POST, POST, get_or_404
+from kargha.admin.forms.categories import CategoryForm
+from kargha.admin.views.base import GET_AND_POST, POST, get_for_edit
 from kargha.catalog.categories import (
-    MAX_CATEGORY_NAME_LENGTH,
     delete_category,
     list_all_categories,
     list_category_tiles,
@@ -24,32 +17,6 @@ from kargha.catalog.categories import (
 from kargha.catalog.models import Category
 from kargha.core.database import db
 from kargha.media.uploads import save_uploaded_image
-
-MAX_SORT_ORDER = 10_000
-
-
-class CategoryForm(StaffForm):
-    name = StringField(
-        "Name",
-        [
-            DataRequired(),
-            Length(max=MAX_CATEGORY_NAME_LENGTH),
-            # A product file separates categories with these.
-            Regexp(r"^[^,;]*$", message="Leave out commas and semicolons."),
-        ],
-    )
-    sort_order = create_integer_field(
-        "Position", 0, MAX_SORT_ORDER, description="Lower numbers come first on the Home screen."
-    )
-    related_category_ids = CheckboxListField(
-        "Related categories",
-        description="Offered after an empty search, and as a near style in the Studio.",
-    )
-    hero_image = FileField(
-        "Tile image",
-        description="Without one, the tile shows a rug from the category.",
-        render_kw=IMAGE_INPUT_ATTRIBUTES,
-    )
 
 
 class CategoriesView(BaseView):
@@ -67,24 +34,19 @@ class CategoriesView(BaseView):
 
     @expose("/edit/<category_id>", GET_AND_POST)
     def edit_category(self, category_id: str) -> ResponseReturnValue:
-        return self._handle_form(get_or_404(Category, category_id), "update")
+        return self._handle_form(get_for_edit(Category, category_id), "update")
 
     @expose("/delete/<category_id>", POST)
     def delete(self, category_id: str) -> ResponseReturnValue:
         with report_refusal():
-            delete_category(get_or_404(Category, category_id))
+            delete_category(get_for_edit(Category, category_id))
             record_action("delete", "category", category_id)
             db.session.commit()
             flash("Category deleted.")
         return redirect(url_for(".index"))
 
     def _handle_form(self, category: Category, action: str) -> ResponseReturnValue:
-        form = CategoryForm(obj=category)
-        form.related_category_ids.choices = [
-            SelectChoice(other.id, other.name)
-            for other in list_all_categories()
-            if other is not category
-        ]
+        form = CategoryForm(category)
         if form.validate_on_submit():
             with report_refusal(form):
                 _save_category(category, form, action)

@@ -12,9 +12,16 @@ from kargha.admin.forms.orders import (
     StageForm,
     TrackingForm,
 )
+from kargha.core.errors import ConflictError
 from kargha.media.store import get_media_store
 from kargha.media.uploads import save_uploaded_image
-from kargha.orders.fulfillment import StageChange, advance_order, correct_tracking, revise_estimate
+from kargha.orders.fulfillment import (
+    StageChange,
+    StaleOrderError,
+    advance_order,
+    correct_tracking,
+    revise_estimate,
+)
 from kargha.orders.models import Order
 from kargha.orders.refunds import cancel_order, refund_order
 
@@ -82,3 +89,12 @@ ORDER_ACTIONS = {
     "refund": OrderAction(RefundForm, submit_refund),
     "cancel": OrderAction(CancelForm, submit_cancellation),
 }
+
+
+def submit_order_form(name: str, order_id: int, form: OrderForm) -> str:
+    try:
+        return ORDER_ACTIONS[name].submit(order_id, form)
+    except StaleOrderError as error:
+        raise ConflictError(
+            "The order changed after you opened the page, so nothing was done. Check it first."
+        ) from error

@@ -12,7 +12,7 @@ from kargha.admin.access import get_staff_user
 from kargha.admin.formatting import format_label
 from kargha.admin.forms.base import report_refusal
 from kargha.admin.views.base import GET_AND_POST, ID, POST, ListView, Tab, get_or_404
-from kargha.admin.views.order_actions import ORDER_ACTIONS
+from kargha.admin.views.order_actions import ORDER_ACTIONS, submit_order_form
 from kargha.orders.carriers import TRACKING_URL_TEMPLATES, build_tracking_url
 from kargha.orders.enums import UNDELIVERED_STATUSES, OrderStatus
 from kargha.orders.models import Order
@@ -58,7 +58,7 @@ class OrdersView(ListView):
         forms = {key: action.create_form(order, name) for key, action in ORDER_ACTIONS.items()}
         if name in forms and forms[name].validate():
             with report_refusal(forms[name]):
-                flash(ORDER_ACTIONS[name].submit(order_id, forms[name]))
+                flash(submit_order_form(name, order_id, forms[name]))
                 return redirect(url_for(".show_order", order_id=order_id))
         return self.render(
             "back_office/order.html",

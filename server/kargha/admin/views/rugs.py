@@ -1,7 +1,7 @@
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
 
-from flask import flash, redirect, request, url_for
+from flask import flash, redirect, url_for
 from flask.typing import ResponseReturnValue
 from flask_admin.base import expose
 from sqlalchemy import true
@@ -9,7 +9,7 @@ from sqlalchemy import true
 from kargha.admin.audit import Snapshot, compare_snapshots, record_action, take_snapshot
 from kargha.admin.forms.base import report_refusal
 from kargha.admin.forms.rugs import RugForm, VariantForm
-from kargha.admin.views.base import GET_AND_POST, ID, POST, ListView, Tab, get_or_404
+from kargha.admin.views.base import GET_AND_POST, ID, POST, ListView, Tab, get_for_edit
 from kargha.catalog.models import Rug
 from kargha.catalog.rug_editing import StaleStockError, update_rug
 from kargha.catalog.rugs import list_missing_requirements, publish_rug
@@ -45,18 +45,18 @@ class RugsView(ListView):
 
     @expose(f"/<{ID}:rug_id>", GET_AND_POST)
     def edit_rug(self, rug_id: int) -> ResponseReturnValue:
-        return self._handle_form(get_rug_for_request(rug_id), "update")
+        return self._handle_form(get_for_edit(Rug, rug_id), "update")
 
     @expose(f"/<{ID}:rug_id>/publish", POST)
     def publish(self, rug_id: int) -> ResponseReturnValue:
-        rug = get_rug_for_request(rug_id)
+        rug = get_for_edit(Rug, rug_id)
         with report_refusal(), commit_rug_change(rug, "publish", f"{rug.name} is for sale."):
             publish_rug(rug)
         return redirect(url_for(".edit_rug", rug_id=rug_id))
 
     @expose(f"/<{ID}:rug_id>/retire", POST)
     def retire(self, rug_id: int) -> ResponseReturnValue:
-        rug = get_rug_for_request(rug_id)
+        rug = get_for_edit(Rug, rug_id)
         with commit_rug_change(rug, "retire", f"{rug.name} is retired."):
             rug.active = False
         return redirect(url_for(".edit_rug", rug_id=rug_id))
@@ -76,11 +76,6 @@ class RugsView(ListView):
             new_row=VariantForm(prefix="variants-INDEX-", data=new_row_values),
             missing_requirements=list_missing_requirements(rug),
         )
-
-
-def get_rug_for_request(rug_id: int) -> Rug:
-    """A request that changes the rug locks it, so that two staff members take turns."""
-    return get_or_404(Rug, rug_id, should_lock=request.method == "POST")
 
 
 @contextmanager

@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import distinct_on
 from kargha.admin.audit import record_action
 from kargha.admin.forms.base import report_refusal
 from kargha.admin.forms.scenes import SceneForm
-from kargha.admin.views.base import GET_AND_POST, ID, POST, get_or_404
+from kargha.admin.views.base import GET_AND_POST, ID, POST, get_for_edit, get_or_404
 from kargha.catalog.models import Rug, RugVariant
 from kargha.core.database import db
 from kargha.core.errors import NotFoundError
@@ -37,7 +37,7 @@ class ScenesView(BaseView):
 
     @expose(f"/<{ID}:scene_id>", GET_AND_POST)
     def edit_scene(self, scene_id: int) -> ResponseReturnValue:
-        scene = get_or_404(RoomScene, scene_id)
+        scene = get_for_edit(RoomScene, scene_id)
         form = SceneForm(scene)
         if form.validate_on_submit():
             with report_refusal(form):
@@ -59,7 +59,7 @@ class ScenesView(BaseView):
 
     @expose(f"/<{ID}:scene_id>/delete", POST)
     def delete(self, scene_id: int) -> ResponseReturnValue:
-        scene = get_or_404(RoomScene, scene_id)
+        scene = get_for_edit(RoomScene, scene_id)
         record_action("delete", "scene", scene_id, {"name": scene.name})
         delete_scene(scene)
         flash("Scene deleted.")

@@ -1,5 +1,5 @@
 {% extends 'back_office/page.html' %}
-{% from 'back_office/macros.html' import action_button, csrf_input, form_field %}
+{% from 'back_office/macros.html' import action_button, edit_form_header, form_field %}
 {% block title %}{{ category.name or 'New category' }}{% endblock %}
 {% block breadcrumb %}<a class="overline" href="{{ url_for('.index') }}">Categories</a>{% endblock %}
 
@@ -11,8 +11,8 @@
 
 {% block content %}
   <form class="card stack narrow" method="post" enctype="multipart/form-data" data-warn-unsaved>
-    {{ csrf_input() }}
-    {% for field in form %}{{ form_field(field) }}{% endfor %}
+    {{ edit_form_header(form) }}
+    {% for field in form if field != form.revision %}{{ form_field(field) }}{% endfor %}
     <div class="actions"><button class="button primary">Save category</button></div>
   </form>
 {% endblock %}

@@ -2,6 +2,15 @@
   <input type="hidden" name="csrf_token" value="{{ csrf_token() }}">
 {% endmacro %}
 
+{# The start of an EditForm. A response to a POST shows input that was not saved. #}
+{% macro edit_form_header(form) %}
+  {{ csrf_input() }}
+  {{ form.revision(data_unsaved=request.method == 'POST') }}
+  {% if form.errors %}
+    <p class="notice error" role="alert">{{ form.revision.errors | first or 'Nothing was saved. Correct the marked fields.' }}</p>
+  {% endif %}
+{% endmacro %}
+
 {% macro field_errors(field) %}
   {% if field.errors %}
     <p class="field-error" id="{{ field.id }}-error" role="alert">{{ field.errors | join(' ') }}</p>

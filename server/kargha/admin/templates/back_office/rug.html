@@ -1,5 +1,5 @@
 {% extends 'back_office/rug_page.html' %}
-{% from 'back_office/macros.html' import control, csrf_input, field_errors, form_field %}
+{% from 'back_office/macros.html' import control, edit_form_header, field_errors, form_field %}
 
 {% macro variant_row(row) %}
   <tr>
@@ -19,8 +19,7 @@
 
 {% block rug_content %}
   <form class="stack" method="post" data-warn-unsaved>
-    {{ csrf_input() }}
-    {% if form.errors %}<p class="notice error" role="alert">Nothing was saved. Correct the marked fields.</p>{% endif %}
+    {{ edit_form_header(form) }}
     <div class="columns">
       <section class="card stack">
         <h2>Story</h2>

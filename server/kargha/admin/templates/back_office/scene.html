@@ -1,5 +1,5 @@
 {% extends 'back_office/page.html' %}
-{% from 'back_office/macros.html' import action_button, control, csrf_input, field_errors, form_field %}
+{% from 'back_office/macros.html' import action_button, control, edit_form_header, field_errors, form_field %}
 {% block title %}{{ scene.name if scene else 'New room' }}{% endblock %}
 {% block breadcrumb %}<a class="overline" href="{{ url_for('.index') }}">Room scenes</a>{% endblock %}
 
@@ -49,7 +49,7 @@
     </div>
 
     <form class="card stack" id="scene-form" method="post" enctype="multipart/form-data" data-warn-unsaved>
-      {{ csrf_input() }}
+      {{ edit_form_header(form) }}
       <h2>Room</h2>
       <div class="field-row">{{ form_field(form.name) }}{{ form_field(form.room_type) }}</div>
       {{ form_field(form.photo, required=not scene) }}

@@ -1,11 +1,10 @@
 {% extends 'back_office/page.html' %}
-{% from 'back_office/macros.html' import csrf_input, form_field %}
+{% from 'back_office/macros.html' import edit_form_header, form_field %}
 {% block title %}Settings{% endblock %}
 
 {% block content %}
   <form class="stack" method="post" data-warn-unsaved>
-    {{ csrf_input() }}
-    {% if form.errors %}<p class="notice error" role="alert">Nothing was saved. Correct the marked fields.</p>{% endif %}
+    {{ edit_form_header(form) }}
     <div class="columns even">
       <section class="card stack">
         <h2>Delivery and returns</h2>
