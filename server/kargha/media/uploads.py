@@ -12,6 +12,8 @@ from kargha.media.store import get_media_store
 
 MAX_PHOTO_BYTES = 25 * 1024 * 1024
 MAX_PHOTO_PIXELS = 64_000_000
+# Scaling down a narrower image can round its short side to 0 pixels, which Pillow cannot save.
+MAX_ASPECT_RATIO = 50
 MAX_STORED_SIDE_PX = 2048
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 STORED_JPEG_QUALITY = 92
@@ -56,11 +58,14 @@ def _decode_image(stream: IO[bytes]) -> Image.Image | str:
         image = Image.open(stream, formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_PHOTO_PIXELS:
             return TOO_MANY_PIXELS_MESSAGE
+        if max(image.size) > min(image.size) * MAX_ASPECT_RATIO:
+            return f"The photo is more than {MAX_ASPECT_RATIO} times as long as it is wide."
         # A reducing gap of 1 lets the JPEG decoder scale down, which bounds memory.
         image.thumbnail(
             (MAX_STORED_SIDE_PX, MAX_STORED_SIDE_PX), Image.Resampling.LANCZOS, reducing_gap=1.0
         )
-        upright_image = _convert_to_srgb(ImageOps.exif_transpose(image))
+        ImageOps.exif_transpose(image, in_place=True)
+        upright_image = _convert_to_srgb(image)
     except Image.DecompressionBombError:
         return TOO_MANY_PIXELS_MESSAGE
     except (OSError, SyntaxError, ValueError, ImageCms.PyCMSError):
@@ -73,6 +78,9 @@ def _convert_to_srgb(image: Image.Image) -> Image.Image:
     """Phones save Display P3, whose colors would look dull once the profile is dropped."""
     mode = "RGBA" if image.has_transparency_data else "RGB"
     profile = image.info.get("icc_profile")
+    if image.mode == "I;16":
+        # Pillow's conversion clips 16-bit samples to 255 instead of scaling them.
+        image = image.point(lambda sample: sample / 257)
     if profile and image.mode in ("RGB", "RGBA", "CMYK"):
         srgb_profile = ImageCms.createProfile("sRGB")
         output_mode = "RGB" if image.mode == "CMYK" else image.mode

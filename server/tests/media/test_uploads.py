@@ -5,7 +5,7 @@ from PIL import ExifTags, Image
 
 from kargha.core.errors import InvalidInputError
 from kargha.media.store import get_media_store
-from kargha.media.uploads import MAX_PHOTO_BYTES, save_uploaded_image
+from kargha.media.uploads import MAX_PHOTO_BYTES, read_uploaded_image, save_uploaded_image
 from tests.factories.images import build_image_file
 
 pytestmark = pytest.mark.usefixtures("app")
@@ -65,3 +65,15 @@ def test_image_over_the_pixel_limit_is_refused():
 
     with pytest.raises(InvalidInputError, match="64 megapixels"):
         save_uploaded_image(stream, "photo")
+
+
+def test_extremely_narrow_image_is_refused():
+    with pytest.raises(InvalidInputError, match="times as long as it is wide"):
+        read_uploaded_image(build_image_file((9000, 1)), "photo")
+
+
+def test_16_bit_grey_keeps_its_lightness():
+    file = io.BytesIO()
+    Image.new("I;16", (8, 8), 100 * 257).save(file, "PNG")
+
+    assert read_uploaded_image(file, "photo").getpixel((0, 0)) == (100, 100, 100)
