@@ -1,7 +1,6 @@
 """Loads a scene's and a rug's stored images for the compositor."""
 
 from dataclasses import dataclass
-from functools import lru_cache
 from pathlib import Path
 from typing import IO
 
@@ -19,8 +18,6 @@ from kargha.scenes.lighting import estimate_shading
 from kargha.scenes.models import RoomScene
 
 JPEG_QUALITY = 82
-# A decoded room takes about 19 MB in each process.
-DECODED_ROOM_COUNT = 4
 
 
 @dataclass(frozen=True)
@@ -81,9 +78,8 @@ def create_render_job(
     )
 
 
-@lru_cache(maxsize=DECODED_ROOM_COUNT)
 def load_room(source: RoomSource) -> Room:
-    """Originals never change, so a decoded room stays valid."""
+    """Not cached: a decoded room takes about 19 MB, and each picture is rendered only once."""
     photo = _load_image(source.photo_path, "RGB")
     if source.floor_mask_path:
         floor_mask = _load_image(source.floor_mask_path, "L")
