@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from kargha.core.database import Base, CreatedAt, PrimaryKey
 
 DELETION_GRACE_PERIOD = timedelta(days=14)
+AUDIT_SEARCH_COLUMNS = ("action", "subject_type", "subject_id")
 
 
 class User(Base):
@@ -101,7 +102,16 @@ class Address(Base):
 
 class AuditEntry(Base):
     __tablename__ = "audit_entries"
-    __table_args__ = (Index(None, "subject_type", "subject_id"),)
+    __table_args__ = (
+        Index(None, "subject_type", "subject_id"),
+        # The back office searches these columns for a substring.
+        Index(
+            "ix_audit_entries_trigrams",
+            *AUDIT_SEARCH_COLUMNS,
+            postgresql_using="gin",
+            postgresql_ops=dict.fromkeys(AUDIT_SEARCH_COLUMNS, "gin_trgm_ops"),
+        ),
+    )
 
     id: Mapped[PrimaryKey]
     # Null for the command line, and once the actor's account is deleted.
