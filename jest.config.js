@@ -34,7 +34,11 @@ const createProject = (platform) => ({
 });
 
 module.exports = {
-  projects: ['ios', 'android'].map(createProject),
+  projects: [
+    createProject('ios'),
+    // src/utils cannot import React Native, so one platform covers it.
+    { ...createProject('android'), testPathIgnorePatterns: ['<rootDir>/src/utils/'] },
+  ],
   // The first render in a file transforms React Native's lazily required modules.
   testTimeout: 60_000,
 };

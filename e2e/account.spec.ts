@@ -74,11 +74,11 @@ test('an address typed while offline is saved by Retry', async ({ page }) => {
 
 test('leaving a form with typed text asks first', async ({ page }) => {
   await openAddressForm(page);
-  await page.getByRole('textbox', { name: 'Full name' }).fill('Maya');
+  await page.getByRole('textbox', { name: 'Full name' }).fill('Test');
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Keep editing');
-  await expect(page.getByRole('textbox', { name: 'Full name' })).toHaveValue('Maya');
+  await expect(page.getByRole('textbox', { name: 'Full name' })).toHaveValue('Test');
   await pressButton(page, 'Back');
   await page.getByRole('button', { name: 'Discard', exact: true }).click();
 

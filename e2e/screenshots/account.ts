@@ -43,7 +43,7 @@ export const states: ScreenState[] = [
     async open(page) {
       await openPrivatePage(page, '/account', 'Add your name');
       await pressButton(page, /^Edit profile/);
-      await page.getByRole('textbox', { name: 'Name' }).fill('Maya Thornton');
+      await page.getByRole('textbox', { name: 'Name' }).fill('Test Customer');
       await pressButton(page, 'Save');
       await page.getByText('Profile saved').waitFor({ state: 'visible' });
       await page.getByText('Profile saved').waitFor({ state: 'hidden' });
@@ -111,7 +111,7 @@ export const states: ScreenState[] = [
       await submitAddressForm(page);
       await pressButton(page, 'Add an address');
       await submitAddressForm(page, {
-        'Full name': 'Margaret Featherstonehaugh-Thornton',
+        'Full name': 'Test Customer With A Very Long Name',
         'Street address': '48 Hemlock Street',
         City: 'Cannon Beach',
         'ZIP code': '97110',

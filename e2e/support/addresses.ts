@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 const DEFAULT_FIELDS = {
-  'Full name': 'Maya Thornton',
+  'Full name': 'Test Customer',
   'Street address': '1221 SW Salmon St',
   City: 'Portland',
   'ZIP code': '97205',

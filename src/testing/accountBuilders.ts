@@ -4,8 +4,8 @@ import { signedIn } from '@/store/sessionSlice';
 export function buildAccount(overrides: Partial<Account> = {}): Account {
   return {
     id: '1',
-    email: 'maya@example.com',
-    displayName: 'Maya Thornton',
+    email: 'customer@example.com',
+    displayName: 'Test Customer',
     orderPushEnabled: true,
     orderEmailEnabled: true,
     createdAt: '2026-03-01T12:00:00Z',
@@ -20,7 +20,7 @@ export const SIGN_IN_ACTION = signedIn({ token: 'token-1', user: buildAccount() 
 export function buildSavedAddress(overrides: Partial<SavedAddress> = {}): SavedAddress {
   return {
     id: '1',
-    recipientName: 'Maya Thornton',
+    recipientName: 'Test Customer',
     phone: '+15035550142',
     line1: '1221 SW Salmon St',
     line2: null,

@@ -67,5 +67,5 @@ export function buildSavedRug(overrides: Partial<SavedRug> = {}): SavedRug {
 }
 
 export function buildSignInAction(token = 'token') {
-  return signedIn({ token, user: { id: '1', email: 'maya@example.com' } });
+  return signedIn({ token, user: { id: '1', email: 'customer@example.com' } });
 }

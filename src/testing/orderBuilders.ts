@@ -66,7 +66,7 @@ export function buildOrder(
     estimatedDeliveryTo: '2027-03-18',
     items: [buildOrderItem()],
     address: {
-      recipientName: 'Maya Thornton',
+      recipientName: 'Test Customer',
       phone: '+15035550142',
       line1: '1221 SW Salmon St',
       line2: null,

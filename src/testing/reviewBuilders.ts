@@ -19,7 +19,7 @@ export function buildReview(overrides: Partial<PublicReview> = {}): PublicReview
     id: '1',
     stars: 5,
     body: 'The pile is dense and the colours are deep.',
-    authorName: 'Maya T.',
+    authorName: 'Test C.',
     verified: true,
     shape: 'rectangle',
     widthCm: 160,

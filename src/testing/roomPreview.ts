@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { RoomPreviewScreen } from '@/screens/RoomPreviewScreen';
@@ -8,10 +8,11 @@ import { arGuideCompleted } from '@/store/arGuideSlice';
 import { unitSystemChanged } from '@/store/preferencesSlice';
 
 import { buildRug, buildVariant } from './catalogBuilders';
+import { pressButton } from './interactions';
 import { mockApi } from './mockApi';
 import { renderScreen } from './render';
 
-export const PREVIEW_RUG = buildRug({
+const PREVIEW_RUG = buildRug({
   id: '1',
   name: 'Neela',
   shape: 'rectangle',
@@ -36,11 +37,6 @@ export async function renderRoomPreview(
   return result;
 }
 
-export async function pressButton(name: string | RegExp, role = 'button') {
-  const button = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(button));
-}
-
 export async function tapFloor(x: number, y: number) {
   await act(async () => fireGestureHandler(getByGestureTestId('floor-tap'), [{ x, y }]));
 }
@@ -55,4 +51,11 @@ export async function detectFloor() {
   act(() =>
     getArViewProps().onCenterHitTest({ planeHits: [[0, 0, -2]], cameraPosition: [0, 1.4, 0] }),
   );
+}
+
+export async function renderWithPlacedRug(services: Partial<Services> = {}) {
+  const result = await renderRoomPreview(services);
+  await detectFloor();
+  await pressButton('Place rug');
+  return result;
 }

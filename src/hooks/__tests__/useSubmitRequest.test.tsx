@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { pressButton } from '@/testing/interactions';
 import { renderHookWithProviders } from '@/testing/render';
 
 import { useSubmitRequest } from '../useSubmitRequest';
@@ -11,10 +12,6 @@ async function startSubmission(sendRequest: jest.Mock) {
   const onSettled = jest.fn();
   await act(async () => void result.current(sendRequest).then(onSettled));
   return onSettled;
-}
-
-async function pressButton(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 it('repeats the request on each Retry until it succeeds', async () => {

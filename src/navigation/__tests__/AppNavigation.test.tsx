@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildHome, buildRug } from '@/testing/catalogBuilders';
+import { pressButton } from '@/testing/interactions';
 import { mockApi } from '@/testing/mockApi';
 import { renderApp } from '@/testing/renderApp';
 
@@ -22,7 +23,7 @@ it('goes back from a linked rug to Home', async () => {
   await renderApp({ url: 'kargha://products/amer-medallion' });
   await screen.findByRole('button', { name: 'Add to Cart' });
 
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Back' })));
+  await pressButton('Back');
 
   expect(await screen.findByText('Shop by style')).toBeOnTheScreen();
 });
@@ -40,7 +41,7 @@ it('recovers from a screen that throws while rendering', async () => {
   await screen.findByText('Something went wrong');
   mockApi.onGet('/home').reply(200, buildHome());
 
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Retry' })));
+  await pressButton('Retry');
 
   expect(await screen.findByText('Shop by style')).toBeOnTheScreen();
 });

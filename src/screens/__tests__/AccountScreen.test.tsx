@@ -16,7 +16,7 @@ const renderSignedIn = () => renderScreen('Account', AccountScreen, { actions: [
 async function confirmSignOut() {
   mockApi.onGet('/account').reply(200, buildAccount());
   const view = await renderSignedIn();
-  await screen.findByText('Maya Thornton');
+  await screen.findByText('Test Customer');
   pressButton('Sign out');
   pressButton('Sign out');
   return view;
@@ -44,7 +44,7 @@ it('shows the customer’s email while offline', async () => {
 
   await renderSignedIn();
 
-  expect(await screen.findByText('maya@example.com')).toBeOnTheScreen();
+  expect(await screen.findByText('customer@example.com')).toBeOnTheScreen();
 });
 
 it.each([204, 401])('leaves no customer data after a sign-out answered with %d', async (status) => {
@@ -53,7 +53,7 @@ it.each([204, 401])('leaves no customer data after a sign-out answered with %d',
   const { store } = await confirmSignOut();
 
   await screen.findByText('You’re signed out');
-  expect(JSON.stringify(store.getState())).not.toContain('maya@example.com');
+  expect(JSON.stringify(store.getState())).not.toContain('customer@example.com');
 });
 
 it('stays signed in under Retry until the token is revoked', async () => {

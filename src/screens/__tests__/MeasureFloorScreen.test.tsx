@@ -4,7 +4,8 @@ import { useFloorMeasurement } from '@/hooks/useFloorMeasurement';
 import { floorMeasured, selectMeasuredFloorSize } from '@/store/floorMeasurementSlice';
 import { createFakeAr } from '@/testing/fakes/ar';
 import { renderHookWithProviders, renderScreen } from '@/testing/render';
-import { detectFloor, pressButton, tapFloor } from '@/testing/roomPreview';
+import { pressButton } from '@/testing/interactions';
+import { detectFloor, tapFloor } from '@/testing/roomPreview';
 
 import { MeasureFloorScreen } from '../MeasureFloorScreen';
 

@@ -20,10 +20,10 @@ async function saveName(name: string) {
 }
 
 it('saves the trimmed name', async () => {
-  await saveName(' Maya T ');
+  await saveName(' New Name ');
 
   await screen.findByText('Profile saved');
-  expect(JSON.parse(mockApi.history.patch[0].data)).toEqual({ displayName: 'Maya T' });
+  expect(JSON.parse(mockApi.history.patch[0].data)).toEqual({ displayName: 'New Name' });
 });
 
 it('refuses a name over the server’s limit', async () => {

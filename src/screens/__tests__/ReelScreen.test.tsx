@@ -7,6 +7,7 @@ import { CLIP_POLLING_INTERVAL_MS } from '@/hooks/useReel';
 import type { ReelItem } from '@/services/api/generatedApi';
 import { buildRug } from '@/testing/catalogBuilders';
 import { installFakeVideoPlayers } from '@/testing/fakes/videoPlayers';
+import { pressButton } from '@/testing/interactions';
 import { mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
 
@@ -43,10 +44,6 @@ async function openReel(items = [buildItem('a'), buildItem('b', { roomType: 'bed
 function swipeToPage(index: number) {
   const contentOffset = { y: index * Dimensions.get('window').height };
   fireEvent.scroll(screen.getByLabelText('Clips of the rug'), { nativeEvent: { contentOffset } });
-}
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 function listPlayingUrls() {
@@ -97,7 +94,7 @@ it('starts muted and keeps an unmute for players created later', async () => {
   await openReel(['a', 'b', 'c'].map((id) => buildItem(id)));
   expect(players.get('a.mp4')?.muted).toBe(true);
 
-  pressButton('Unmute');
+  await pressButton('Unmute');
   swipeToPage(2);
 
   expect(players.get('c.mp4')?.muted).toBe(false);
@@ -106,7 +103,7 @@ it('starts muted and keeps an unmute for players created later', async () => {
 it('pauses on request', async () => {
   await openReel();
 
-  pressButton('Pause');
+  await pressButton('Pause');
 
   expect(listPlayingUrls()).toEqual([]);
 });
@@ -189,7 +186,7 @@ it('reloads a clip that failed when the shopper retries', async () => {
 it('opens Product on the size that the clip shows', async () => {
   const { navigationRef } = await openReel();
 
-  pressButton('View rug');
+  await pressButton('View rug');
 
   expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: 'Product',
@@ -200,7 +197,7 @@ it('opens Product on the size that the clip shows', async () => {
 it('shares the link of the rug', async () => {
   const { services } = await openReel();
 
-  pressButton('Share');
+  await pressButton('Share');
 
   expect(services.sharing.shareText).toHaveBeenCalledWith(
     expect.objectContaining({ url: buildRug().shareUrl }),
@@ -220,7 +217,7 @@ it('loads the reel on Retry after a network error', async () => {
   await screen.findByRole('button', { name: 'Retry' });
 
   mockReel([buildItem('a')]);
-  pressButton('Retry');
+  await pressButton('Retry');
 
   expect(await screen.findByText('Amer Medallion')).toBeOnTheScreen();
 });

@@ -4,22 +4,16 @@ import { AppState } from 'react-native';
 import { FLOOR_SEARCH_TIMEOUT_MS, TRACKING_DEBOUNCE_MS } from '@/hooks/useArSession';
 import { createFakeAr } from '@/testing/fakes/ar';
 import { createFakeCameraPermission } from '@/testing/fakes/photos';
+import { pressButton } from '@/testing/interactions';
 import {
   detectFloor,
   getArViewProps,
-  pressButton,
   renderRoomPreview,
+  renderWithPlacedRug,
   tapFloor,
 } from '@/testing/roomPreview';
 
 jest.useFakeTimers();
-
-async function renderWithPlacedRug() {
-  const result = await renderRoomPreview();
-  await detectFloor();
-  await pressButton('Place rug');
-  return result;
-}
 
 describe('camera permission', () => {
   it.each([true, false])(

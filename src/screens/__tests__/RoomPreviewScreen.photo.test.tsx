@@ -5,7 +5,8 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import { PerspectiveRug } from '@/components/preview/photo/PerspectiveRug';
 import { createFakeAr } from '@/testing/fakes/ar';
 import { createFakePhotoPicker } from '@/testing/fakes/photos';
-import { pressButton, renderRoomPreview, tapFloor } from '@/testing/roomPreview';
+import { pressButton } from '@/testing/interactions';
+import { renderRoomPreview, tapFloor } from '@/testing/roomPreview';
 
 jest.useFakeTimers();
 

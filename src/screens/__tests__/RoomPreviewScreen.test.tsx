@@ -4,18 +4,17 @@ import { buildRug, buildRugCard, buildVariant } from '@/testing/catalogBuilders'
 import { FAKE_AR_CAPTURE_URI } from '@/testing/fakes/ar';
 import { createFakeCameraPermission, createFakeGallery } from '@/testing/fakes/photos';
 import { mockApi } from '@/testing/mockApi';
-import { detectFloor, getArViewProps, pressButton, renderRoomPreview } from '@/testing/roomPreview';
+import { pressButton } from '@/testing/interactions';
+import {
+  detectFloor,
+  getArViewProps,
+  renderRoomPreview,
+  renderWithPlacedRug,
+} from '@/testing/roomPreview';
 
 jest.useFakeTimers();
 
 const toPage = (items: object[]) => ({ items, totalCount: items.length, nextCursor: null });
-
-async function renderWithPlacedRug(services = {}) {
-  const result = await renderRoomPreview(services);
-  await detectFloor();
-  await pressButton('Place rug');
-  return result;
-}
 
 describe('capture', () => {
   it('is disabled until the rug is in a room', async () => {

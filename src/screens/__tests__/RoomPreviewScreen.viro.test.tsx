@@ -2,7 +2,8 @@ import { ViroARScene, ViroImage } from '@reactvision/react-viro';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ViroArView } from '@/services/device/viro';
-import { pressButton, renderRoomPreview } from '@/testing/roomPreview';
+import { pressButton } from '@/testing/interactions';
+import { renderRoomPreview } from '@/testing/roomPreview';
 
 jest.mock('@reactvision/react-viro', () =>
   jest.requireActual('@/testing/viroNativeModules').loadViro(),

@@ -10,7 +10,7 @@ import { SignInScreen } from '../SignInScreen';
 
 const listRequests = (path: string) => mockApi.history.post.filter(({ url }) => url === path);
 
-async function submitEmail(email = 'maya@example.com') {
+async function submitEmail(email = 'customer@example.com') {
   await act(async () => fireEvent.changeText(screen.getByLabelText('Email'), email));
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Send code' })));
 }
@@ -47,7 +47,7 @@ it('shows "Try again" and an empty field for a wrong code', async () => {
 it('refuses an invalid email without a request', async () => {
   await renderScreen('SignIn', SignInScreen);
 
-  await submitEmail('maya');
+  await submitEmail('customer');
 
   expect(await screen.findByText(/Enter an email address/)).toBeOnTheScreen();
   expect(listRequests('/auth/code')).toHaveLength(0);
@@ -60,13 +60,15 @@ it('explains a rate limit and keeps the email', async () => {
   await submitEmail();
 
   expect(await screen.findByText(/a lot of tries/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Email')).toHaveDisplayValue('maya@example.com');
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('customer@example.com');
 });
 
 it('requests one code for a double tap', async () => {
   mockApi.onPost('/auth/code').reply(204, '');
   await renderScreen('SignIn', SignInScreen);
-  await act(async () => fireEvent.changeText(screen.getByLabelText('Email'), 'maya@example.com'));
+  await act(async () =>
+    fireEvent.changeText(screen.getByLabelText('Email'), 'customer@example.com'),
+  );
   const button = screen.getByRole('button', { name: 'Send code' });
 
   await act(async () => {
@@ -102,5 +104,5 @@ it('offers a new code after 30 seconds', async () => {
 it('fills in the email of an expired session', async () => {
   await renderScreen('SignIn', SignInScreen, { actions: [SIGN_IN_ACTION, sessionExpired()] });
 
-  expect(screen.getByLabelText('Email')).toHaveDisplayValue('maya@example.com');
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('customer@example.com');
 });

@@ -10,6 +10,7 @@ import {
   FAKE_PHOTO,
 } from '@/testing/fakes/photos';
 import { mockApi } from '@/testing/mockApi';
+import { pressButton } from '@/testing/interactions';
 import { renderScreen } from '@/testing/render';
 import { buildLinePage, buildOwnReview, buildReviewableLine } from '@/testing/reviewBuilders';
 import { createTestStore } from '@/testing/store';
@@ -19,7 +20,7 @@ import { WriteReviewScreen } from '../WriteReviewScreen';
 const LINE = buildReviewableLine();
 const { orderLineId, rugId } = LINE;
 const BODY = 'The pile is dense and the colours are deep.';
-const SIGN_IN = signedIn({ token: 'token', user: { id: '7', email: 'maya@example.com' } });
+const SIGN_IN = signedIn({ token: 'token', user: { id: '7', email: 'customer@example.com' } });
 const SAVE_DRAFT = reviewDraftChanged({ orderLineId, stars: 4, body: BODY });
 
 function renderWriteReview(actions: UnknownAction[], services: Partial<Services> = {}) {
@@ -28,11 +29,6 @@ function renderWriteReview(actions: UnknownAction[], services: Partial<Services>
     actions,
     services,
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 /** Renders a completed form with `photoCount` photos attached. */

@@ -100,7 +100,7 @@ describe('signing in after an expired session', () => {
 
     store.dispatch(startSession({ token: 'token-2', user: buildAccount({ id: userId }) }));
 
-    expect(JSON.stringify(store.getState()).includes('Maya Thornton')).toBe(expectedIsKept);
+    expect(JSON.stringify(store.getState()).includes('Test Customer')).toBe(expectedIsKept);
   });
 });
 

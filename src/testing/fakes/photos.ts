@@ -8,7 +8,7 @@ import type {
 } from '@/services/photos';
 
 export const FAKE_PHOTO: Photo = { uri: 'file:///cache/photo.jpg', width: 1536, height: 2048 };
-export const FAKE_SCREENSHOT_URI = 'file:///cache/screenshot.jpg';
+const FAKE_SCREENSHOT_URI = 'file:///cache/screenshot.jpg';
 
 /** An undetermined permission is granted when requested. */
 export function createFakeCameraPermission(

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { GalleryImage } from '@/services/api/generatedApi';
 import { buildRug } from '@/testing/catalogBuilders';
+import { pressButton } from '@/testing/interactions';
 import { renderWithProviders } from '@/testing/render';
 
 import { ProductGallery } from '../ProductGallery';
@@ -15,10 +16,6 @@ const ROOM_PICTURE: GalleryImage = {
   variantId: '13',
 };
 const ROOM_CAPTION = 'Visualisation · Bedroom · 8′ × 10′';
-
-async function pressButton(name: string | RegExp) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
 
 async function swipeLeft() {
   const events = [{ translationX: 0 }, { translationX: -120 }];

@@ -21,7 +21,7 @@ const REVIEWS = [
   buildReview({ id: '2', stars: 4, body: 'A touch darker than on my screen.', authorName: '' }),
 ];
 const CUSTOMER = {
-  actions: [signedIn({ token: 'token', user: { id: '7', email: 'maya@example.com' } })],
+  actions: [signedIn({ token: 'token', user: { id: '7', email: 'customer@example.com' } })],
 };
 
 beforeEach(() => {
