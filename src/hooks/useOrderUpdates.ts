@@ -1,11 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { api } from '@/services/api/generatedApi';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectToken } from '@/store/sessionSlice';
 
-import { useIsAppActive } from './useIsAppActive';
+import { useIsScreenVisible } from './useIsScreenVisible';
 import { useServices } from './useServices';
 
 /** Refetches the customer's orders as they change, for as long as the calling screen is visible. */
@@ -13,11 +12,10 @@ export function useOrderUpdates(): void {
   const { orderEvents } = useServices();
   const dispatch = useAppDispatch();
   const token = useAppSelector(selectToken);
-  const isFocused = useIsFocused();
-  const isAppActive = useIsAppActive();
+  const isVisible = useIsScreenVisible();
 
   useEffect(() => {
-    if (!token || !isFocused || !isAppActive) return;
+    if (!token || !isVisible) return;
     return orderEvents.subscribe(token, () => dispatch(api.util.invalidateTags(['orders'])));
-  }, [orderEvents, dispatch, token, isFocused, isAppActive]);
+  }, [orderEvents, dispatch, token, isVisible]);
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { t } from '@/i18n';
 import { isConnectionError } from '@/services/api/errors';
 import { api, type RugDetail, type Variant } from '@/services/api/generatedApi';
-import { findClosestSize } from '@/utils/roomPreview';
+import { findClosestSize } from '@/utils/variants';
 
 import { useSubmitRequest } from './useSubmitRequest';
 import { useToast } from './useToast';

@@ -8,10 +8,7 @@ import { useRug } from '@/hooks/useRug';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { getErrorStatus } from '@/services/api/errors';
 import type { RugDetail } from '@/services/api/generatedApi';
-import { findClosestSize } from '@/utils/roomPreview';
-
-/** Without a requested size, the page opens on the one nearest to a living-room rug. */
-const DEFAULT_SIZE = { widthCm: 160, lengthCm: 230 };
+import { selectVariant } from '@/utils/variants';
 
 export function ProductScreen({ navigation, route }: RootStackScreenProps<'Product'>) {
   const { rugId, variantId } = route.params;
@@ -19,9 +16,7 @@ export function ProductScreen({ navigation, route }: RootStackScreenProps<'Produ
   useRecordRugView(rugQuery.currentData);
 
   function renderRug(rug: RugDetail) {
-    const variant =
-      rug.variants.find(({ id }) => id === variantId) ??
-      findClosestSize(rug.variants, DEFAULT_SIZE);
+    const variant = selectVariant(rug.variants, variantId);
     if (!variant) return <RetiredRugPage key={rug.id} rug={rug} />;
     return (
       <ProductPage

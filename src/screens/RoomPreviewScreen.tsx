@@ -6,10 +6,7 @@ import { RoomPreviewSkeleton } from '@/components/preview/RoomPreviewSkeleton';
 import { useRug } from '@/hooks/useRug';
 import { t } from '@/i18n';
 import type { RootStackScreenProps } from '@/navigation/types';
-import { findClosestSize } from '@/utils/roomPreview';
-
-/** Without a `variantId`, the preview opens near the most common living-room size. */
-const DEFAULT_SIZE = { widthCm: 160, lengthCm: 230 };
+import { selectVariant } from '@/utils/variants';
 
 export function RoomPreviewScreen({ route }: RootStackScreenProps<'RoomPreview'>) {
   const { rugId, variantId } = route.params;
@@ -19,9 +16,7 @@ export function RoomPreviewScreen({ route }: RootStackScreenProps<'RoomPreview'>
     <PreviewSurface>
       <QueryBoundary query={rugQuery} skeleton={<RoomPreviewSkeleton />}>
         {(rug) => {
-          const variant =
-            rug.variants.find(({ id }) => id === variantId) ??
-            findClosestSize(rug.variants, DEFAULT_SIZE);
+          const variant = selectVariant(rug.variants, variantId);
           return variant ? (
             <RoomPreview key={rug.id} initialSelection={{ rug, variant }} />
           ) : (

@@ -3,7 +3,7 @@ import { array, object, string } from 'yup';
 
 import { customerDataCleared } from './sessionSlice';
 
-export const MAX_RECENT_SEARCHES = 6;
+const MAX_RECENT_SEARCHES = 6;
 
 /** Most recent first. */
 const initialState: { queries: string[] } = { queries: [] };

@@ -52,7 +52,7 @@ export function createCartLine(rug: RugSummary, variant: VariantSummary): Stored
   };
 }
 
-export function getMadeToOrderQty(line: StoredCartLine, terms: LineTerms = line): number {
+function getMadeToOrderQty(line: StoredCartLine, terms: LineTerms = line): number {
   return Math.max(0, line.qty - terms.availableQty);
 }
 

@@ -19,12 +19,3 @@ export function listComparableSizes(rugs: { variants: Size[] }[]): Size[] {
     .filter((size) => countRugs(size) === highestCount)
     .sort((first, second) => getAreaCm2(first) - getAreaCm2(second));
 }
-
-/** The variant of exactly `size`, or else the one whose sides differ least. */
-export function findClosestVariant<Variant extends Size>(variants: Variant[], size: Size): Variant {
-  const getDistanceCm = (variant: Variant) =>
-    Math.abs(variant.widthCm - size.widthCm) + Math.abs(variant.lengthCm - size.lengthCm);
-  return variants.reduce((closest, variant) =>
-    getDistanceCm(variant) < getDistanceCm(closest) ? variant : closest,
-  );
-}

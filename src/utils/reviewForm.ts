@@ -5,8 +5,8 @@ import { t } from '@/i18n';
 import { formatCount } from './numbers';
 
 export const STAR_VALUES = [1, 2, 3, 4, 5] as const;
-export const MIN_BODY_LENGTH = 20;
-export const MAX_BODY_LENGTH = 2000;
+const MIN_BODY_LENGTH = 20;
+const MAX_BODY_LENGTH = 2000;
 export const MAX_PHOTO_COUNT = 4;
 
 /** The server also trims U+0085, which JavaScript does not count as white space. */

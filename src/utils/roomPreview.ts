@@ -11,13 +11,3 @@ export function compareGapWithRug(gapCm: number, { widthCm, lengthCm }: Size): G
   if (gapCm >= widthCm) return { kind: 'fitsWidth' };
   return { kind: 'tooNarrow', shortfallCm: widthCm - gapCm };
 }
-
-/** The candidate whose sides differ least from `target`, or undefined for an empty list. */
-export function findClosestSize<Candidate extends Size>(
-  candidates: Candidate[],
-  target: Size,
-): Candidate | undefined {
-  const computeDifference = ({ widthCm, lengthCm }: Size) =>
-    Math.hypot(widthCm - target.widthCm, lengthCm - target.lengthCm);
-  return [...candidates].sort((a, b) => computeDifference(a) - computeDifference(b))[0];
-}

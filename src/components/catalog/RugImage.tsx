@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { createStyles, durationsMs, radii } from '@/theme';
+import { toImagePlaceholder } from '@/utils/imagePlaceholder';
 
 export const TILE_ASPECT_RATIO = 4 / 5;
 /** The share of the tile's width or height that the rug may take. */
@@ -47,7 +48,7 @@ export function RugImage({
         <Image
           accessibilityLabel=""
           source={rug.imageUrl}
-          placeholder={rug.imagePlaceholder ? { thumbhash: rug.imagePlaceholder } : undefined}
+          placeholder={toImagePlaceholder(rug.imagePlaceholder)}
           placeholderContentFit="fill"
           contentFit="contain"
           cachePolicy="memory-disk"

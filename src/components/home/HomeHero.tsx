@@ -10,6 +10,7 @@ import { Text } from '@/components/common/Text';
 import { t } from '@/i18n';
 import type { HomeHero as HomeHeroData } from '@/services/api/generatedApi';
 import { durationsMs, sizes, spacing, ThemeProvider, themes, withAlpha } from '@/theme';
+import { toImagePlaceholder } from '@/utils/imagePlaceholder';
 
 import { useHeroHeight } from './useHeroHeight';
 
@@ -28,7 +29,7 @@ export function HomeHero({ hero }: { hero: HomeHeroData }) {
         <Image
           accessibilityLabel=""
           source={hero.imageUrl}
-          placeholder={hero.imagePlaceholder ? { thumbhash: hero.imagePlaceholder } : undefined}
+          placeholder={toImagePlaceholder(hero.imagePlaceholder)}
           placeholderContentFit="cover"
           contentFit="cover"
           priority="high"

@@ -13,6 +13,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { durationsMs } from '@/theme';
+import { toImagePlaceholder } from '@/utils/imagePlaceholder';
 
 // The same camera move as the server's clips.
 const LOOP_DURATION_MS = 6000;
@@ -67,7 +68,7 @@ export function ReelPicture({
       <Image
         accessibilityLabel=""
         source={url}
-        placeholder={{ thumbhash: placeholder }}
+        placeholder={toImagePlaceholder(placeholder)}
         placeholderContentFit="cover"
         transition={durationsMs.normal}
         onError={onError}

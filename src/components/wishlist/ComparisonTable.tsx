@@ -5,8 +5,8 @@ import { Text } from '@/components/common/Text';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { RugDetail } from '@/services/api/generatedApi';
 import { createStyles, spacing } from '@/theme';
-import { findClosestVariant } from '@/utils/comparison';
 import type { Size } from '@/utils/sizes';
+import { findClosestSize } from '@/utils/variants';
 
 import { ComparedRugActions } from './ComparedRugActions';
 import { ComparedRugHeading } from './ComparedRugHeading';
@@ -24,7 +24,10 @@ export function ComparisonTable({ rugs, size }: { rugs: RugDetail[]; size: Size 
     : Math.min(rugs.length, MAX_VISIBLE_COLUMNS);
   const tableWidth = useWindowDimensions().width - 2 * spacing.page;
   const columnWidth = (tableWidth + COLUMN_GAP) / visibleColumns - COLUMN_GAP;
-  const columns = rugs.map((rug) => ({ rug, variant: findClosestVariant(rug.variants, size) }));
+  const columns = rugs.flatMap((rug) => {
+    const variant = findClosestSize(rug.variants, size);
+    return variant ? [{ rug, variant }] : [];
+  });
 
   const renderCells = (renderCell: (column: ComparedRug) => ReactNode) =>
     columns.map((column) => (

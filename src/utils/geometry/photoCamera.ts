@@ -49,7 +49,7 @@ export function computeFloorTopY(camera: PhotoCamera): number {
 }
 
 /** Maps floor centimeters (origin below the camera, x right, y forward) to image points. */
-export function computeFloorHomography(camera: PhotoCamera): Homography {
+function computeFloorHomography(camera: PhotoCamera): Homography {
   const { imageSize, focalLength, heightCm } = camera;
   const sinPitch = Math.sin(toRadians(camera.pitchDegrees));
   const cosPitch = Math.cos(toRadians(camera.pitchDegrees));
