@@ -2,6 +2,7 @@ from flask import Blueprint, Response, request
 
 from kargha.accounts.authentication import create_private_blueprint, get_current_user
 from kargha.catalog.lookup import get_published_rug
+from kargha.catalog.schemas import RugPath
 from kargha.core.routing import create_blueprint
 from kargha.core.schemas import MAX_ID
 from kargha.media.renditions import Rendition, get_rendition_path
@@ -19,7 +20,6 @@ from kargha.reviews.schemas import (
     OwnReview,
     ReviewableLinePage,
     ReviewableLineQuery,
-    ReviewedRugPath,
     ReviewListQuery,
     ReviewPage,
     ReviewPhotoForm,
@@ -43,7 +43,7 @@ photo_blueprint = Blueprint("review_photos", __name__, url_prefix="/media/review
 
 
 @public_blueprint.get("/rugs/<rugId>/reviews")
-def list_reviews(path: ReviewedRugPath, query: ReviewListQuery) -> ReviewPage:
+def list_reviews(path: RugPath, query: ReviewListQuery) -> ReviewPage:
     """List a rug's published reviews."""
     rug = get_published_rug(path.rug_id)
     groups = count_published_reviews(rug.id)

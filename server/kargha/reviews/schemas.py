@@ -26,10 +26,6 @@ class ReviewSort(StrEnum):
     LOWEST = "lowest"
 
 
-class ReviewedRugPath(RequestSchema):
-    rug_id: str = Field(max_length=200, description="The rug's id or slug.")
-
-
 class ReviewListQuery(PageQuery):
     sort: ReviewSort = ReviewSort.NEWEST
     stars: int | None = Field(default=None, ge=1, le=MAX_STARS)

@@ -1,14 +1,15 @@
 from kargha.catalog.lookup import get_published_rug
+from kargha.catalog.schemas import RugPath
 from kargha.core.routing import create_blueprint
 from kargha.scenes.pictures import list_sample_rooms
 from kargha.scenes.reel import prepare_reel
-from kargha.scenes.schemas import Reel, ReelPath, VariantSceneList, VariantScenesPath
+from kargha.scenes.schemas import Reel, VariantSceneList, VariantScenesPath
 
 blueprint = create_blueprint("scenes", __name__)
 
 
 @blueprint.get("/rugs/<rugId>/reel")
-def get_reel(path: ReelPath) -> Reel:
+def get_reel(path: RugPath) -> Reel:
     """The rug's clips. Asking starts the rendering of those whose `videoUrl` is null."""
     return Reel.from_items(prepare_reel(get_published_rug(path.rug_id)))
 

@@ -1,5 +1,3 @@
-from pydantic import Field
-
 from kargha.catalog.enums import RoomType
 from kargha.core.pagination import Page
 from kargha.core.schemas import Id, RequestSchema, Schema
@@ -12,10 +10,6 @@ class ScenePicture(Schema):
     width_cm: int
     length_cm: int
     is_close_up: bool
-
-
-class ReelPath(RequestSchema):
-    rug_id: str = Field(max_length=200, description="The rug's id or slug.")
 
 
 class ReelItem(Schema):

@@ -6,6 +6,7 @@ from flask import Response, request
 from kargha.cart.pricing import DISCOUNT_TIERS
 from kargha.catalog.categories import list_category_tiles
 from kargha.catalog.lookup import get_published_rug
+from kargha.catalog.schemas import RugPath
 from kargha.catalog.shop import get_shop_settings
 from kargha.core.routing import create_blueprint
 from kargha.media.store import get_media_store
@@ -17,7 +18,6 @@ from kargha.storefront.schemas import (
     CategoryList,
     Home,
     RugDetail,
-    RugPath,
     Shop,
     ShopDiscountTier,
     ShopPolicy,

@@ -5,11 +5,7 @@ from pydantic import Field
 from kargha.catalog.enums import Material, RoomType, Shape
 from kargha.catalog.schemas import CategoryTile, RugCard, Variant
 from kargha.core.pagination import Page
-from kargha.core.schemas import Id, RequestSchema, Schema
-
-
-class RugPath(RequestSchema):
-    rug_id: str = Field(max_length=200, description="The rug's id or slug.")
+from kargha.core.schemas import Id, Schema
 
 
 class GalleryImage(Schema):

@@ -7,8 +7,7 @@ from PIL import ImageColor
 from sqlalchemy import Integer, select
 
 from kargha.catalog.cards import CARD_COLUMNS, build_rug_card
-from kargha.catalog.colors import RugColor
-from kargha.catalog.colors import convert_to_oklab
+from kargha.catalog.colors import RugColor, convert_to_oklab
 from kargha.catalog.models import Rug
 from kargha.catalog.schemas import RugCard
 from kargha.core.database import db

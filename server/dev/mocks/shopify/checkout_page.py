@@ -5,6 +5,7 @@ from flask.typing import ResponseReturnValue
 
 from dev.mocks.shopify.records import Draft
 from dev.mocks.shopify.shop import MockShop
+from kargha.core.money import format_dollars
 
 APPROVED_CARD_NUMBER = "4242424242424242"
 DECLINED_CARD_NUMBER = "4000000000000002"
@@ -14,7 +15,7 @@ def create_checkout_blueprint(shop: MockShop) -> Blueprint:
     blueprint = Blueprint(
         "shopify_checkout", __name__, url_prefix="/invoices", template_folder="templates"
     )
-    blueprint.add_app_template_filter(lambda cents: f"${cents / 100:,.2f}", "dollars")
+    blueprint.add_app_template_filter(format_dollars, "dollars")
 
     @blueprint.get("/<token>")
     def show_invoice(token: str) -> ResponseReturnValue:
