@@ -18,7 +18,7 @@ import { FloorPlan } from './FloorPlan';
 import { QuestionLayout } from './QuestionLayout';
 
 const UNIT_SYSTEMS: UnitSystem[] = ['imperial', 'metric'];
-const PLAN_HEIGHT_RATIO = 0.24;
+const PLAN_HEIGHT_RATIO = 0.3;
 // A numeric keypad has no quotes or letters. Android ignores this type and shows its full keyboard.
 const FIELD_PROPS = {
   keyboardType: 'numbers-and-punctuation',

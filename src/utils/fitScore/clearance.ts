@@ -7,8 +7,8 @@ import type { MatchableRug, MatchableVariant } from '../catalogIndex';
 import { findMinimum } from '../collections';
 import type { Size } from '../sizes';
 
-export const CLEARANCE_CM = 30;
-export const HALLWAY_RUNNER_CLEARANCE_CM = 15;
+const CLEARANCE_CM = 30;
+const HALLWAY_RUNNER_CLEARANCE_CM = 15;
 
 export function getClearanceCm(roomType: RoomType | undefined, shape: Shape): number {
   return roomType === 'hallway' && shape === 'runner' ? HALLWAY_RUNNER_CLEARANCE_CM : CLEARANCE_CM;

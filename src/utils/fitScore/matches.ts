@@ -11,7 +11,7 @@ import { processInBatches } from '../collections';
 import { convertHexToLab } from '../color/lab';
 import { computePaletteDistance } from '../color/paletteDistance';
 
-export const MAX_MATCHES = 20;
+const MAX_MATCHES = 20;
 
 function compareMatches(first: Match, second: Match): number {
   return second.score - first.score || first.colorDistance - second.colorDistance;
