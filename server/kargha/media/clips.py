@@ -1,7 +1,6 @@
 """Video clips that staff upload."""
 
 import os
-import secrets
 import shutil
 import subprocess
 import tempfile
@@ -12,7 +11,7 @@ from imageio_ffmpeg import get_ffmpeg_exe
 
 from kargha.core.errors import InvalidInputError
 from kargha.core.settings import get_settings
-from kargha.media.store import create_file, get_media_store
+from kargha.media.store import create_file, generate_key, get_media_store
 
 MAX_CLIP_BYTES = 200 * 1024 * 1024
 REMUX_TIMEOUT_SECONDS = 60
@@ -31,7 +30,7 @@ def save_uploaded_clip(stream: IO[bytes], field_name: str) -> str:
     if stream.seek(0, os.SEEK_END) > MAX_CLIP_BYTES:
         raise InvalidInputError({field_name: "The clip is larger than 200 MB."})
     stream.seek(0)
-    key = secrets.token_hex(10)
+    key = generate_key()
     with tempfile.NamedTemporaryFile() as upload:
         shutil.copyfileobj(stream, upload)
         upload.flush()

@@ -32,7 +32,7 @@ class MediaStore:
         return self.root_directory / "renditions" / key
 
     def save_original(self, write_file: WriteFile, *, is_private: bool = False) -> str:
-        key = (PRIVATE_KEY_PREFIX if is_private else "") + secrets.token_hex(10)
+        key = generate_key(is_private=is_private)
         self.get_or_create(self.root_directory / "originals" / key, write_file)
         return key
 
@@ -58,6 +58,10 @@ class MediaStore:
         """Remove an original and its renditions. Deleting a missing key does nothing."""
         (self.root_directory / "originals" / key).unlink(missing_ok=True)
         shutil.rmtree(self.get_renditions_directory(key), ignore_errors=True)
+
+
+def generate_key(*, is_private: bool = False) -> str:
+    return (PRIVATE_KEY_PREFIX if is_private else "") + secrets.token_hex(10)
 
 
 def create_file(path: Path, write_file: WriteFile) -> None:

@@ -2,14 +2,15 @@
 
 from collections.abc import Sequence
 from datetime import timedelta
+from functools import partial
 from typing import IO
 
 from sqlalchemy import ColumnElement, delete, func, select
 
 from kargha.core.database import db, get_current_time
 from kargha.core.errors import ForbiddenError, InvalidInputError, NotFoundError
-from kargha.media.store import get_media_store
-from kargha.media.uploads import read_uploaded_image, save_image
+from kargha.media.store import generate_key, get_media_store
+from kargha.media.uploads import read_uploaded_image, write_original
 from kargha.reviews.models import Review, ReviewPhotoUpload
 from kargha.reviews.queries import IS_PUBLISHED, has_unreviewed_line
 
@@ -34,9 +35,13 @@ def upload_photos(user_id: int, streams: Sequence[IO[bytes]]) -> list[str]:
     images = [
         read_uploaded_image(stream, f"photos.{index}") for index, stream in enumerate(streams)
     ]
-    keys = [save_image(image, is_private=True) for image in images]
+    # Rows go first: a crash must not leave a file that neither the cleanup nor a purge can find.
+    keys = [generate_key(is_private=True) for _ in images]
     db.session.add_all(ReviewPhotoUpload(key=key, user_id=user_id) for key in keys)
     db.session.commit()
+    store = get_media_store()
+    for key, image in zip(keys, images, strict=True):
+        store.get_or_create(store.get_original_path(key), partial(write_original, image))
     return keys
 
 

@@ -135,6 +135,17 @@ def test_cleanup_deletes_only_old_unattached_uploads(reviewer):
     assert {path.name for path in list_media_files()} == {attached_key, recent_key}
 
 
+def test_customer_deletion_finds_the_files_of_an_interrupted_upload(reviewer, monkeypatch):
+    writers = iter([photos.write_original])
+    monkeypatch.setattr(photos, "write_original", lambda *arguments: next(writers)(*arguments))
+    reviewer.post_photos(build_image_file(), build_image_file())
+    assert len(list_media_files()) == 1
+
+    delete_customer_reviews(reviewer.user.id)
+
+    assert list_media_files() == []
+
+
 def test_customer_deletion_removes_all_their_photo_files(client, reviewer):
     reviewer.upload_photo()
     review = post_review_with_photo(reviewer, ReviewStatus.PUBLISHED)
