@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from flask import Flask
+from flask import Flask, request
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 from limits import parse_many
@@ -19,8 +19,14 @@ limiter = Limiter(get_remote_address)
 
 # Decorates every view that requests or verifies a code; they share one allowance.
 limit_sign_in_client = limiter.shared_limit(
-    lambda: get_settings().sign_in_client_limit, scope="sign_in", methods=["POST"]
+    lambda: get_settings().sign_in_client_limit, scope="sign_in"
 )
+
+
+@limiter.request_filter
+def _is_exempt_request() -> bool:
+    """Only POST is limited. Resolving a route's limits would cost every catalog request."""
+    return request.method != "POST"
 
 
 def init_rate_limits(app: Flask, settings: Settings) -> None:

@@ -50,6 +50,7 @@ def start_checkout(user: User, request: CheckoutRequest, idempotency_key: str) -
 def _place_order(
     user: User, request: CheckoutRequest, idempotency_key: str, deadline: Deadline
 ) -> Order:
+    """Does not commit, which would expire the order and force the next step to reload it."""
     # The locks are released while a payment page is revoked, so every check then runs again.
     while True:
         acquire_advisory_lock(f"checkout:{user.id}")
@@ -71,7 +72,7 @@ def _place_order(
 
         if order is not None and is_resumable(order, address, request.items):
             reserve_pending_order(order)
-            return _commit_attempt(user, request, idempotency_key, order)
+            return _record_attempt(user, request, idempotency_key, order)
         if order is not None and order.checkout_session_id is not None:
             _revoke_previous_session(order, order.checkout_session_id, deadline)
             continue
@@ -79,7 +80,7 @@ def _place_order(
             reason = CancellationReason.REPLACED
             transition_order(order, OrderStatus.CANCELLED, cancellation_reason=reason)
         new_order = create_pending_order(address, request.items, variants)
-        return _commit_attempt(user, request, idempotency_key, new_order)
+        return _record_attempt(user, request, idempotency_key, new_order)
 
 
 def _lock_variants_with_rugs(variant_ids: list[int]) -> dict[int, RugVariant]:
@@ -113,7 +114,7 @@ def _revoke_previous_session(order: Order, session_id: str, deadline: Deadline) 
         raise build_unpayable_order_error(order)
 
 
-def _commit_attempt(
+def _record_attempt(
     user: User, request: CheckoutRequest, idempotency_key: str, order: Order
 ) -> Order:
     db.session.add(
@@ -124,7 +125,6 @@ def _commit_attempt(
             order_id=order.id,
         )
     )
-    db.session.commit()
     return order
 
 

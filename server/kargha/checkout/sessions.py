@@ -1,4 +1,4 @@
-"""Gives a committed pending order its payment page."""
+"""Commits a pending order and gives it its payment page."""
 
 from contextlib import suppress
 
@@ -17,11 +17,12 @@ from kargha.payments.service import get_payment_gateway
 
 
 def get_or_create_checkout_url(order: Order, deadline: Deadline) -> str:
-    if order.checkout_url is not None:
-        return order.checkout_url
+    if (checkout_url := order.checkout_url) is not None:
+        db.session.commit()
+        return checkout_url
 
     order_id, request = order.id, build_session_request(order)
-    # Ending the transaction frees its connection while the gateway answers.
+    # Ending the transaction frees its locks and its connection while the gateway answers.
     db.session.commit()
     try:
         session = get_payment_gateway().create_session(request, deadline)

@@ -84,7 +84,7 @@ class Placement:
 
 
 def list_active_scenes() -> list[SceneSummary]:
-    return [SceneSummary(*row) for row in db.session.execute(_ACTIVE_SCENES)]
+    return [SceneSummary(*row) for row in db.session.connection().execute(_ACTIVE_SCENES)]
 
 
 def sort_scenes(scenes: Sequence[SceneSummary], shape: Shape) -> list[SceneSummary]:

@@ -41,7 +41,8 @@ def build_rug_detail(rug: Rug) -> RugDetail:
 
 
 def _list_rug_categories(rug: Rug) -> list[RugCategory]:
-    names = dict(db.session.execute(_CATEGORY_NAMES, {"ids": rug.style_category_ids}).all())
+    rows = db.session.connection().execute(_CATEGORY_NAMES, {"ids": rug.style_category_ids})
+    names = dict(rows.all())
     return [
         RugCategory(id=category_id, name=names[category_id])
         for category_id in rug.style_category_ids
