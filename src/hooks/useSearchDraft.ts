@@ -1,9 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { useAppDispatch } from '@/store/hooks';
 import { searchSubmitted } from '@/store/recentSearchesSlice';
+
+import { useAndroidBack } from './useAndroidBack';
 
 /** The text being typed in the search field. `draft` is null while the results are showing. */
 export function useSearchDraft(onSubmit: (query: string) => void) {
@@ -16,20 +18,9 @@ export function useSearchDraft(onSubmit: (query: string) => void) {
     setDraft(null);
   }, []);
 
-  // Android's back button and leaving the screen both end editing.
-  useFocusEffect(
-    useCallback(() => {
-      if (!isEditing) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        closeDraft();
-        return true;
-      });
-      return () => {
-        subscription.remove();
-        closeDraft();
-      };
-    }, [isEditing, closeDraft]),
-  );
+  useAndroidBack(closeDraft, isEditing);
+  // Leaving the screen also ends editing.
+  useFocusEffect(useCallback(() => (isEditing ? closeDraft : undefined), [isEditing, closeDraft]));
 
   const submitQuery = (text: string) => {
     const query = text.trim();

@@ -1,7 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import type { RetryPrompt } from '@/hooks/useFeedback';
 import { t } from '@/i18n';
 import { useTheme } from '@/theme';
@@ -17,15 +18,7 @@ export function RetryOverlay({ prompt }: { prompt: RetryPrompt }) {
   const { onBack } = prompt;
 
   useEffect(() => Keyboard.dismiss(), []);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+  useAndroidBack(onBack);
 
   return (
     <View

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
 import { ShutterButton } from '@/components/preview/ShutterButton';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
@@ -31,6 +32,7 @@ function Viewfinder({ onCapture, onError, onClose }: SnapCameraProps) {
   const [takePhoto, isCapturing] = useExclusiveAction(async () => {
     if (cameraRef.current) await onCapture(cameraRef.current.takePhoto());
   });
+  useAndroidBack(onClose);
 
   return (
     <>

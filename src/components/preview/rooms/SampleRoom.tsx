@@ -63,7 +63,7 @@ export function SampleRoom(props: SampleRoomProps) {
           !isLoaded &&
           !image.hasFailed && (
             <ActivityIndicator
-              aria-label={t('common.loading')}
+              accessibilityLabel={t('common.loading')}
               color={colors.foreground}
               style={[styles.glass, styles.spinner]}
             />
