@@ -1,7 +1,3 @@
-import { Image } from 'expo-image';
-import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
-import { StyleSheet } from 'react-native';
-
 import type {
   LibraryResult,
   PixelReaderProps,
@@ -10,6 +6,10 @@ import type {
   RoomPhotoService,
 } from '@/services/roomPhotos';
 import { THUMBNAIL_SIZE_PX, type Pixels } from '@/utils/color/pixels';
+import { Image } from 'expo-image';
+import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import { StyleSheet } from 'react-native';
+
 
 import { getPreviewOverrides } from '../previewOverrides';
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { PreviewOverrides } from '../../dev/previewOverrides';
-import { chooseSnapPhoto, takeSnap, waitForStoredIndex } from '../support/matching';
+import { chooseSnapPhoto, goOfflineWithIndex, takeSnap } from '../support/matching';
 import { failRequests, stallRequests } from '../support/network';
 import { setPreviewOverrides } from '../support/preview';
 import { pressButton } from '../support/roomPreview';
@@ -72,8 +72,7 @@ const OPEN_STEPS: Record<string, ScreenState['open']> = {
   },
   async offline(page) {
     await openSnap(page);
-    await waitForStoredIndex(page);
-    await failRequests(page);
+    await goOfflineWithIndex(page);
     await page.reload();
     await takeSnap(page);
     await page.getByText('Showing what we saved').last().waitFor();

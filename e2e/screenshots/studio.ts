@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 import {
   chooseOption,
   enterFloor,
+  goOfflineWithIndex,
   openStudioMatches,
-  waitForStoredIndex,
 } from '../support/matching';
 import { failRequests, stallRequests } from '../support/network';
 import { pressButton } from '../support/roomPreview';
@@ -76,8 +76,7 @@ const OPEN_STEPS: Record<string, ScreenState['open']> = {
   },
   async offline(page) {
     await page.goto('/studio');
-    await waitForStoredIndex(page);
-    await failRequests(page);
+    await goOfflineWithIndex(page);
     await showMatches(page);
   },
 };

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { failRequests } from './network';
 import { pressButton } from './roomPreview';
 
 export async function takeSnap(page: Page): Promise<void> {
@@ -12,6 +13,13 @@ export async function chooseSnapPhoto(page: Page, buffer: Buffer, mimeType: stri
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Choose from your photos');
   await (await fileChooser).setFiles({ name: 'room', mimeType, buffer });
+}
+
+/** Fails API and image requests once the index is stored. Images may come from another host name. */
+export async function goOfflineWithIndex(page: Page): Promise<void> {
+  await waitForStoredIndex(page);
+  await failRequests(page);
+  await page.route('**/media/**', (route) => route.abort('internetdisconnected'));
 }
 
 export function waitForStoredIndex(page: Page) {

@@ -38,13 +38,15 @@ function LibraryPhotos({ onSelect, onOpenSettings }: LibraryGridProps) {
   }
   if (uris.length === 0) {
     return (
-      <EmptyState
-        illustration="yarn"
-        title={t('snap.library.emptyTitle')}
-        message={t('snap.library.emptyMessage')}
-        actionLabel={t('snap.chooser.openSettings')}
-        onActionPress={onOpenSettings}
-      />
+      <Screen>
+        <EmptyState
+          illustration="yarn"
+          title={t('snap.library.emptyTitle')}
+          message={t('snap.library.emptyMessage')}
+          actionLabel={t('snap.chooser.openSettings')}
+          onActionPress={onOpenSettings}
+        />
+      </Screen>
     );
   }
   return (

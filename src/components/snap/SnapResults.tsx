@@ -1,11 +1,11 @@
 import Camera from 'lucide-react-native/icons/camera';
 import { useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RugCard } from '@/components/catalog/RugCard';
 import { RugGrid } from '@/components/catalog/RugGrid';
+import { CachedContentBanner } from '@/components/common/CachedContentBanner';
 import { IconButton } from '@/components/common/IconButton';
-import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { Screen } from '@/components/common/Screen';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { StackHeader } from '@/components/common/StackHeader';
@@ -68,7 +68,9 @@ export function SnapResults({ photo, onRetake, onReadError }: SnapResultsProps) 
       }
     >
       {matches && isConnectionError(catalogQuery.error) && (
-        <OfflineBanner retrying={catalogQuery.isFetching} onRetry={catalogQuery.refetch} />
+        <View style={styles.banner}>
+          <CachedContentBanner retrying={catalogQuery.isFetching} onRetry={catalogQuery.refetch} />
+        </View>
       )}
       <RugGrid
         rugs={matches ?? []}
@@ -92,4 +94,7 @@ export function SnapResults({ photo, onRetake, onReadError }: SnapResultsProps) 
   );
 }
 
-const styles = StyleSheet.create({ sectionHeader: { marginBottom: spacing.xs } });
+const styles = StyleSheet.create({
+  banner: { marginBottom: spacing.sm },
+  sectionHeader: { marginBottom: spacing.xs },
+});

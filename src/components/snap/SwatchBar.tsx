@@ -1,6 +1,5 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import X from 'lucide-react-native/icons/x';
-import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
@@ -11,15 +10,6 @@ import { createStyles, radii, sizes, spacing } from '@/theme';
 import { formatColorName } from '@/utils/color/colorNames';
 
 const SWATCH_BAR_HEIGHT = 52;
-
-function SwatchMark({ icon }: { icon: LucideIcon }) {
-  const styles = useStyles();
-  return (
-    <View style={styles.mark}>
-      <Icon icon={icon} size={16} />
-    </View>
-  );
-}
 
 /** Each swatch is at least a touch target wide, and grows with its share of the photo. */
 export function SwatchBar({ palette }: { palette: RoomPalette }) {
@@ -54,7 +44,9 @@ export function SwatchBar({ palette }: { palette: RoomPalette }) {
           onPress={removeAccent}
           style={[styles.swatch, styles.accent, { backgroundColor: accentColor }]}
         >
-          <SwatchMark icon={X} />
+          <View style={styles.mark}>
+            <Icon icon={X} size={16} />
+          </View>
         </PressableScale>
       )}
     </View>
@@ -62,7 +54,12 @@ export function SwatchBar({ palette }: { palette: RoomPalette }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  bar: { height: SWATCH_BAR_HEIGHT, flexDirection: 'row', backgroundColor: colors.surface },
+  bar: {
+    height: SWATCH_BAR_HEIGHT,
+    flexDirection: 'row',
+    marginTop: spacing.xxs,
+    backgroundColor: colors.surface,
+  },
   swatch: { flexBasis: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   excluded: { borderBottomWidth: 6 },
   accent: { flexBasis: SWATCH_BAR_HEIGHT, marginLeft: spacing.xxs },

@@ -20,6 +20,8 @@ import { formatSize } from '@/utils/sizes';
 import { ScoreBreakdown } from './ScoreBreakdown';
 import { ScoreRing } from './ScoreRing';
 
+const WIDE_TILE_ASPECT_RATIO = 1.8;
+
 export function MatchCard({ match, context }: { match: Match; context: ReasonContext }) {
   const navigation = useNavigation();
   const openRug = useOpenRug();
@@ -35,8 +37,13 @@ export function MatchCard({ match, context }: { match: Match; context: ReasonCon
     <Card testID="match-card" style={styles.card}>
       <View style={[styles.body, !isLargeText && styles.bodyRow]}>
         {/* The text beside it is the same link for screen readers. */}
-        <PressableScale aria-hidden tabIndex={-1} onPress={openProduct} style={styles.image}>
-          <RugImage rug={rug} />
+        <PressableScale
+          aria-hidden
+          tabIndex={-1}
+          onPress={openProduct}
+          style={!isLargeText && styles.image}
+        >
+          <RugImage rug={rug} tileAspectRatio={isLargeText ? WIDE_TILE_ASPECT_RATIO : undefined} />
         </PressableScale>
         <View style={!isLargeText && styles.flexible}>
           <PressableScale aria-label={label} onPress={openProduct} style={styles.summary}>

@@ -10,7 +10,7 @@ import { useOpenTab } from '@/hooks/useOpenTab';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
 import { useClearAnswers } from '@/hooks/useStudio';
 import { useToast } from '@/hooks/useToast';
-import { useWishlist } from '@/hooks/useWishlist';
+import { useWishlistActions } from '@/hooks/useWishlist';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
 import type { ReasonContext } from '@/utils/fitScore/reason';
@@ -19,7 +19,7 @@ import type { Match } from '@/utils/fitScore/types';
 import { MatchCard } from './MatchCard';
 
 function MatchListHeader({ matches }: { matches: Match[] }) {
-  const { saveRugs } = useWishlist();
+  const { saveRugs } = useWishlistActions();
   const showToast = useToast();
   const openTab = useOpenTab();
   const count = matches.length;

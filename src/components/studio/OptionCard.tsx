@@ -76,7 +76,7 @@ const useStyles = createStyles(({ colors }) => ({
   checkMark: {
     position: 'absolute',
     top: 10,
-    right: 10,
+    left: 10,
     padding: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.primary,

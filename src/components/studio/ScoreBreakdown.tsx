@@ -47,7 +47,7 @@ export function ScoreBreakdown({ points }: Pick<Match, 'points'>) {
 
 const useStyles = createStyles(({ colors }) => ({
   parts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  part: { flex: 1, gap: spacing.xs },
+  part: { flexGrow: 1, gap: spacing.xs },
   widePart: { minWidth: '45%' },
   track: {
     height: 4,

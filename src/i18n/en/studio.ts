@@ -89,6 +89,7 @@ export const studio = {
     roomColor: 'echoes the %{color} in your room',
     familyColor: 'brings in the %{color} you chose',
     multicolor: 'brings in a mix of colours',
+    sharedColor: 'picks up some of your colours',
     contrastingColor: 'contrasts with your colours',
     margin: 'leaves %{margin} of floor clear',
     chosenStyle: 'has the %{style} style you like',

@@ -6,6 +6,7 @@ import { writeCatalogIndex } from '@/services/catalogIndexStorage';
 import type { Services } from '@/services/types';
 import { createFakeCameraPermission } from '@/testing/fakes/photos';
 import { createFakeRoomPhotos, FAKE_ROOM_PHOTO_URI } from '@/testing/fakes/roomPhotos';
+import { pressButton } from '@/testing/interactions';
 import {
   BLUE,
   buildCatalogIndex,
@@ -15,7 +16,6 @@ import {
 } from '@/testing/matchingBuilders';
 import { mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
-import { pressButton } from '@/testing/interactions';
 import { tapFloor as tapPhoto } from '@/testing/roomPreview';
 
 import { RoomSnapScreen } from '../RoomSnapScreen';

@@ -2,11 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { floorMeasured } from '@/store/floorMeasurementSlice';
 import { selectStudioDraft, studioAnswered, type StudioDraft } from '@/store/studioSlice';
+import { pressButton } from '@/testing/interactions';
 import { buildCatalogIndex, buildIndexRugs } from '@/testing/matchingBuilders';
 import { mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
 import { renderApp } from '@/testing/renderApp';
-import { pressButton } from '@/testing/interactions';
 import { waitForStoredText } from '@/testing/storage';
 import type { StudioQuestion } from '@/utils/studioQuestions';
 

@@ -4,10 +4,10 @@ import { writeCatalogIndex } from '@/services/catalogIndexStorage';
 import { unitSystemChanged } from '@/store/preferencesSlice';
 import { selectStudioDraft, studioAnswered, type StudioDraft } from '@/store/studioSlice';
 import { selectSavedRugs } from '@/store/wishlistSlice';
+import { pressButton } from '@/testing/interactions';
 import { buildCatalogIndex, buildIndexRugs, RED } from '@/testing/matchingBuilders';
 import { mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
-import { pressButton } from '@/testing/interactions';
 
 import { StudioScreen } from '../StudioScreen';
 

@@ -17,11 +17,13 @@ export interface ReasonContext {
 }
 
 /** Below these a part is described without praise, even when it is one of the top two. */
-const MIN_SIMILAR_COLOR_POINTS = 16;
+const MIN_SIMILAR_COLOR_POINTS = 24;
+const MIN_SHARED_COLOR_POINTS = 12;
 const MIN_DURABLE_FACTOR = 0.8;
 
 function describeColor({ rug, points }: Match, { answers }: ReasonContext): string {
-  if (points.color < MIN_SIMILAR_COLOR_POINTS) return t('studio.reason.contrastingColor');
+  if (points.color < MIN_SHARED_COLOR_POINTS) return t('studio.reason.contrastingColor');
+  if (points.color < MIN_SIMILAR_COLOR_POINTS) return t('studio.reason.sharedColor');
   if (answers.colorFamily === 'multi') return t('studio.reason.multicolor');
   if (answers.colorFamily) {
     const color = t(`catalog.color.${answers.colorFamily}`).toLowerCase();
