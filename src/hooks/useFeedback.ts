@@ -15,6 +15,11 @@ export interface RetryPrompt {
   onBack: () => void;
 }
 
+export interface BottomBarLayout {
+  /** Includes the home bar or tab bar below it. */
+  height: number;
+}
+
 /** Controls what `FeedbackLayer` shows above the current screen or sheet. */
 export interface FeedbackActions {
   setToast: (toast: ToastOptions | null) => void;
@@ -22,6 +27,8 @@ export interface FeedbackActions {
   addRetryPrompt: (prompt: RetryPrompt) => () => void;
   /** Makes a layer the topmost one, until the returned function is called. */
   registerLayer: (layerId: string) => () => void;
+  /** Keeps toasts above a bar, until the returned function is called. */
+  registerBottomBar: (layout: BottomBarLayout) => () => void;
 }
 
 export const FeedbackActionsContext = createContext<FeedbackActions | null>(null);

@@ -11,11 +11,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { t } from '@/i18n';
-import { useTheme, withAlpha } from '@/theme';
+import { sizes, useTheme, withAlpha } from '@/theme';
 
 import type { TabParamList } from './types';
 
-const TAB_BAR_HEIGHT = 56;
 const TAB_ICONS = {
   Home: House,
   Search: Search,
@@ -45,7 +44,7 @@ export function useTabScreenOptions() {
     title: t(`common.tabs.${route.name}`),
     tabBarHideOnKeyboard: Platform.OS === 'android',
     tabBarLabelPosition: 'below-icon',
-    tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + bottom, borderTopColor: colors.border }],
+    tabBarStyle: [styles.bar, { height: sizes.tabBar + bottom, borderTopColor: colors.border }],
     tabBarBackground: () => <TabBarBackground />,
     tabBarIcon: ({ focused }) => (
       <Icon

@@ -78,8 +78,18 @@ export const themes: Record<ColorScheme, Theme> = {
 
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, page: 20, xl: 24, xxl: 32 } as const;
 export const radii = { sm: 8, md: 12, lg: 16, sheet: 24, pill: 999 } as const;
-export const sizes = { touchTarget: 44, button: 52, chip: 36, icon: 20, header: 52 } as const;
+export const sizes = {
+  touchTarget: 44,
+  button: 52,
+  chip: 36,
+  icon: 20,
+  header: 52,
+  tabBar: 56,
+} as const;
 export const durationsMs = { fast: 150, normal: 250 } as const;
+
+/** Limits the system text size in a header row or a badge, where space cannot grow. */
+export const MAX_HEADER_FONT_SCALE = 1.3;
 
 export const fontFamilies = {
   serif: 'PlayfairDisplay_600SemiBold',

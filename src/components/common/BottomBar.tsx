@@ -1,13 +1,21 @@
 import { View, type ViewProps } from 'react-native';
 
 import { useScreenInsets } from '@/hooks/useScreenInsets';
+import { useToastClearance } from '@/hooks/useToastClearance';
 import { createStyles, spacing } from '@/theme';
 
 /** Holds a screen's main action, clear of the tab bar or home bar. */
-export function BottomBar({ style, ...props }: ViewProps) {
+export function BottomBar({ style, ...props }: Omit<ViewProps, 'onLayout'>) {
   const styles = useStyles();
   const { bottom } = useScreenInsets();
-  return <View style={[styles.bar, { paddingBottom: bottom + spacing.md }, style]} {...props} />;
+  const measureBar = useToastClearance();
+  return (
+    <View
+      onLayout={measureBar}
+      style={[styles.bar, { paddingBottom: bottom + spacing.md }, style]}
+      {...props}
+    />
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -19,7 +19,7 @@ interface FeedbackLayerProps extends PropsWithChildren {
 export function FeedbackLayer({ isEnabled = true, children }: FeedbackLayerProps) {
   const layerId = useId();
   const { registerLayer } = useFeedback();
-  const { topLayerId, ...feedback } = useContext(FeedbackStateContext);
+  const { topLayerId, bottomBar, ...feedback } = useContext(FeedbackStateContext);
   const { toast, retryPrompt }: Partial<typeof feedback> = layerId === topLayerId ? feedback : {};
 
   useEffect(() => {
@@ -38,7 +38,9 @@ export function FeedbackLayer({ isEnabled = true, children }: FeedbackLayerProps
         {children}
       </View>
       <KeyboardAvoidingView behavior="padding" style={styles.toastLayer}>
-        <View style={styles.toastArea}>{toast && <Toast toast={toast} />}</View>
+        <View style={styles.toastArea}>
+          {toast && <Toast toast={toast} bottomBarHeight={bottomBar?.height} />}
+        </View>
       </KeyboardAvoidingView>
       {retryPrompt && <RetryOverlay prompt={retryPrompt} />}
     </>

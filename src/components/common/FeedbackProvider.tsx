@@ -1,11 +1,17 @@
 import { createContext, useCallback, useMemo, useState, type PropsWithChildren } from 'react';
 
-import { FeedbackActionsContext, type RetryPrompt, type ToastOptions } from '@/hooks/useFeedback';
+import {
+  FeedbackActionsContext,
+  type BottomBarLayout,
+  type RetryPrompt,
+  type ToastOptions,
+} from '@/hooks/useFeedback';
 
 interface FeedbackState {
   toast: ToastOptions | null;
   retryPrompt?: RetryPrompt;
   topLayerId?: string;
+  bottomBar?: BottomBarLayout;
 }
 
 export const FeedbackStateContext = createContext<FeedbackState>({ toast: null });
@@ -25,14 +31,15 @@ export function FeedbackProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<ToastOptions | null>(null);
   const [retryPrompt, addRetryPrompt] = useStack<RetryPrompt>();
   const [topLayerId, registerLayer] = useStack<string>();
+  const [bottomBar, registerBottomBar] = useStack<BottomBarLayout>();
   const actions = useMemo(
-    () => ({ setToast, addRetryPrompt, registerLayer }),
-    [addRetryPrompt, registerLayer],
+    () => ({ setToast, addRetryPrompt, registerLayer, registerBottomBar }),
+    [addRetryPrompt, registerLayer, registerBottomBar],
   );
 
   return (
     <FeedbackActionsContext value={actions}>
-      <FeedbackStateContext value={{ toast, retryPrompt, topLayerId }}>
+      <FeedbackStateContext value={{ toast, retryPrompt, topLayerId, bottomBar }}>
         {children}
       </FeedbackStateContext>
     </FeedbackActionsContext>

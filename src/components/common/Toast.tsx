@@ -11,13 +11,17 @@ import { Text } from './Text';
 
 const MESSAGE_DURATION_MS = 3500;
 const ACTION_DURATION_MS = 7000;
-/** Clears the tab bar or a screen's bottom bar. */
-const BOTTOM_OFFSET = 112;
 
-export function Toast({ toast }: { toast: ToastOptions }) {
+interface ToastProps {
+  toast: ToastOptions;
+  /** Without it, the toast leaves room for the tab bar. */
+  bottomBarHeight?: number;
+}
+
+export function Toast({ toast, bottomBarHeight }: ToastProps) {
   const styles = useStyles();
   const { scheme } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const tabBarHeight = sizes.tabBar + useSafeAreaInsets().bottom;
   const { setToast } = useFeedback();
   const { message, actionLabel, onActionPress } = toast;
 
@@ -31,8 +35,9 @@ export function Toast({ toast }: { toast: ToastOptions }) {
   return (
     <Animated.View
       role="status"
+      testID="toast"
       entering={FadeInDown.duration(durationsMs.fast)}
-      style={[styles.toast, { bottom: bottom + BOTTOM_OFFSET }]}
+      style={[styles.toast, { bottom: (bottomBarHeight ?? tabBarHeight) + spacing.md }]}
     >
       <ThemeProvider scheme={scheme === 'dark' ? 'light' : 'dark'}>
         <Text style={styles.message}>{message}</Text>

@@ -2,14 +2,19 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { useScreenInsets } from '@/hooks/useScreenInsets';
+import { useToastClearance } from '@/hooks/useToastClearance';
 import { createStyles, radii, spacing } from '@/theme';
 
 export function PreviewPanel({ children }: PropsWithChildren) {
   const styles = useStyles();
   const insets = useScreenInsets();
+  const measurePanel = useToastClearance();
 
   return (
-    <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+    <View
+      onLayout={measurePanel}
+      style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+    >
       {children}
     </View>
   );
