@@ -1,6 +1,6 @@
 import type { RugSummary } from '@/utils/rugSummary';
 
-import { useRecentlyViewed } from './useRecentlyViewed';
+import { useRecentRugs } from './useRecentRugs';
 import { useSimilarRugs } from './useSimilarRugs';
 import { useSavedRugs } from './useWishlist';
 
@@ -12,7 +12,7 @@ export type PickerSource = (typeof PICKER_SOURCES)[number];
 export function usePickerRugs(source: PickerSource, currentRugId: string) {
   const similarQuery = useSimilarRugs(currentRugId);
   const savedRugs = useSavedRugs();
-  const recentRugs = useRecentlyViewed();
+  const recentRugs = useRecentRugs();
 
   const rugsBySource: Record<PickerSource, RugSummary[] | undefined> = {
     similar: similarQuery.currentData?.items,

@@ -3,7 +3,7 @@ import { ProductPage } from '@/components/product/ProductPage';
 import { ProductSkeleton } from '@/components/product/ProductSkeleton';
 import { RetiredRugPage } from '@/components/product/RetiredRugPage';
 import { RugNotFound } from '@/components/product/RugNotFound';
-import { useRecordRugView } from '@/hooks/useRecentlyViewed';
+import { useRecordRugView } from '@/hooks/useRecentRugs';
 import { useRug } from '@/hooks/useRug';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { getErrorStatus } from '@/services/api/errors';

@@ -43,6 +43,9 @@ export const viewedRugsSlice = createSlice({
       const card = rugCardSchema.cast(rug, { stripUnknown: true }) as RugCard;
       state.recentRugs = rug.active ? [card, ...otherRugs].slice(0, MAX_RECENT_RUGS) : otherRugs;
     },
+    recentRugsRestored(state, { payload: rugs }: PayloadAction<RugCard[]>) {
+      state.recentRugs = rugs;
+    },
     recentRugsCleared: () => initialState,
   },
   extraReducers: (builder) => builder.addCase(customerDataCleared, () => initialState),
@@ -53,5 +56,6 @@ export const viewedRugsSlice = createSlice({
   },
 });
 
-export const { rugTapped, rugViewed, recentRugsCleared } = viewedRugsSlice.actions;
+export const { rugTapped, rugViewed, recentRugsRestored, recentRugsCleared } =
+  viewedRugsSlice.actions;
 export const { selectRecentRugs, selectTappedRug } = viewedRugsSlice.selectors;

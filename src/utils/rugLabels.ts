@@ -1,6 +1,7 @@
 import { t } from '@/i18n';
 import type { Material } from '@/services/api/generatedApi';
 
+import { formatPrice } from './money';
 import { formatCount } from './numbers';
 
 /** "Wool", "Wool and silk" or "Wool, silk and jute". */
@@ -12,6 +13,10 @@ export function formatMaterials(materials: readonly Material[]): string {
   if (names.length < 2) return names.join('');
   const leading = names.slice(0, -1).join(', ');
   return t('catalog.materialBlend', { leading, last: names[names.length - 1] });
+}
+
+export function formatFromPrice({ fromPriceCents }: { fromPriceCents: number }): string {
+  return t('catalog.fromPrice', { price: formatPrice(fromPriceCents) });
 }
 
 export function formatRugCount(count: number): string {

@@ -19,7 +19,7 @@ import {
   type PriceRange,
   type SearchFilters,
 } from './searchRequest';
-import { formatSize, formatTradeLength, type UnitSystem } from './sizes';
+import { formatSize, formatTradeLength, preventLineBreaks, type UnitSystem } from './sizes';
 
 export interface LabelContext {
   unitSystem: UnitSystem;
@@ -114,9 +114,8 @@ export function describeAdjustments(
 
   const sentences = parsedQuery.corrections.map((item) => t('search.notices.corrected', item));
   if (nearestSize) {
-    // Non-breaking spaces keep each size on one line.
     const [requested, sold] = [parsedQuery, nearestSize].map((size) =>
-      formatRequestedSize(size, context.unitSystem).replaceAll(' ', '\u00a0'),
+      preventLineBreaks(formatRequestedSize(size, context.unitSystem)),
     );
     sentences.push(t('search.notices.nearestSize', { requested, sold }));
   }

@@ -4,10 +4,10 @@ import { useUnitSystem } from '@/hooks/useUnitSystem';
 import { t } from '@/i18n';
 import { MAX_CART_LINES, type LineChange, type StoredCartLine } from '@/utils/cartLines';
 import { formatPrice } from '@/utils/money';
-import { formatSize, type UnitSystem } from '@/utils/sizes';
+import { formatSize, preventLineBreaks, type UnitSystem } from '@/utils/sizes';
 
 function describeChange({ kind, line }: LineChange, unitSystem: UnitSystem): string {
-  const name = `${line.rug.name} (${formatSize(line, unitSystem, line.rug.shape)})`;
+  const name = `${line.rug.name} (${preventLineBreaks(formatSize(line, unitSystem, line.rug.shape))})`;
   if (kind === 'price') {
     return t('cart.notices.price', {
       name,

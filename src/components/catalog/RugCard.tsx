@@ -11,9 +11,8 @@ import { useOpenRug } from '@/hooks/useOpenRug';
 import { t } from '@/i18n';
 import type { RugCard as ApiRugCard } from '@/services/api/generatedApi';
 import { spacing } from '@/theme';
-import { formatPrice } from '@/utils/money';
 import { formatCount, formatRating } from '@/utils/numbers';
-import { formatMaterials, formatReviewCount } from '@/utils/rugLabels';
+import { formatFromPrice, formatMaterials, formatReviewCount } from '@/utils/rugLabels';
 
 import { RugImage } from './RugImage';
 
@@ -38,7 +37,7 @@ function describeRating({ ratingAvg, ratingCount }: RugCardData): string[] {
 export const RugCard = memo(function RugCard({
   rug,
   subtitle = `${formatMaterials(rug.materials)} · ${t('catalog.sizeCount', { count: rug.variantCount })}`,
-  priceLabel = t('catalog.fromPrice', { price: formatPrice(rug.fromPriceCents) }),
+  priceLabel = formatFromPrice(rug),
   variantId,
 }: RugCardProps) {
   const openRug = useOpenRug();

@@ -7,6 +7,7 @@ import { spacing } from '@/theme';
 
 import { cardLayout } from './cardLayout';
 import { RugCard, type RugCardData } from './RugCard';
+import { useGridColumnCount } from './useGridColumnCount';
 
 interface RugGridProps<Rug> extends Omit<FlashListProps<Rug>, 'data' | 'renderItem'> {
   rugs: readonly Rug[];
@@ -18,13 +19,14 @@ interface RugGridProps<Rug> extends Omit<FlashListProps<Rug>, 'data' | 'renderIt
 const renderDefaultCard = (rug: RugCardData) => <RugCard rug={rug} />;
 const getRugKey = (rug: RugCardData) => rug.id;
 
-/** A two-column recycling list that fills a non-scrollable Screen. */
+/** A recycling grid that fills a non-scrollable Screen. */
 export function RugGrid<Rug extends RugCardData>({
   rugs,
   renderCard = renderDefaultCard,
   ...listProps
 }: RugGridProps<Rug>) {
   const { bottom } = useScreenInsets();
+  const columnCount = useGridColumnCount();
   const renderItem = useCallback(
     ({ item }: { item: Rug }) => <View style={cardLayout.gridCell}>{renderCard(item)}</View>,
     [renderCard],
@@ -33,14 +35,18 @@ export function RugGrid<Rug extends RugCardData>({
   return (
     <FlashList
       data={rugs}
-      numColumns={2}
+      numColumns={columnCount}
       keyExtractor={getRugKey}
       renderItem={renderItem}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       // New results start at the top, even when they contain a rug that was on screen.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ ...cardLayout.list, paddingBottom: bottom + spacing.lg }}
+      contentContainerStyle={[
+        cardLayout.list,
+        cardLayout.grid,
+        { paddingBottom: bottom + spacing.lg },
+      ]}
       ListHeaderComponentStyle={cardLayout.gridInset}
       ListFooterComponentStyle={cardLayout.gridInset}
       {...listProps}

@@ -9,6 +9,8 @@ import { Text } from './Text';
 
 const LABEL_COLORS = {
   primary: 'onPrimary',
+  /** The next step in a view that already has a filled button. */
+  tonal: 'primary',
   secondary: 'foreground',
   ghost: 'foreground',
   danger: 'error',
@@ -22,6 +24,8 @@ interface ButtonProps extends Omit<PressableScaleProps, 'children' | 'onPress'> 
   /** Shows a spinner and ignores presses. */
   loading?: boolean;
   compact?: boolean;
+  /** Limits the system text size of the label, where the button cannot grow. */
+  maxFontScale?: number;
 }
 
 export function Button({
@@ -31,6 +35,7 @@ export function Button({
   icon,
   loading = false,
   compact = false,
+  maxFontScale,
   disabled,
   style,
   ...props
@@ -53,6 +58,7 @@ export function Button({
         variant={compact ? 'bodyStrong' : 'button'}
         color={labelColor}
         align="center"
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.label}
       >
         {label}
@@ -75,6 +81,7 @@ const useStyles = createStyles(({ colors }) => ({
   compact: { minHeight: sizes.touchTarget },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.primary },
+  tonal: { backgroundColor: colors.primarySoft },
   secondary: { borderWidth: 1, borderColor: colors.border },
   ghost: {},
   danger: { borderWidth: 1, borderColor: colors.error },

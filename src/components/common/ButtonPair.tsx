@@ -1,13 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { spacing } from '@/theme';
 
 import { Button } from './Button';
 
-/** Below this window width, an icon would make a label wrap. */
-const MIN_WIDTH_FOR_ICONS = 360;
+export const PAIRED_BUTTON_HEIGHT = 48;
+export const PAIRED_BUTTON_GAP = 10;
 
 interface PairedAction {
   label: string;
@@ -19,7 +20,7 @@ interface PairedAction {
 /** Two buttons of equal width, which stack when text is large. */
 export function ButtonPair({ actions }: { actions: [PairedAction, PairedAction] }) {
   const isStacked = useIsLargeText();
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS || isStacked;
+  const hasIcons = !useIsNarrowWindow() || isStacked;
   return (
     <View style={[styles.pair, !isStacked && styles.row]}>
       {actions.map(({ icon, ...action }) => (
@@ -36,8 +37,8 @@ export function ButtonPair({ actions }: { actions: [PairedAction, PairedAction] 
 }
 
 const styles = StyleSheet.create({
-  pair: { gap: 10 },
+  pair: { gap: PAIRED_BUTTON_GAP },
   row: { flexDirection: 'row' },
-  button: { minHeight: 48, paddingHorizontal: spacing.sm },
+  button: { minHeight: PAIRED_BUTTON_HEIGHT, paddingHorizontal: spacing.sm },
   rowButton: { flex: 1 },
 });

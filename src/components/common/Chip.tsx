@@ -50,7 +50,12 @@ export function Chip({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   pill: {
     minHeight: sizes.chip,
     minWidth: sizes.touchTarget,

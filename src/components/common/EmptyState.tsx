@@ -1,11 +1,15 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { spacing } from '@/theme';
 
 import { Button } from './Button';
 import { Illustration, type IllustrationName } from './Illustration';
 import { Text } from './Text';
+
+/** Leaves room for the action on the first screen of a small phone. */
+const NARROW_ILLUSTRATION_WIDTH = 132;
 
 interface EmptyStateProps extends PropsWithChildren {
   illustration: IllustrationName;
@@ -23,9 +27,10 @@ export function EmptyState({
   onActionPress,
   children,
 }: EmptyStateProps) {
+  const illustrationWidth = useIsNarrowWindow() ? NARROW_ILLUSTRATION_WIDTH : undefined;
   return (
     <View style={styles.container}>
-      <Illustration name={illustration} />
+      <Illustration name={illustration} width={illustrationWidth} />
       <Text variant="title" align="center" style={styles.title}>
         {title}
       </Text>

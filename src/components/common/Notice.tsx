@@ -44,16 +44,15 @@ export function Notice({
   const { colors } = useTheme();
   const { icon, color } = TONES[tone];
   const isUrgent = tone === 'warning' || tone === 'error';
+  // A blue tint turns grey on the warm background.
+  const backgroundColor = tone === 'info' ? colors.surfaceRaised : withAlpha(colors[color], 0.11);
 
   useEffect(() => {
     if (isUrgent) announce(message);
   }, [isUrgent, message]);
 
   return (
-    <View
-      role={isUrgent ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: withAlpha(colors[color], 0.11) }, style]}
-    >
+    <View role={isUrgent ? 'alert' : undefined} style={[styles.notice, { backgroundColor }, style]}>
       <Icon icon={icon} color={color} />
       <View style={styles.content}>
         {title && <Text variant="bodyStrong">{title}</Text>}

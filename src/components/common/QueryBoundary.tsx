@@ -5,7 +5,7 @@ import { useGoBackFromStack } from '@/hooks/useGoBack';
 import { ScreenInsetsContext, useScreenInsets } from '@/hooks/useScreenInsets';
 import { isConnectionError, type RequestError } from '@/services/api/errors';
 
-import { OfflineBanner } from './OfflineBanner';
+import { CachedContentBanner } from './CachedContentBanner';
 import { RetryView } from './RetryView';
 
 /** The part of an RTK Query result that decides what a screen shows. */
@@ -45,7 +45,7 @@ export function QueryBoundary<Data>({
   }
   return (
     <View style={styles.container}>
-      {isOffline && <OfflineBanner retrying={isFetching} onRetry={refetch} />}
+      {isOffline && <CachedContentBanner retrying={isFetching} onRetry={refetch} />}
       <ScreenInsetsContext value={contentInsets}>
         <View style={styles.container}>{children(currentData)}</View>
       </ScreenInsetsContext>

@@ -1,5 +1,6 @@
 import { View, type ViewProps } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createStyles, radii, sizes, spacing } from '@/theme';
 
 import { PressableScale } from './PressableScale';
@@ -21,8 +22,13 @@ export function SegmentedControl<Value extends string | number>({
   style,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isLargeText && styles.wrappingTrack, style]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -54,6 +60,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.md,
     backgroundColor: colors.surfaceRaised,
   },
+  wrappingTrack: { flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

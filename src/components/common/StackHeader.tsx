@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useGoBack } from '@/hooks/useGoBack';
 import { t } from '@/i18n';
-import { sizes, spacing } from '@/theme';
+import { MAX_HEADER_FONT_SCALE, sizes, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -23,7 +23,13 @@ export function StackHeader({ title, right, onBack }: StackHeaderProps) {
         <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack ?? goBack} />
       </View>
       {title && (
-        <Text variant="heading" role="heading" numberOfLines={1} style={styles.title}>
+        <Text
+          variant="heading"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
       )}

@@ -20,6 +20,7 @@ export function Text({
   variant = 'body',
   color = 'foreground',
   align,
+  maxFontSizeMultiplier = variant === 'display' ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE,
   style,
   ...props
 }: TextProps) {
@@ -27,7 +28,7 @@ export function Text({
   return (
     <NativeText
       role={variant === 'display' || variant === 'title' ? 'heading' : undefined}
-      maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

@@ -6,7 +6,7 @@ import { FocusedStatusBar } from '@/components/common/FocusedStatusBar';
 import { Text } from '@/components/common/Text';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
 import { t } from '@/i18n';
-import { spacing, ThemeProvider, useTheme } from '@/theme';
+import { MAX_HEADER_FONT_SCALE, spacing, ThemeProvider, useTheme } from '@/theme';
 
 export function HomeHeader({ overHero }: { overHero: boolean }) {
   const { scheme } = useTheme();
@@ -16,7 +16,7 @@ export function HomeHeader({ overHero }: { overHero: boolean }) {
     <FloatingHeader solid={!overHero}>
       {overHero && isUnderStatusBar && <FocusedStatusBar style="light" />}
       <ThemeProvider scheme={overHero ? 'dark' : scheme}>
-        <Text variant="title" maxFontSizeMultiplier={1.3} style={styles.wordmark}>
+        <Text variant="title" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} style={styles.wordmark}>
           {t('common.appName')}
         </Text>
         <CartButton variant={overHero ? 'overlay' : 'plain'} />

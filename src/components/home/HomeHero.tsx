@@ -14,9 +14,9 @@ import { toImagePlaceholder } from '@/utils/imagePlaceholder';
 
 import { useHeroHeight } from './useHeroHeight';
 
-const shade = (alpha: number) => withAlpha(themes.dark.colors.background, alpha);
-const HEADER_GRADIENT = [shade(0.82), shade(0.58), shade(0)] as const;
-const TEXT_GRADIENT = [shade(0), shade(0.7), shade(0.92)] as const;
+const getShade = (alpha: number) => withAlpha(themes.dark.colors.background, alpha);
+const HEADER_GRADIENT = [getShade(0.82), getShade(0.58), getShade(0)] as const;
+const TEXT_GRADIENT = [getShade(0), getShade(0.7), getShade(0.92)] as const;
 
 export function HomeHero({ hero }: { hero: HomeHeroData }) {
   const navigation = useNavigation();
@@ -59,6 +59,8 @@ export function HomeHero({ hero }: { hero: HomeHeroData }) {
 const styles = StyleSheet.create({
   hero: {
     justifyContent: 'flex-end',
+    // With the text's own padding, this keeps large text below the floating header.
+    paddingTop: sizes.header * 2,
     backgroundColor: themes.dark.colors.imageBackground,
   },
   headerShade: { position: 'absolute', top: 0, left: 0, right: 0, height: '35%' },

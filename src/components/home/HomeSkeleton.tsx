@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { ButtonPairSkeleton } from '@/components/common/ButtonPairSkeleton';
 import { Skeleton } from '@/components/common/Skeleton';
 import { SkeletonGroup } from '@/components/common/SkeletonGroup';
 import { radii, spacing } from '@/theme';
@@ -16,10 +17,7 @@ export function HomeSkeleton() {
       <SkeletonGroup style={styles.page}>
         <Skeleton height={heroHeight} radius={0} />
         <View style={styles.content}>
-          <View style={styles.row}>
-            <Skeleton height={48} radius={radii.md} style={styles.button} />
-            <Skeleton height={48} radius={radii.md} style={styles.button} />
-          </View>
+          <ButtonPairSkeleton />
           <Skeleton width={220} height={14} style={styles.rating} />
           <Skeleton width={140} height={26} />
           <View style={styles.row}>
@@ -37,6 +35,5 @@ const styles = StyleSheet.create({
   page: { flex: 1, overflow: 'hidden' },
   content: { gap: 14, paddingTop: spacing.lg, paddingHorizontal: spacing.page },
   row: { flexDirection: 'row', gap: 10 },
-  button: { flex: 1 },
   rating: { alignSelf: 'center', marginBottom: spacing.xs },
 });

@@ -1,17 +1,17 @@
 import { CarouselSection } from '@/components/catalog/CarouselSection';
 import { RugCarousel } from '@/components/catalog/RugCarousel';
-import { useClearRecentlyViewed, useRecentlyViewed } from '@/hooks/useRecentlyViewed';
+import { useClearRecentRugs, useRecentRugs } from '@/hooks/useRecentRugs';
 import { t } from '@/i18n';
 
 export function RecentlyViewed() {
-  const rugs = useRecentlyViewed();
-  const clearRecentlyViewed = useClearRecentlyViewed();
+  const rugs = useRecentRugs();
+  const clearRecentRugs = useClearRecentRugs();
   if (rugs.length === 0) return null;
   return (
     <CarouselSection
       title={t('home.recentTitle')}
       actionLabel={t('home.clearRecent')}
-      onActionPress={clearRecentlyViewed}
+      onActionPress={clearRecentRugs}
     >
       <RugCarousel rugs={rugs} />
     </CarouselSection>

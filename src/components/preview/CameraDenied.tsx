@@ -19,7 +19,7 @@ export function CameraDenied({
     >
       <Button
         label={t('preview.cameraDenied.openSettings')}
-        variant="secondary"
+        variant="tonal"
         onPress={onOpenSettings}
       />
       {children}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PressableScale } from '@/components/common/PressableScale';
 import { Text } from '@/components/common/Text';
 import type { PreviewSelection } from '@/hooks/usePreviewSelection';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { t } from '@/i18n';
 import { sizes, spacing } from '@/theme';
 import { formatPrice } from '@/utils/money';
@@ -11,6 +12,7 @@ import { formatPrice } from '@/utils/money';
 import { MAX_OVERLAY_FONT_SCALE } from './layout';
 
 export function ChangeRugButton({ rug, variant, onPress }: PreviewSelection & { onPress(): void }) {
+  const hasThumbnail = !useIsNarrowWindow();
   const price = formatPrice(variant.priceCents);
 
   return (
@@ -19,12 +21,14 @@ export function ChangeRugButton({ rug, variant, onPress }: PreviewSelection & { 
       style={styles.button}
       onPress={onPress}
     >
-      <Image
-        source={rug.imageUrl}
-        contentFit="contain"
-        accessibilityLabel=""
-        style={styles.image}
-      />
+      {hasThumbnail && (
+        <Image
+          source={rug.imageUrl}
+          contentFit="contain"
+          accessibilityLabel=""
+          style={styles.image}
+        />
+      )}
       <View style={styles.labels}>
         <Text variant="captionStrong" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
           {t('preview.changeRug')}
@@ -42,7 +46,7 @@ export function ChangeRugButton({ rug, variant, onPress }: PreviewSelection & { 
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  button: { minHeight: sizes.button, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   image: { width: sizes.chip, height: sizes.button },
   labels: { flexShrink: 1 },
 });

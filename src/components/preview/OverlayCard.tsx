@@ -9,18 +9,25 @@ import { MAX_OVERLAY_FONT_SCALE } from './layout';
 
 interface OverlayCardProps extends PropsWithChildren {
   title: string;
+  /** Sets `title` in the sans-serif face, whose feet and inch marks are easier to read. */
+  isMeasurement?: boolean;
   message?: string;
 }
 
 /** A result or problem shown over the room and announced; `children` are its actions. */
-export function OverlayCard({ title, message, children }: OverlayCardProps) {
+export function OverlayCard({ title, isMeasurement, message, children }: OverlayCardProps) {
   const styles = useStyles();
 
   useEffect(() => announce(message ? `${title}. ${message}` : title), [title, message]);
 
   return (
     <View style={styles.card}>
-      <Text variant="title" align="center" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
+      <Text
+        role="heading"
+        variant={isMeasurement ? 'price' : 'title'}
+        align="center"
+        maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+      >
         {title}
       </Text>
       {message && (

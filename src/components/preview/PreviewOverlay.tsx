@@ -55,7 +55,7 @@ export function PreviewOverlay({ badge, hint, action, children }: PreviewOverlay
       </View>
       {hint && (
         <View style={styles.hint}>
-          <Text variant="caption" align="center">
+          <Text variant="caption" align="center" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
             {hint}
           </Text>
         </View>

@@ -17,7 +17,7 @@ import { formatSize } from '@/utils/sizes';
 import { ArMode } from './ar/ArMode';
 import { ChangeRugButton } from './ChangeRugButton';
 import { ChipRow } from './ChipRow';
-import { layoutStyles } from './layout';
+import { layoutStyles, MAX_OVERLAY_FONT_SCALE } from './layout';
 import { ModeTabs } from './ModeTabs';
 import { PhotoChooser } from './photo/PhotoChooser';
 import { PhotoEditor } from './photo/PhotoEditor';
@@ -90,6 +90,7 @@ export function RoomPreview({ initialSelection }: { initialSelection: PreviewSel
           <View style={styles.cartColumn}>
             <Button
               label={t('preview.addToCart')}
+              maxFontScale={MAX_OVERLAY_FONT_SCALE}
               compact
               style={styles.cartButton}
               onPress={() => addToCart(rug, variant)}

@@ -1,13 +1,15 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
-import { createStyles, radii, spacing } from '@/theme';
+import { createStyles, MAX_HEADER_FONT_SCALE, radii, spacing } from '@/theme';
 
 export function GalleryBadge({ text }: { text: string }) {
   const styles = useStyles();
   return (
     <View style={styles.badge}>
-      <Text variant="caption">{text}</Text>
+      <Text variant="caption" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+        {text}
+      </Text>
     </View>
   );
 }

@@ -7,8 +7,9 @@ import { FloatingHeader } from '@/components/common/FloatingHeader';
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { t } from '@/i18n';
-import { sizes } from '@/theme';
+import { MAX_HEADER_FONT_SCALE, sizes } from '@/theme';
 
 interface ProductHeaderProps {
   /** True once the gallery has scrolled away; the header then shows `title` and `action`. */
@@ -19,6 +20,7 @@ interface ProductHeaderProps {
 
 export function ProductHeader({ solid = false, title, action }: ProductHeaderProps) {
   const goBack = useGoBack();
+  const isNarrow = useIsNarrowWindow();
   return (
     <FloatingHeader solid={solid}>
       <IconButton
@@ -32,7 +34,8 @@ export function ProductHeader({ solid = false, title, action }: ProductHeaderPro
           variant="heading"
           align="center"
           numberOfLines={1}
-          style={[styles.title, action ? styles.titleBesideAction : null]}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={[styles.title, action && !isNarrow ? styles.titleBesideAction : null]}
         >
           {title}
         </Text>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { BottomBar } from '@/components/common/BottomBar';
+import { ButtonPairSkeleton } from '@/components/common/ButtonPairSkeleton';
 import { Skeleton } from '@/components/common/Skeleton';
 import { SkeletonGroup } from '@/components/common/SkeletonGroup';
 import { Text } from '@/components/common/Text';
@@ -27,10 +28,7 @@ export function ProductSkeleton({ rugId }: { rugId: string }) {
           <Skeleton width="65%" height={37} />
         )}
         <SkeletonGroup style={styles.controls}>
-          <View style={styles.row}>
-            <Skeleton height={48} radius={radii.md} style={styles.fill} />
-            <Skeleton height={48} radius={radii.md} style={styles.fill} />
-          </View>
+          <ButtonPairSkeleton />
           <Skeleton width={140} height={20} />
           <View style={styles.row}>
             {[0, 1, 2, 3].map((index) => (

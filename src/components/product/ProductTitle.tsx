@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { PressableScale } from '@/components/common/PressableScale';
 import { Text } from '@/components/common/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { t } from '@/i18n';
 import type { RugDetail } from '@/services/api/generatedApi';
 import { sizes, spacing } from '@/theme';
@@ -13,14 +14,15 @@ import { formatMaterials, formatReviewCount } from '@/utils/rugLabels';
 
 export function ProductTitle({ rug }: { rug: RugDetail }) {
   const navigation = useNavigation();
+  const isStacked = useIsLargeText();
   const overline = [rug.categories[0]?.name, formatMaterials(rug.materials)].filter(Boolean);
   const rating = formatRating(rug.ratingAvg);
   const reviewCount = formatReviewCount(rug.ratingCount);
 
   return (
     <View>
-      <View style={styles.row}>
-        <Text variant="overline" color="foregroundMuted" style={styles.overline}>
+      <View style={isStacked ? styles.column : styles.row}>
+        <Text variant="overline" color="foregroundMuted" style={!isStacked && styles.overline}>
           {overline.join(' · ')}
         </Text>
         {rug.ratingCount > 0 && (
@@ -51,6 +53,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
+  column: { alignItems: 'flex-start', paddingVertical: spacing.sm },
   overline: { flex: 1 },
   rating: {
     minHeight: sizes.touchTarget,

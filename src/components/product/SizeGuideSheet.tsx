@@ -11,7 +11,7 @@ import { t } from '@/i18n';
 import { spacing } from '@/theme';
 import { formatPrice } from '@/utils/money';
 import { findBetterSize, getArrangement, getFitVerdict, type Furniture } from '@/utils/sizeGuide';
-import { formatSize } from '@/utils/sizes';
+import { formatSize, preventLineBreaks } from '@/utils/sizes';
 
 import { FloorPlanDrawing } from './FloorPlanDrawing';
 import { SizeOptions } from './SizeOptions';
@@ -81,7 +81,7 @@ function SizeGuide(selection: VariantSelection) {
           actionLabel={
             betterVariant &&
             t('product.sizeGuide.chooseBetter', {
-              size: formatSize(betterVariant, unitSystem, rug.shape),
+              size: preventLineBreaks(formatSize(betterVariant, unitSystem, rug.shape)),
               price: formatPrice(betterVariant.priceCents),
             })
           }

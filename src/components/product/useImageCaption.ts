@@ -1,7 +1,7 @@
 import { useUnitSystem } from '@/hooks/useUnitSystem';
 import { t } from '@/i18n';
 import type { GalleryImage, RugDetail } from '@/services/api/generatedApi';
-import { formatSize } from '@/utils/sizes';
+import { formatSize, preventLineBreaks } from '@/utils/sizes';
 
 /** Says that a composited picture is one, and what it shows. A photograph has no caption. */
 export function useImageCaption(rug: RugDetail, image: GalleryImage): string | undefined {
@@ -14,7 +14,7 @@ export function useImageCaption(rug: RugDetail, image: GalleryImage): string | u
       ? [t('product.gallery.closeUp')]
       : [
           image.roomType && t(`catalog.room.${image.roomType}`),
-          variant && formatSize(variant, unitSystem, rug.shape),
+          variant && preventLineBreaks(formatSize(variant, unitSystem, rug.shape)),
         ];
   return [t('product.gallery.visualization'), ...details].filter(Boolean).join(' · ');
 }

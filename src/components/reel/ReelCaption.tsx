@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useUnitSystem } from '@/hooks/useUnitSystem';
 import { t } from '@/i18n';
 import type { ReelItem, RugDetail } from '@/services/api/generatedApi';
 import { spacing } from '@/theme';
 import { formatPrice } from '@/utils/money';
-import { formatSize } from '@/utils/sizes';
+import { formatFromPrice } from '@/utils/rugLabels';
+import { formatSize, preventLineBreaks } from '@/utils/sizes';
 
 interface ReelCaptionProps {
   rug: RugDetail;
@@ -20,20 +22,21 @@ interface ReelCaptionProps {
 
 export function ReelCaption({ rug, item, index, itemCount, onViewRug }: ReelCaptionProps) {
   const unitSystem = useUnitSystem();
+  const isStacked = useIsLargeText();
   const variant = rug.variants.find(({ id }) => id === item.variantId);
   const setting = t(item.roomType ? `catalog.room.${item.roomType}` : 'reel.filmed');
   const position = t('reel.position', { setting, position: index + 1, total: itemCount });
   const offer = variant
     ? t('reel.shownIn', {
-        size: formatSize(variant, unitSystem, rug.shape),
+        size: preventLineBreaks(formatSize(variant, unitSystem, rug.shape)),
         price: formatPrice(variant.priceCents),
       })
-    : t('reel.fromPrice', { price: formatPrice(rug.fromPriceCents) });
+    : formatFromPrice(rug);
   useAnnouncement(position);
 
   return (
-    <View style={styles.caption}>
-      <View style={styles.text}>
+    <View style={[styles.caption, !isStacked && styles.row]}>
+      <View style={[styles.text, !isStacked && styles.rowText]}>
         <Text variant="overline">{position}</Text>
         <Text variant="title" numberOfLines={2}>
           {rug.name}
@@ -45,18 +48,20 @@ export function ReelCaption({ rug, item, index, itemCount, onViewRug }: ReelCapt
           </Text>
         )}
       </View>
-      <Button compact label={t('reel.viewRug')} onPress={onViewRug} style={styles.button} />
+      <Button
+        compact
+        label={t('reel.viewRug')}
+        onPress={onViewRug}
+        style={!isStacked && styles.rowButton}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  caption: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: spacing.md,
-    pointerEvents: 'box-none',
-  },
-  text: { flex: 1, pointerEvents: 'none' },
-  button: { maxWidth: '40%', paddingHorizontal: spacing.page },
+  caption: { gap: spacing.md, pointerEvents: 'box-none' },
+  text: { pointerEvents: 'none' },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  rowText: { flex: 1 },
+  rowButton: { maxWidth: '40%', paddingHorizontal: spacing.page },
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
 import { TextField } from '@/components/common/TextField';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
 import { formatPriceRange } from '@/utils/searchLabels';
@@ -25,6 +26,7 @@ interface PriceOptionsProps {
 }
 
 export function PriceOptions({ range, onChange }: PriceOptionsProps) {
+  const isStacked = useIsLargeText();
   const isReversed = (range.minPriceCents ?? 0) > (range.maxPriceCents ?? Infinity);
   const getFieldProps = (bound: keyof PriceRange) =>
     ({
@@ -33,12 +35,12 @@ export function PriceOptions({ range, onChange }: PriceOptionsProps) {
       placeholder: t('search.price.noLimit'),
       inputMode: 'numeric',
       maxLength: MAX_DIGIT_COUNT,
-      containerStyle: styles.field,
+      containerStyle: !isStacked && styles.rowField,
     }) as const;
 
   return (
     <View style={styles.container}>
-      <View style={styles.fields}>
+      <View style={[styles.fields, !isStacked && styles.row]}>
         <TextField label={t('search.price.minLabel')} {...getFieldProps('minPriceCents')} />
         <TextField
           label={t('search.price.maxLabel')}
@@ -67,7 +69,8 @@ export function PriceOptions({ range, onChange }: PriceOptionsProps) {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
-  fields: { flexDirection: 'row', gap: spacing.md },
-  field: { flex: 1 },
+  fields: { gap: spacing.md },
+  row: { flexDirection: 'row' },
+  rowField: { flex: 1 },
   presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -1,3 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { RugGrid } from '@/components/catalog/RugGrid';
@@ -17,19 +20,21 @@ const PREFETCH_SCREEN_COUNT = 2;
 
 const renderCard = (rug: RugListItem) => <ResultCard rug={rug} />;
 
-export function ResultGrid({
-  request,
-  results,
-}: {
+interface ResultGridProps {
   request: SearchRequest;
   results: SearchResults;
-}) {
+}
+
+export function ResultGrid({ request, results }: ResultGridProps) {
   const { colors } = useTheme();
   const { rugs, loadMore, retry, isLoadingMore, hasFailed } = useSearchPages(request, results);
   const adjustments = describeAdjustments(results, request.filters, useSearchLabelContext());
+  const listRef = useRef<FlashListRef<RugListItem>>(null);
+  useScrollToTop(listRef);
 
   return (
     <RugGrid
+      ref={listRef}
       testID="search-results"
       rugs={rugs}
       renderCard={renderCard}
@@ -43,7 +48,10 @@ export function ResultGrid({
       ListFooterComponent={
         <>
           {isLoadingMore && (
-            <ActivityIndicator aria-label={t('common.loading')} color={colors.foregroundMuted} />
+            <ActivityIndicator
+              accessibilityLabel={t('common.loading')}
+              color={colors.foregroundMuted}
+            />
           )}
           {hasFailed && (
             <Notice

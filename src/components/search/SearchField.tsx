@@ -4,6 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { t } from '@/i18n';
 import { createStyles, fontFamilies, radii, spacing, useTheme } from '@/theme';
 import { MAX_QUERY_LENGTH } from '@/utils/searchRequest';
@@ -16,13 +17,14 @@ interface SearchFieldProps extends TextInputProps {
 export function SearchField({ isEditing, onClear, ...inputProps }: SearchFieldProps) {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.field, isEditing && styles.editingField]}>
       <Icon icon={Search} color="foregroundMuted" />
       <TextInput
         role="searchbox"
         aria-label={t('search.fieldLabel')}
-        placeholder={t('search.placeholder')}
+        placeholder={t(isLargeText ? 'search.fieldLabel' : 'search.placeholder')}
         placeholderTextColor={colors.foregroundMuted}
         selectionColor={colors.primary}
         keyboardAppearance={scheme}
@@ -63,7 +65,7 @@ const useStyles = createStyles(({ colors }) => ({
     flex: 1,
     minWidth: 0,
     minHeight: 46,
-    paddingLeft: spacing.sm,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     outlineWidth: 0,
     outlineStyle: 'solid',

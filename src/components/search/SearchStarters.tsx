@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
 import { SectionHeader } from '@/components/common/SectionHeader';
-import { useRecentSearches } from '@/hooks/useRecentSearches';
+import { useQueryHistory } from '@/hooks/useQueryHistory';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
 
@@ -15,7 +15,7 @@ const EXAMPLE_KEYS = ['room', 'budget', 'runner', 'round'] as const;
 
 /** Recent searches and example queries, for an empty field. */
 export function SearchStarters({ onSubmit }: { onSubmit: (query: string) => void }) {
-  const { queries, removeQuery, clearQueries } = useRecentSearches();
+  const { queries, removeQuery, clearQueries } = useQueryHistory();
   const examples = EXAMPLE_KEYS.map((key) => t(`search.examples.${key}`));
 
   return (

@@ -7,12 +7,11 @@ import { PressableScale } from '@/components/common/PressableScale';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { Text } from '@/components/common/Text';
 import { useOpenRug } from '@/hooks/useOpenRug';
-import { useSearchSuggestions } from '@/hooks/useSearchSuggestions';
+import { useQuerySuggestions } from '@/hooks/useQuerySuggestions';
 import { t } from '@/i18n';
 import type { RugCard } from '@/services/api/generatedApi';
 import { radii, spacing } from '@/theme';
-import { formatPrice } from '@/utils/money';
-import { formatMaterials } from '@/utils/rugLabels';
+import { formatFromPrice, formatMaterials } from '@/utils/rugLabels';
 
 import { QueryRow } from './QueryRow';
 
@@ -22,7 +21,7 @@ interface SuggestionListProps {
 }
 
 export function SuggestionList({ text, onSubmit }: SuggestionListProps) {
-  const { queries, rugs } = useSearchSuggestions(text);
+  const { queries, rugs } = useQuerySuggestions(text);
   return (
     <>
       <View>
@@ -49,7 +48,7 @@ export function SuggestionList({ text, onSubmit }: SuggestionListProps) {
 
 function RugSuggestion({ rug }: { rug: RugCard }) {
   const openRug = useOpenRug();
-  const price = t('catalog.fromPrice', { price: formatPrice(rug.fromPriceCents) });
+  const price = formatFromPrice(rug);
   return (
     <PressableScale onPress={() => openRug(rug)} style={styles.rugRow}>
       <RugImage rug={rug} style={styles.image} />

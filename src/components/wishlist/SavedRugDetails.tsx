@@ -3,6 +3,7 @@ import { Text } from '@/components/common/Text';
 import { useUnitSystem } from '@/hooks/useUnitSystem';
 import { t } from '@/i18n';
 import { formatPrice } from '@/utils/money';
+import { formatFromPrice } from '@/utils/rugLabels';
 import type { StoredSavedRug } from '@/utils/savedRugs';
 import { formatSize } from '@/utils/sizes';
 
@@ -18,9 +19,7 @@ export function SavedRugDetails({ savedRug }: { savedRug: StoredSavedRug }) {
       </Text>
     );
   }
-  const price = variant
-    ? formatPrice(variant.priceCents)
-    : t('catalog.fromPrice', { price: formatPrice(rug.fromPriceCents) });
+  const price = variant ? formatPrice(variant.priceCents) : formatFromPrice(rug);
 
   return (
     <>

@@ -14,6 +14,7 @@ export const home = {
   topRatedTitle: 'Most loved',
   recentTitle: 'Recently viewed',
   clearRecent: 'Clear',
+  recentCleared: 'Recently viewed rugs cleared',
   browseAll: 'Browse all %{rugCount}',
   discountOverline: 'Bigger orders, bigger savings',
   discountTitle: 'Save up to %{discountPct}%',

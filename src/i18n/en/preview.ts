@@ -140,7 +140,6 @@ export const preview = {
       wishlist: 'Tap the heart on any rug and it will wait for you here.',
       recent: 'Other rugs you open will appear here.',
     },
-    fromPrice: 'From %{price}',
     loadError: 'We couldn’t load these rugs.',
   },
 };

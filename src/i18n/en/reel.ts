@@ -4,7 +4,6 @@ export const reel = {
   pagerLabel: 'Clips of the rug',
   filmed: 'On film',
   shownIn: 'Shown in %{size} · %{price}',
-  fromPrice: 'From %{price}',
   visualization: 'Visualisation at true size',
   viewRug: 'View rug',
   share: 'Share',

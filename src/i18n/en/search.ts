@@ -1,6 +1,6 @@
 export const search = {
   fieldLabel: 'Search rugs',
-  placeholder: 'Colour, size, room or name',
+  placeholder: 'Colour, size or room',
   clearField: 'Clear search',
   recent: 'Recent',
   clearRecent: 'Clear',

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { rugViewed } from '@/store/viewedRugsSlice';
 import { buildHome, buildRug, buildShop } from '@/testing/catalogBuilders';
+import { pressButton } from '@/testing/interactions';
 import { mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
 import { waitForCachedResponse } from '@/testing/storage';
@@ -29,7 +30,7 @@ async function simulateEarlierLaunch() {
 it('opens Search filtered to a tapped category', async () => {
   const { navigationRef } = await renderScreen('Home', HomeScreen);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Oriental, 214 rugs' }));
+  await pressButton('Oriental, 214 rugs');
 
   expect(navigationRef.getCurrentRoute()?.params).toMatchObject({
     screen: 'Search',
@@ -58,9 +59,19 @@ it('lists a recently viewed rug until the list is cleared', async () => {
   await renderScreen('Home', HomeScreen, { actions });
   await screen.findByText('Neela Garden');
 
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Clear' })));
+  await pressButton('Clear');
 
   expect(screen.queryByText('Neela Garden')).toBeNull();
+});
+
+it('restores the recently viewed rugs with Undo', async () => {
+  const actions = [rugViewed(buildRug({ id: '9', name: 'Neela Garden' }))];
+  await renderScreen('Home', HomeScreen, { actions });
+  await pressButton('Clear');
+
+  await pressButton('Undo');
+
+  expect(screen.getByText('Neela Garden')).toBeOnTheScreen();
 });
 
 it('explains a shop without rugs', async () => {

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { RugDetail } from '@/services/api/generatedApi';
 import { selectCartLines } from '@/store/cartSlice';
 import { unitSystemChanged } from '@/store/preferencesSlice';
 import { rugTapped, selectRecentRugs } from '@/store/viewedRugsSlice';
 import { buildRug, buildRugCard, buildShop } from '@/testing/catalogBuilders';
+import { pressButton } from '@/testing/interactions';
 import { mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
 import type { TestStoreOptions } from '@/testing/store';
@@ -19,11 +20,6 @@ function serveRug(overrides: Partial<RugDetail> = {}) {
 
 function renderProduct(variantId?: string, options: TestStoreOptions = {}) {
   return renderScreen('Product', ProductScreen, { params: { rugId: '1', variantId }, ...options });
-}
-
-async function pressControl(role: 'button' | 'radio', name: string | RegExp) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
 }
 
 beforeEach(() => {
@@ -54,7 +50,7 @@ describe('sizes', () => {
     await renderProduct();
     await screen.findByText('In stock · ships in 3–5 days');
 
-    await pressControl('radio', /8′ × 10′/);
+    await pressButton(/8′ × 10′/, 'radio');
 
     expect(screen.getByText('Made to order · ready in about 10 weeks')).toBeOnTheScreen();
     expect(screen.getByText('$872 in cart, 20% off')).toBeOnTheScreen();
@@ -70,7 +66,7 @@ describe('sizes', () => {
   it('adds the selected size to the cart', async () => {
     const { store } = await renderProduct('13');
 
-    await pressControl('button', 'Add to Cart');
+    await pressButton('Add to Cart');
 
     expect(selectCartLines(store.getState())).toMatchObject([{ variantId: '13', qty: 1 }]);
   });
@@ -78,7 +74,7 @@ describe('sizes', () => {
   it('opens Room Preview at the selected size', async () => {
     const { navigationRef } = await renderProduct('13');
 
-    await pressControl('button', 'See in Room');
+    await pressButton('See in Room');
 
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: 'RoomPreview',
@@ -88,10 +84,10 @@ describe('sizes', () => {
 
   it('selects the size that the size guide suggests', async () => {
     const { navigationRef } = await renderProduct('11');
-    await pressControl('button', 'Size guide');
-    await pressControl('radio', 'Dining table');
+    await pressButton('Size guide');
+    await pressButton('Dining table', 'radio');
 
-    await pressControl('button', 'Try 8′ × 10′ · $1,090');
+    await pressButton('Try 8′ × 10′ · $1,090');
 
     expect(screen.getByText('A good fit')).toBeOnTheScreen();
     expect(navigationRef.getCurrentRoute()?.params).toMatchObject({ variantId: '13' });
@@ -151,7 +147,7 @@ describe('Retry', () => {
     await screen.findByRole('button', { name: 'Retry' });
     serveRug();
 
-    await pressControl('button', 'Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByRole('button', { name: 'Add to Cart' })).toBeOnTheScreen();
   });

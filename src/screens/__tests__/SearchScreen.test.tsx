@@ -6,6 +6,7 @@ import * as rugImageModule from '@/components/catalog/RugImage';
 import type { TabParamList } from '@/navigation/types';
 import type { SearchResults, SearchRugsApiArg } from '@/services/api/generatedApi';
 import { buildHome, buildRugCard } from '@/testing/catalogBuilders';
+import { pressButton } from '@/testing/interactions';
 import { mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
 import {
@@ -37,8 +38,6 @@ function renderSearch(params?: TabParamList['Search']) {
 }
 
 const getField = () => screen.getByLabelText('Search rugs');
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const reachListEnd = () => fireEvent(screen.UNSAFE_getByType(FlashList), 'endReached');
 
 function submitQuery(query: string) {

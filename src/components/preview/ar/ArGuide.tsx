@@ -34,7 +34,7 @@ export function ArGuide({ onStart }: { onStart(): void }) {
           </View>
         </View>
       ))}
-      <Button label={t('preview.guide.start')} variant="secondary" onPress={onStart} />
+      <Button label={t('preview.guide.start')} variant="tonal" onPress={onStart} />
     </PreviewMessage>
   );
 }

@@ -73,7 +73,7 @@ export function FloorMeasuringSession({
           />
         )}
         {distanceCm !== null && (
-          <OverlayCard title={formatLength(distanceCm, unitSystem)}>
+          <OverlayCard isMeasurement title={formatLength(distanceCm, unitSystem)}>
             <Button
               label={t('preview.measure.again')}
               variant="secondary"

@@ -30,6 +30,7 @@ export function GapResultCard({ gapCm, rugSize, onMeasureAgain }: GapResultCardP
 
   return (
     <OverlayCard
+      isMeasurement
       title={formatLength(gapCm, unitSystem)}
       message={describeVerdict(compareGapWithRug(gapCm, rugSize), unitSystem)}
     >

@@ -69,7 +69,7 @@ export function PhotoChooser({ isArUnsupported, onChoose, onShowSampleRooms }: P
       <Button
         label={t('preview.photo.take')}
         icon={Camera}
-        variant="secondary"
+        variant="tonal"
         disabled={loadStatus === 'loading'}
         onPress={() => loadPhoto(takePhoto)}
       />

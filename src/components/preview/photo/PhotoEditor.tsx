@@ -19,7 +19,7 @@ import { fitInside } from '@/utils/geometry/photoCamera';
 import { formatSize } from '@/utils/sizes';
 
 import { ImageErrorCard } from '../ImageErrorCard';
-import { layoutStyles } from '../layout';
+import { layoutStyles, MAX_OVERLAY_FONT_SCALE } from '../layout';
 import { PreviewOverlay } from '../PreviewOverlay';
 import { TapSurface } from '../TapSurface';
 import type { PreviewModeProps } from '../types';
@@ -127,6 +127,7 @@ export function PhotoEditor({ photo, rug, variant, captureRef, onReplacePhoto }:
         {isCalibrating && (
           <Button
             label={t('preview.photo.knownLength.enter')}
+            maxFontScale={MAX_OVERLAY_FONT_SCALE}
             variant="secondary"
             compact
             disabled={marks.length < 2}

@@ -10,6 +10,7 @@ import type { PhotoScene } from '@/hooks/usePhotoScene';
 import { t } from '@/i18n';
 import { sizes, spacing } from '@/theme';
 
+import { MAX_OVERLAY_FONT_SCALE } from '../layout';
 import { PHOTO_TOOLS, TOOL_STEPS, type PhotoTool } from './photoTools';
 
 const TOOLBAR_HEIGHT = 64;
@@ -41,6 +42,7 @@ export function PhotoToolbar({ scene, activeTool, onToolChange, children }: Phot
         </View>
         <Button
           label={t('common.done')}
+          maxFontScale={MAX_OVERLAY_FONT_SCALE}
           variant="ghost"
           compact
           onPress={() => onToolChange(null)}

@@ -1,5 +1,6 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { Illustration } from '@/components/common/Illustration';
 import { Notice } from '@/components/common/Notice';
 import { Skeleton } from '@/components/common/Skeleton';
 import { SkeletonGroup } from '@/components/common/SkeletonGroup';
@@ -50,7 +51,8 @@ export function RugPickerList({
   }
   if (rugs.length === 0) {
     return (
-      <View style={styles.message}>
+      <View style={[styles.message, styles.emptyMessage]}>
+        <Illustration name="rolledRug" width={TILE_WIDTH} />
         <Text color="foregroundMuted" align="center">
           {t(`preview.picker.empty.${source}`)}
         </Text>
@@ -83,4 +85,5 @@ const styles = StyleSheet.create({
   tiles: { gap: spacing.md, paddingHorizontal: spacing.page },
   skeleton: { flexDirection: 'row', overflow: 'hidden' },
   message: { justifyContent: 'center', minHeight: TILE_HEIGHT },
+  emptyMessage: { alignItems: 'center', gap: spacing.md },
 });

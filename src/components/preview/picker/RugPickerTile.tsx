@@ -3,12 +3,13 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { RugImage } from '@/components/catalog/RugImage';
 import { PressableScale } from '@/components/common/PressableScale';
 import { Text } from '@/components/common/Text';
-import { t } from '@/i18n';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing, useTheme } from '@/theme';
-import { formatPrice } from '@/utils/money';
+import { formatFromPrice } from '@/utils/rugLabels';
 import type { RugSummary } from '@/utils/rugSummary';
 
 export const TILE_WIDTH = 128;
+const LARGE_TEXT_TILE_WIDTH = 168;
 /** The 4:5 image and two lines of text at the default text size. */
 export const TILE_HEIGHT = 208;
 
@@ -21,9 +22,15 @@ interface RugPickerTileProps {
 
 export function RugPickerTile({ rug, isLoading, disabled, onPress }: RugPickerTileProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
 
   return (
-    <PressableScale aria-busy={isLoading} disabled={disabled} style={styles.tile} onPress={onPress}>
+    <PressableScale
+      aria-busy={isLoading}
+      disabled={disabled}
+      style={{ width: isLargeText ? LARGE_TEXT_TILE_WIDTH : TILE_WIDTH }}
+      onPress={onPress}
+    >
       <View style={styles.picture}>
         <RugImage rug={rug} />
         {isLoading && (
@@ -34,17 +41,16 @@ export function RugPickerTile({ rug, isLoading, disabled, onPress }: RugPickerTi
           />
         )}
       </View>
-      <Text variant="heading" numberOfLines={1}>
+      <Text variant="heading" numberOfLines={isLargeText ? 2 : 1}>
         {rug.name}
       </Text>
       <Text variant="caption" color="foregroundMuted">
-        {t('preview.picker.fromPrice', { price: formatPrice(rug.fromPriceCents) })}
+        {formatFromPrice(rug)}
       </Text>
     </PressableScale>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { width: TILE_WIDTH },
   picture: { marginBottom: spacing.sm },
 });

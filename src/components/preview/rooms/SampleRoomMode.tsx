@@ -29,12 +29,7 @@ export function SampleRoomMode(props: PreviewModeProps) {
         title={t('preview.rooms.errorTitle')}
         message={t('preview.imageError.message')}
       >
-        <Button
-          label={t('common.retry')}
-          variant="secondary"
-          loading={isFetching}
-          onPress={refetch}
-        />
+        <Button label={t('common.retry')} variant="tonal" loading={isFetching} onPress={refetch} />
       </PreviewMessage>
     );
   }
@@ -48,7 +43,7 @@ export function SampleRoomMode(props: PreviewModeProps) {
       >
         <Button
           label={t('preview.usePhoto')}
-          variant="secondary"
+          variant="tonal"
           onPress={() => props.onModeChange('photo')}
         />
       </PreviewMessage>

@@ -11,12 +11,12 @@ import { Icon } from './Icon';
 import { LinkButton } from './LinkButton';
 import { Text } from './Text';
 
-interface OfflineBannerProps {
+interface CachedContentBannerProps {
   onRetry: () => void;
   retrying?: boolean;
 }
 
-export function OfflineBanner({ onRetry, retrying = false }: OfflineBannerProps) {
+export function CachedContentBanner({ onRetry, retrying = false }: CachedContentBannerProps) {
   const styles = useStyles();
   const { top } = useScreenInsets();
 
@@ -43,5 +43,5 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.page,
     backgroundColor: colors.surfaceRaised,
   },
-  message: { flex: 1 },
+  message: { flex: 1, paddingVertical: spacing.xs },
 }));

@@ -9,7 +9,7 @@ import {
 
 import { useToast } from './useToast';
 
-export function useRecentSearches() {
+export function useQueryHistory() {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const queries = useAppSelector(selectRecentSearches);

@@ -1,0 +1,8 @@
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+
+/** Half of a narrow window cannot hold one long word of a rug's name in large text. */
+export function useGridColumnCount(): number {
+  const isLargeText = useIsLargeText();
+  return useIsNarrowWindow() && isLargeText ? 1 : 2;
+}
