@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // These packages resolve to ES modules under the "react-native" export condition.
 const TRANSFORMED_PACKAGES = [
   'react-native',
@@ -39,6 +41,8 @@ module.exports = {
     // src/utils cannot import React Native, so one platform covers it.
     { ...createProject('android'), testPathIgnorePatterns: ['<rootDir>/src/utils/'] },
   ],
+  // Jest's default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
   // The first render in a file transforms React Native's lazily required modules.
   testTimeout: 60_000,
 };
