@@ -136,6 +136,16 @@ export const states: ScreenState[] = [
       await waitForText(page, 'Australia');
     },
   },
+  {
+    name: 'address-form-discard',
+    async open(page) {
+      await openPrivatePage(page, '/addresses', 'No addresses');
+      await pressButton(page, 'Add an address');
+      await page.getByRole('textbox', { name: 'Full name' }).fill('Test Customer');
+      await pressButton(page, 'Back');
+      await waitForText(page, 'Discard your changes?');
+    },
+  },
   { name: 'shipping', open: (page) => openPage(page, '/help/shipping', 'Time on the way') },
   { name: 'privacy', open: (page) => openPage(page, '/help/privacy', 'Your room stays yours') },
   { name: 'contact', open: (page) => openPage(page, '/help/contact', 'We’re glad to help') },

@@ -103,6 +103,14 @@ export const states: ScreenState[] = [
   },
   { name: 'cart-unpaid-order', open: openUnpaidCart },
   {
+    name: 'cart-address-picker',
+    open: async (page) => {
+      await openUnpaidCart(page);
+      await page.getByRole('button', { name: /^Deliver to/ }).click();
+      await page.getByRole('radio', { name: /Portland/ }).waitFor();
+    },
+  },
+  {
     name: 'cart-submitting',
     open: async (page) => {
       await openUnpaidCart(page);
@@ -112,7 +120,7 @@ export const states: ScreenState[] = [
     },
   },
   {
-    name: 'order-success',
+    name: 'order-success-push-prompt',
     open: async (page) => {
       await openCart(page);
       await checkOutAsNewCustomer(page);

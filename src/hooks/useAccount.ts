@@ -12,6 +12,6 @@ export function useAccount() {
 /** Returns a function that resolves with whether the change was saved. */
 export function useUpdateAccount() {
   const [updateAccount] = accountApi.useUpdateAccountMutation();
-  const { submitAction } = useSubmitAction();
+  const submitAction = useSubmitAction();
   return (accountUpdate: AccountUpdate) => submitAction(() => updateAccount({ accountUpdate }));
 }

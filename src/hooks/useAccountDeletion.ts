@@ -9,6 +9,7 @@ import {
 import { useAppDispatch } from '@/store/hooks';
 import { clearCustomerData } from '@/store/sessionThunks';
 
+import { useExclusiveAction } from './useExclusiveAction';
 import { useSession } from './useSession';
 import { useSubmitAction } from './useSubmitAction';
 import { useToast } from './useToast';
@@ -24,7 +25,7 @@ export function useDeletionSummary() {
 export function useRequestDeletion() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { submitAction, isSubmitting } = useSubmitAction();
+  const submitAction = useSubmitAction();
   const [requestAccountDeletion] = useRequestAccountDeletionMutation();
 
   async function sendRequest() {
@@ -36,20 +37,21 @@ export function useRequestDeletion() {
     return result;
   }
 
-  return { requestDeletion: () => submitAction(sendRequest), isRequesting: isSubmitting };
+  const [requestDeletion, isRequesting] = useExclusiveAction(() => submitAction(sendRequest));
+  return { requestDeletion, isRequesting };
 }
 
 export function useCancelDeletion() {
   const showToast = useToast();
-  const { submitAction, isSubmitting } = useSubmitAction();
+  const submitAction = useSubmitAction();
   const [cancelAccountDeletion] = useCancelAccountDeletionMutation();
 
   /** Resolves with whether the deletion was cancelled. */
-  async function cancelDeletion(): Promise<boolean> {
+  const [cancelDeletion, isCancelling] = useExclusiveAction(async () => {
     const isCancelled = await submitAction(() => cancelAccountDeletion());
     if (isCancelled) showToast({ message: t('deletion.cancelled') });
     return isCancelled;
-  }
+  });
 
-  return { cancelDeletion, isCancelling: isSubmitting };
+  return { cancelDeletion, isCancelling };
 }

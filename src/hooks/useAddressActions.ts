@@ -7,33 +7,34 @@ import {
 } from '@/services/api/generatedApi';
 import { toFormValues } from '@/utils/addressForm';
 
+import { useExclusiveAction } from './useExclusiveAction';
 import { useSubmitAction } from './useSubmitAction';
 import { useToast } from './useToast';
 
 export function useAddressActions(address: SavedAddress) {
   const showToast = useToast();
-  const { submitAction, isSubmitting } = useSubmitAction();
+  const submitAction = useSubmitAction();
   const [createAddress] = useCreateAddressMutation();
   const [updateAddress] = useUpdateAddressMutation();
   const [deleteAddress] = useDeleteAddressMutation();
   const addressId = address.id;
   const addressInput = toFormValues(address);
 
-  async function makeDefault(): Promise<void> {
+  const [makeDefault, isMakingDefault] = useExclusiveAction(async () => {
     const update = { addressId, addressInput: { ...addressInput, isDefault: true } };
     if (await submitAction(() => updateAddress(update))) {
       showToast({ message: t('addresses.defaultChanged') });
     }
-  }
+  });
 
-  async function removeAddress(): Promise<void> {
+  const [removeAddress, isRemoving] = useExclusiveAction(async () => {
     if (!(await submitAction(() => deleteAddress({ addressId })))) return;
     showToast({
       message: t('addresses.removed'),
       actionLabel: t('common.undo'),
       onActionPress: () => submitAction(() => createAddress({ addressInput })),
     });
-  }
+  });
 
-  return { makeDefault, removeAddress, isSubmitting };
+  return { makeDefault, removeAddress, isSubmitting: isMakingDefault || isRemoving };
 }

@@ -1,4 +1,3 @@
-import { useFormik } from 'formik';
 import { lazy } from 'yup';
 
 import { DEVICE_REGION_CODE, t } from '@/i18n';
@@ -21,9 +20,10 @@ import {
   createEmptyValues,
   getCountryRules,
   toFormValues,
-  type AddressFormValues,
+  type AddressFieldValues,
 } from '@/utils/addressForm';
 
+import { useExclusiveForm } from './useExclusiveForm';
 import { useSubmitRequest } from './useSubmitRequest';
 import { useToast } from './useToast';
 
@@ -35,7 +35,7 @@ export function useAddressForm(rules: AddressRules, address?: SavedAddress) {
   const [createAddress] = useCreateAddressMutation();
   const [updateAddress] = useUpdateAddressMutation();
 
-  const saveAddress = (addressInput: AddressFormValues) =>
+  const saveAddress = (addressInput: AddressFieldValues) =>
     address
       ? updateAddress({ addressId: address.id, addressInput })
       : createAddress({ addressInput });
@@ -45,11 +45,13 @@ export function useAddressForm(rules: AddressRules, address?: SavedAddress) {
       ? t('addresses.limitReached', { max: rules.maxAddressCount })
       : getErrorMessage(error);
 
-  return useFormik<AddressFormValues>({
+  return useExclusiveForm<AddressFieldValues>({
     initialValues: address
       ? toFormValues(address)
       : createEmptyValues(getCountryRules(rules, DEVICE_REGION_CODE)),
-    validationSchema: lazy(({ country }: AddressFormValues) => createAddressSchema(rules, country)),
+    validationSchema: lazy(({ country }: AddressFieldValues) =>
+      createAddressSchema(rules, country),
+    ),
     async onSubmit(values, { setErrors, setStatus }) {
       const { error } = await submitRequest(() => saveAddress(values));
       if (!error) {

@@ -4,3 +4,9 @@ import { useGetAddressRulesQuery } from '@/services/api/generatedApi';
 export function useAddressRules() {
   return useGetAddressRulesQuery(undefined, { refetchOnMountOrArgChange: false });
 }
+
+/** The code stands in for the name until the rules have loaded. */
+export function useCountryName(countryCode: string): string {
+  const countries = useAddressRules().data?.countries;
+  return countries?.find(({ code }) => code === countryCode)?.name ?? countryCode;
+}

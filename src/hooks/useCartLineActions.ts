@@ -1,24 +1,19 @@
 import { t } from '@/i18n';
 import type { StoredCartLine } from '@/utils/cartLines';
 
-import { announce } from './useAnnouncement';
 import { useChangeCartLine } from './useChangeCartLine';
 import { useToast } from './useToast';
-import { useIsRugSaved, useWishlist } from './useWishlist';
+import { useWishlistActions } from './useWishlist';
 
 export function useCartLineActions(line: StoredCartLine) {
   const changeLine = useChangeCartLine();
-  const { saveRugs, removeRug } = useWishlist();
-  const wasSaved = useIsRugSaved(line.rug.id);
+  const { getSavedRug, saveRugs, removeRug, restoreRug } = useWishlistActions();
   const showToast = useToast();
   const { rug, variantId } = line;
   const restoreLine = () => void changeLine(line, line.qty);
 
   return {
-    setQty(qty: number) {
-      announce(t('cart.line.qty', { qty }));
-      void changeLine(line, qty);
-    },
+    setQty: (qty: number) => void changeLine(line, qty),
 
     removeLine() {
       // The server refuses to add a retired size again.
@@ -30,12 +25,13 @@ export function useCartLineActions(line: StoredCartLine) {
     },
 
     async saveForLater() {
+      const previousSavedRug = getSavedRug(rug.id);
       showToast({
         message: t('cart.savedForLater', { name: rug.name }),
         actionLabel: t('common.undo'),
         onActionPress() {
           restoreLine();
-          if (!wasSaved) void removeRug(rug.id);
+          void (previousSavedRug ? restoreRug(previousSavedRug) : removeRug(rug.id));
         },
       });
       const [isSaved, isRemoved] = await Promise.all([

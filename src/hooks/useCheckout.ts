@@ -20,7 +20,7 @@ import { haveSameCheckoutItems, toCheckoutItems, type StoredCartLine } from '@/u
 
 import type { DeliveryAddress } from './useDeliveryAddress';
 import { useExclusiveAction } from './useExclusiveAction';
-import { usePayment } from './usePayment';
+import { usePayOrder } from './usePayOrder';
 import { useSubmitRequest } from './useSubmitRequest';
 import { useToast } from './useToast';
 
@@ -38,7 +38,7 @@ export function useCheckout({ refreshCart, fetchAddress }: CheckoutOptions) {
   const navigation = useNavigation();
   const submitRequest = useSubmitRequest();
   const showToast = useToast();
-  const payOrder = usePayment();
+  const payOrder = usePayOrder();
   const [createCheckout] = useCreateCheckoutMutation();
 
   const isSignedIn = () => selectIsSignedIn(store.getState());

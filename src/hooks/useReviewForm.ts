@@ -1,4 +1,3 @@
-import { useFormik } from 'formik';
 import { useEffect, useState } from 'react';
 
 import { t } from '@/i18n';
@@ -8,6 +7,7 @@ import { useAppDispatch, useAppStore } from '@/store/hooks';
 import { reviewDraftChanged, reviewSubmitted, selectReviewDraft } from '@/store/reviewDraftsSlice';
 import { reviewSchema, trimReviewBody, type ReviewFormValues } from '@/utils/reviewForm';
 
+import { useExclusiveForm } from './useExclusiveForm';
 import { PHOTO_ERROR_FIELD, useReviewPhotos, type ReviewAttachment } from './useReviewPhotos';
 import { useSubmitRequest } from './useSubmitRequest';
 
@@ -55,7 +55,7 @@ export function useReviewForm(orderLineId: string, onSubmitted: (review: OwnRevi
     onSubmitted(result.data);
   }
 
-  const formik = useFormik({
+  const formik = useExclusiveForm({
     initialValues,
     validationSchema: reviewSchema,
     onSubmit: submitReview,

@@ -1,26 +1,28 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { t } from '@/i18n';
 import type { VariantSummary } from '@/utils/rugSummary';
 import type { StoredSavedRug } from '@/utils/savedRugs';
 
 import { useAddToCart } from './useAddToCart';
-import { useExclusiveAction } from './useExclusiveAction';
 import { useToast } from './useToast';
-import { useWishlist } from './useWishlist';
+import { useWishlistActions } from './useWishlist';
 
 export function useSavedRugActions() {
-  const { removeRug, restoreRug } = useWishlist();
+  const { removeRug, restoreRug } = useWishlistActions();
   const addToCart = useAddToCart();
   const showToast = useToast();
   const [rugAwaitingSize, setRugAwaitingSize] = useState<StoredSavedRug | null>(null);
+  // Per rug, so that a double tap adds one unit and a tap on the next rug still counts.
+  const movingRugIdsRef = useRef(new Set<string>());
 
-  const [moveVariantToCart] = useExclusiveAction(
-    async ({ rug }: StoredSavedRug, variant: VariantSummary) => {
-      setRugAwaitingSize(null);
-      if (await addToCart(rug, variant)) void removeRug(rug.id);
-    },
-  );
+  async function moveVariantToCart({ rug }: StoredSavedRug, variant: VariantSummary) {
+    if (movingRugIdsRef.current.has(rug.id)) return;
+    movingRugIdsRef.current.add(rug.id);
+    setRugAwaitingSize(null);
+    if (await addToCart(rug, variant)) void removeRug(rug.id);
+    movingRugIdsRef.current.delete(rug.id);
+  }
 
   return {
     rugAwaitingSize,

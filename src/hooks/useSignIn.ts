@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { t } from '@/i18n';
 import type { RootStackScreenProps } from '@/navigation/types';
@@ -18,6 +18,7 @@ import { selectExpiredUser } from '@/store/sessionSlice';
 import { startSession } from '@/store/sessionThunks';
 
 import { announce } from './useAnnouncement';
+import { useExclusiveAction } from './useExclusiveAction';
 import { useGoBack } from './useGoBack';
 import { useSubmitRequest } from './useSubmitRequest';
 
@@ -46,38 +47,33 @@ export function useSignIn() {
   const navigation = useNavigation<RootStackScreenProps<'SignIn'>['navigation']>();
   const goBack = useGoBack();
   const submitRequest = useSubmitRequest();
-  const [requestSignInCode, { isLoading: isSendingCode }] = useRequestSignInCodeMutation();
-  const [verifySignInCode, { isLoading: isVerifying }] = useVerifySignInCodeMutation();
+  const [requestSignInCode] = useRequestSignInCodeMutation();
+  const [verifySignInCode] = useVerifySignInCodeMutation();
   const expiredUser = useAppSelector(selectExpiredUser);
   const [email, setEmail] = useState(expiredUser?.email ?? '');
   const [step, setStep] = useState<'email' | 'code'>('email');
   const [problem, setProblem] = useState<SignInProblem | null>(null);
-  // A second request would replace the code, and a second guess would find it used.
-  const isPendingRef = useRef(false);
 
-  async function submitOnce<Data>(
+  async function submitStep<Data>(
     sendRequest: () => PromiseLike<{ data?: Data; error?: RequestError }>,
   ) {
-    if (isPendingRef.current) return null;
-    isPendingRef.current = true;
     setProblem(null);
     const result = await submitRequest(sendRequest);
-    isPendingRef.current = false;
     if (result.error) setProblem(toProblem(result.error));
     return result.error ? null : result;
   }
 
   /** Resolves with whether a code was sent. */
-  async function sendCode(recipient: string): Promise<boolean> {
+  const [sendCode, isSendingCode] = useExclusiveAction(async (recipient: string) => {
     const signInCodeRequest = { email: recipient };
-    if (!(await submitOnce(() => requestSignInCode({ signInCodeRequest })))) return false;
+    if (!(await submitStep(() => requestSignInCode({ signInCodeRequest })))) return false;
     setEmail(recipient);
     setStep('code');
     return true;
-  }
+  });
 
-  async function verifyCode(code: string): Promise<void> {
-    const result = await submitOnce(() => verifySignInCode({ signInRequest: { email, code } }));
+  const [verifyCode, isVerifying] = useExclusiveAction(async (code: string) => {
+    const result = await submitStep(() => verifySignInCode({ signInRequest: { email, code } }));
     if (!result?.data) return;
     const { deletionScheduledAt, email: accountEmail } = result.data.user;
     dispatch(startSession(result.data));
@@ -86,7 +82,7 @@ export function useSignIn() {
     if (!navigation.isFocused()) return;
     if (deletionScheduledAt) navigation.replace('KeepAccount', { deletionScheduledAt });
     else goBack();
-  }
+  });
 
   function changeEmail(): void {
     setProblem(null);

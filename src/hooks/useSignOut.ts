@@ -4,6 +4,7 @@ import { useAppDispatch, useAppStore } from '@/store/hooks';
 import { selectIsSignedIn } from '@/store/sessionSlice';
 import { clearCustomerData } from '@/store/sessionThunks';
 
+import { useExclusiveAction } from './useExclusiveAction';
 import { useSubmitAction } from './useSubmitAction';
 import { useToast } from './useToast';
 
@@ -13,10 +14,10 @@ export function useSignOut() {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const [deleteSession] = useDeleteSessionMutation();
-  const { submitAction, isSubmitting } = useSubmitAction();
+  const submitAction = useSubmitAction();
 
   /** Resolves with whether the server accepted the sign-out. */
-  async function signOut(): Promise<boolean> {
+  const [signOut, isSigningOut] = useExclusiveAction(async () => {
     const isRevoked = await submitAction(() => deleteSession());
     // After a 401 the token is already invalid, and the customer still expects their data to go.
     if (isRevoked || !selectIsSignedIn(store.getState())) {
@@ -24,7 +25,7 @@ export function useSignOut() {
       showToast({ message: t('account.signedOut') });
     }
     return isRevoked;
-  }
+  });
 
-  return { signOut, isSigningOut: isSubmitting };
+  return { signOut, isSigningOut };
 }

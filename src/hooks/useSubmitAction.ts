@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import {
   getErrorMessage,
   getErrorStatus,
@@ -16,21 +14,16 @@ const UNAUTHORIZED = 401;
 export function useSubmitAction() {
   const submitRequest = useSubmitRequest();
   const showToast = useToast();
-  const [isSubmitting, setIsSubmitting] = useState(false);
 
   /** Resolves with whether the request succeeded. */
-  async function submitAction(
+  return async function submitAction(
     sendRequest: () => PromiseLike<{ data?: unknown; error?: RequestError }>,
   ): Promise<boolean> {
-    setIsSubmitting(true);
     const { error } = await submitRequest(sendRequest);
-    setIsSubmitting(false);
     // Retry has already explained a connection error, and the sign-in screen explains a 401.
     if (error && !isConnectionError(error) && getErrorStatus(error) !== UNAUTHORIZED) {
       showToast({ message: getErrorMessage(error) });
     }
     return !error;
-  }
-
-  return { submitAction, isSubmitting };
+  };
 }

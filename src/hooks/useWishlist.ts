@@ -40,7 +40,7 @@ export function useIsRugSaved(rugId: string): boolean {
  * Returns the wishlist's actions without subscribing to it. Each shows its change at once, and
  * resolves with false, after telling the shopper, when the change was refused or rolled back.
  */
-export function useWishlist() {
+export function useWishlistActions() {
   const store = useAppStore();
   const showToast = useToast();
 
@@ -66,6 +66,7 @@ export function useWishlist() {
     }
 
     return {
+      getSavedRug: (rugId: string) => getSavedRugs().get(rugId),
       saveRugs: async (choices: RugChoice[]) =>
         (await Promise.all(choices.map(saveRug))).every(Boolean),
       removeRug: (rugId: string) => changeRug(rugId, null),

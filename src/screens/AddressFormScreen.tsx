@@ -1,4 +1,4 @@
-import { AddressForm } from '@/components/account/AddressForm';
+import { AddressEditor } from '@/components/account/AddressEditor';
 import { CardListSkeleton } from '@/components/account/CardListSkeleton';
 import { RequireSignIn } from '@/components/account/RequireSignIn';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -7,6 +7,7 @@ import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { useAddresses } from '@/hooks/useAddresses';
 import { useAddressRules } from '@/hooks/useAddressRules';
+import { useGoBack } from '@/hooks/useGoBack';
 import { t } from '@/i18n';
 import type { RootStackScreenProps } from '@/navigation/types';
 
@@ -27,7 +28,7 @@ export function AddressFormScreen({ route }: RootStackScreenProps<'AddressForm'>
             {({ items }) => {
               const address = items.find(({ id }) => id === addressId);
               if (addressId && !address) return <MissingAddress title={title} />;
-              return <AddressForm title={title} rules={rules} address={address} />;
+              return <AddressEditor title={title} rules={rules} address={address} />;
             }}
           </QueryBoundary>
         )}
@@ -37,12 +38,15 @@ export function AddressFormScreen({ route }: RootStackScreenProps<'AddressForm'>
 }
 
 function MissingAddress({ title }: { title: string }) {
+  const goBack = useGoBack();
   return (
     <Screen header={<StackHeader title={title} />}>
       <EmptyState
         illustration="brokenThread"
         title={t('addresses.missingTitle')}
         message={t('addresses.missingMessage')}
+        actionLabel={t('addresses.missingAction')}
+        onActionPress={goBack}
       />
     </Screen>
   );

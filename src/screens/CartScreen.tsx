@@ -1,6 +1,6 @@
 import { CartContent } from '@/components/cart/CartContent';
+import { CartContentSkeleton } from '@/components/cart/CartContentSkeleton';
 import { CartNotices } from '@/components/cart/CartNotices';
-import { CartSkeleton } from '@/components/cart/CartSkeleton';
 import { CheckoutBar } from '@/components/cart/CheckoutBar';
 import { PendingPaymentNotice } from '@/components/cart/PendingPaymentNotice';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -30,7 +30,7 @@ export function CartScreen() {
   );
   const skeleton = (
     <Screen header={header}>
-      <CartSkeleton />
+      <CartContentSkeleton />
     </Screen>
   );
 

@@ -15,7 +15,7 @@ export function KeepAccountScreen({ route }: RootStackScreenProps<'KeepAccount'>
   const { signOut, isSigningOut } = useSignOut();
   const date = formatDate(route.params.deletionScheduledAt);
 
-  async function closeAfter(submitChoice: () => Promise<boolean>): Promise<void> {
+  async function closeAfter(submitChoice: () => Promise<boolean | undefined>): Promise<void> {
     if (await submitChoice()) goBack();
   }
 

@@ -2,9 +2,9 @@ import { PushPrompt } from '@/components/account/PushPrompt';
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { OrderBoundary } from '@/components/orders/OrderBoundary';
-import { OrderConfirmation } from '@/components/orders/OrderConfirmation';
 import { OrderPage } from '@/components/orders/OrderPage';
 import { OrderReceipt } from '@/components/orders/OrderReceipt';
+import { PaymentConfirmation } from '@/components/orders/PaymentConfirmation';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { t } from '@/i18n';
 import type { RootStackScreenProps } from '@/navigation/types';
@@ -33,7 +33,7 @@ export function OrderSuccessScreen({ navigation, route }: RootStackScreenProps<'
         // A link can open this screen for an order in any status.
         order.status === 'paid' ? (
           <Screen bottomBar={actions}>
-            <OrderConfirmation orderNumber={order.orderNumber} />
+            <PaymentConfirmation orderNumber={order.orderNumber} />
             <PushPrompt />
             <OrderReceipt order={order} />
           </Screen>

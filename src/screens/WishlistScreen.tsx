@@ -39,7 +39,7 @@ export function WishlistScreen() {
       {(savedRugs) =>
         savedRugs.length > 0 ? (
           <Screen header={header} scrollable={false} bottomBar={compareButton}>
-            <SavedRugList savedRugs={savedRugs} selection={selection} />
+            <SavedRugList savedRugs={savedRugs} selection={selection} onRefresh={query.refetch} />
           </Screen>
         ) : (
           <Screen header={header}>

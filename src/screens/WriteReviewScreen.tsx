@@ -6,8 +6,8 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
-import { ReviewForm } from '@/components/reviews/ReviewForm';
-import { ReviewFormSkeleton } from '@/components/reviews/ReviewFormSkeleton';
+import { ReviewEditor } from '@/components/reviews/ReviewEditor';
+import { ReviewEditorSkeleton } from '@/components/reviews/ReviewEditorSkeleton';
 import { SubmittedReview } from '@/components/reviews/SubmittedReview';
 import { useReviewableLines } from '@/hooks/useReviews';
 import { t } from '@/i18n';
@@ -27,13 +27,13 @@ function LineReview({ orderLineId, rugId }: RootStackParamList['WriteReview']) {
   const [submittedReview, setSubmittedReview] = useState<OwnReview | null>(null);
 
   return (
-    <QueryBoundary query={linesQuery} skeleton={<ReviewFormSkeleton />}>
+    <QueryBoundary query={linesQuery} skeleton={<ReviewEditorSkeleton />}>
       {({ items }) => {
         const line = items.find((item) => item.orderLineId === orderLineId);
         if (!line) return <UndeliveredLine />;
         const review = submittedReview ?? line.review;
         if (review) return <SubmittedReview line={line} review={review} />;
-        return <ReviewForm line={line} onSubmitted={setSubmittedReview} />;
+        return <ReviewEditor line={line} onSubmitted={setSubmittedReview} />;
       }}
     </QueryBoundary>
   );

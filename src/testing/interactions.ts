@@ -5,3 +5,12 @@ export async function pressButton(name: string | RegExp, role = 'button'): Promi
   const button = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(button));
 }
+
+/** Presses a button twice before the next render. A dialog's button is the last of its name. */
+export async function doubleTapButton(name: string | RegExp): Promise<void> {
+  const [button] = (await screen.findAllByRole('button', { name })).slice(-1);
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}

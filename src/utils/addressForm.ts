@@ -10,14 +10,14 @@ import type {
   SavedAddress,
 } from '@/services/api/generatedApi';
 
-export type AddressFormValues = Required<AddressInput> & { line2: string };
+export type AddressFieldValues = Required<AddressInput> & { line2: string };
 
 /** Falls back to the first country, which is the shop's main market. */
 export function getCountryRules(rules: AddressRules, countryCode: string | null): CountryRules {
   return rules.countries.find(({ code }) => code === countryCode) ?? rules.countries[0];
 }
 
-export function createEmptyValues(country: CountryRules): AddressFormValues {
+export function createEmptyValues(country: CountryRules): AddressFieldValues {
   return {
     country: country.code,
     recipientName: '',
@@ -31,7 +31,7 @@ export function createEmptyValues(country: CountryRules): AddressFormValues {
   };
 }
 
-export function toFormValues({ id: _id, ...address }: SavedAddress): AddressFormValues {
+export function toFormValues({ id: _id, ...address }: SavedAddress): AddressFieldValues {
   return { ...address, line2: address.line2 ?? '' };
 }
 

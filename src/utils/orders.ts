@@ -10,7 +10,7 @@ const STAGES: OrderStatus[] = [
 ];
 const WORKSHOP_STAGES: OrderStatus[] = ['weaving', 'finishing'];
 
-export type TimelineStep =
+export type OrderProgressStep =
   | { state: 'past' | 'current'; status: OrderStatus; event: OrderTimelineEvent }
   | { state: 'upcoming'; status: OrderStatus; event?: undefined };
 
@@ -41,18 +41,21 @@ function listUpcomingStages({ status, items }: Pick<OrderDetail, 'status' | 'ite
 /** What has happened, then the stages still to come. A skipped stage is not shown. */
 export function buildTimeline(
   order: Pick<OrderDetail, 'status' | 'items' | 'events'>,
-): TimelineStep[] {
+): OrderProgressStep[] {
   // The timeline starts at the payment, once there is one.
   const paymentIndex = order.events.findIndex((event) => event.status === 'paid');
   const events = order.events.slice(Math.max(paymentIndex, 0));
   const currentEvent = events.filter((event) => event.kind === 'status_change').at(-1);
 
   return [
-    ...events.map<TimelineStep>((event) => ({
+    ...events.map<OrderProgressStep>((event) => ({
       state: event === currentEvent ? 'current' : 'past',
       status: event.status,
       event,
     })),
-    ...listUpcomingStages(order).map<TimelineStep>((status) => ({ state: 'upcoming', status })),
+    ...listUpcomingStages(order).map<OrderProgressStep>((status) => ({
+      state: 'upcoming',
+      status,
+    })),
   ];
 }

@@ -52,6 +52,6 @@ export function AddressCard({ address }: { address: SavedAddress }) {
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.xxs },
   footer: { marginTop: spacing.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
   removeButton: { marginLeft: 'auto' },
 });

@@ -7,10 +7,13 @@ import { SelectField } from '@/components/common/SelectField';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { t } from '@/i18n';
 import type { AddressRules } from '@/services/api/generatedApi';
-import { getCountryRules, type AddressFormValues } from '@/utils/addressForm';
+import { getCountryRules, type AddressFieldValues } from '@/utils/addressForm';
 
 // A code of digits can hold a hyphen or a space, which the numeric keypads lack.
 const DIGIT_CODE_KEYBOARD = Platform.OS === 'android' ? 'phone-pad' : 'numbers-and-punctuation';
+
+// This hint exists only on Android; iOS reads `textContentType`.
+const CITY_AUTOFILL_HINT = Platform.OS === 'android' ? 'postal-address-locality' : undefined;
 
 const WORDS_INPUT_PROPS = {
   autoCapitalize: 'words',
@@ -29,7 +32,7 @@ export function AddressFields({ rules }: { rules: AddressRules }) {
     isSubmitting,
     setValues,
     setFieldValue,
-  } = useFormikContext<AddressFormValues>();
+  } = useFormikContext<AddressFieldValues>();
   const recipientNameRef = useRef<TextInput>(null);
   const line1Ref = useRef<TextInput>(null);
   const line2Ref = useRef<TextInput>(null);
@@ -102,7 +105,7 @@ export function AddressFields({ rules }: { rules: AddressRules }) {
         ref={cityRef}
         name="city"
         label={t('addresses.form.city')}
-        autoComplete="postal-address-locality"
+        autoComplete={CITY_AUTOFILL_HINT}
         textContentType="addressCity"
         onSubmitEditing={() => (postalCodeRef.current ?? phoneRef.current)?.focus()}
       />

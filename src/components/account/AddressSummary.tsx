@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
-import { useAddressRules } from '@/hooks/useAddressRules';
+import { useCountryName } from '@/hooks/useAddressRules';
 import { t } from '@/i18n';
 import type { SavedAddress } from '@/services/api/generatedApi';
 import { createStyles, radii, spacing } from '@/theme';
@@ -9,7 +9,7 @@ import { formatLocality, formatStreet } from '@/utils/addresses';
 
 export function AddressSummary({ address }: { address: SavedAddress }) {
   const styles = useStyles();
-  const country = useAddressRules().data?.countries.find(({ code }) => code === address.country);
+  const countryName = useCountryName(address.country);
   return (
     <View style={styles.summary}>
       <View style={styles.heading}>
@@ -26,7 +26,7 @@ export function AddressSummary({ address }: { address: SavedAddress }) {
       </View>
       <Text color="foregroundMuted">{formatStreet(address)}</Text>
       <Text color="foregroundMuted">{formatLocality(address)}</Text>
-      <Text color="foregroundMuted">{country?.name ?? address.country}</Text>
+      <Text color="foregroundMuted">{countryName}</Text>
     </View>
   );
 }

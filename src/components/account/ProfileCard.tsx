@@ -6,6 +6,7 @@ import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { PressableScale } from '@/components/common/PressableScale';
 import { Text } from '@/components/common/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { t } from '@/i18n';
 import { createStyles, radii, spacing } from '@/theme';
 
@@ -18,6 +19,7 @@ interface ProfileCardProps {
 export function ProfileCard({ email, displayName }: ProfileCardProps) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const [initial] = displayName || email;
   const name =
     displayName === '' ? t('account.addName') : (displayName ?? t('account.profile.title'));
@@ -28,11 +30,13 @@ export function ProfileCard({ email, displayName }: ProfileCardProps) {
       onPress={() => navigation.navigate('Profile')}
     >
       <Card style={styles.card}>
-        <View style={styles.avatar}>
-          <Text variant="title" role="none" color="primary" maxFontSizeMultiplier={1.3}>
-            {initial.toUpperCase()}
-          </Text>
-        </View>
+        {!isLargeText && (
+          <View style={styles.avatar}>
+            <Text variant="title" role="none" color="primary">
+              {initial.toUpperCase()}
+            </Text>
+          </View>
+        )}
         <View style={styles.details}>
           <Text variant="title" role="none" numberOfLines={2}>
             {name}

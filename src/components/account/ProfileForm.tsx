@@ -1,18 +1,17 @@
-import { Formik, type FormikHelpers } from 'formik';
+import { FormikProvider } from 'formik';
 import { object, string } from 'yup';
 
 import { FormikTextField } from '@/components/common/FormikTextField';
 import { FormScreen } from '@/components/common/FormScreen';
 import { ListRow } from '@/components/common/ListRow';
 import { useUpdateAccount } from '@/hooks/useAccount';
+import { useExclusiveForm } from '@/hooks/useExclusiveForm';
 import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import type { Account } from '@/services/api/generatedApi';
 import { formatDate } from '@/utils/dates';
 
 import { RowGroup } from './RowGroup';
-
-type ProfileValues = Pick<Account, 'displayName'>;
 
 /** The `maxLength` of AccountUpdate.displayName in openapi.json. */
 const MAX_NAME_LENGTH = 60;
@@ -27,18 +26,18 @@ export function ProfileForm({ account }: { account: Account }) {
   const showToast = useToast();
   const updateAccount = useUpdateAccount();
 
-  async function saveProfile(values: ProfileValues, { setStatus }: FormikHelpers<ProfileValues>) {
-    if (!(await updateAccount({ displayName: values.displayName.trim() }))) return;
-    showToast({ message: t('account.profile.saved') });
-    setStatus('saved');
-  }
+  const form = useExclusiveForm({
+    initialValues: { displayName: account.displayName },
+    validationSchema: profileSchema,
+    async onSubmit({ displayName }, { setStatus }) {
+      if (!(await updateAccount({ displayName: displayName.trim() }))) return;
+      showToast({ message: t('account.profile.saved') });
+      setStatus('saved');
+    },
+  });
 
   return (
-    <Formik
-      initialValues={{ displayName: account.displayName }}
-      validationSchema={profileSchema}
-      onSubmit={saveProfile}
-    >
+    <FormikProvider value={form}>
       <FormScreen title={t('account.profile.title')} submitLabel={t('common.save')}>
         <FormikTextField
           name="displayName"
@@ -48,6 +47,7 @@ export function ProfileForm({ account }: { account: Account }) {
           autoComplete="name"
           autoCorrect={false}
           enterKeyHint="done"
+          onSubmitEditing={() => form.submitForm()}
         />
         <RowGroup>
           <ListRow title={t('account.profile.emailLabel')} subtitle={account.email} />
@@ -57,6 +57,6 @@ export function ProfileForm({ account }: { account: Account }) {
           />
         </RowGroup>
       </FormScreen>
-    </Formik>
+    </FormikProvider>
   );
 }

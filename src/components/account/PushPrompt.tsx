@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
   card: { alignSelf: 'stretch', gap: spacing.md },
   explanation: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1, gap: spacing.xxs },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
 });

@@ -79,7 +79,7 @@ export function SignInCodeStep({ flow }: { flow: SignInFlow }) {
         ) : (
           <LinkButton
             label={t('signIn.resend')}
-            disabled={flow.isSendingCode}
+            disabled={flow.isSendingCode || flow.isVerifying}
             onPress={resendCode}
           />
         )}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useFormik } from 'formik';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { object, string } from 'yup';
 
@@ -10,6 +9,7 @@ import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { Text } from '@/components/common/Text';
 import { TextField } from '@/components/common/TextField';
+import { useExclusiveForm } from '@/hooks/useExclusiveForm';
 import type { SignInFlow } from '@/hooks/useSignIn';
 import { t } from '@/i18n';
 
@@ -22,7 +22,7 @@ const emailSchema = object({
 export function SignInEmailStep({ flow }: { flow: SignInFlow }) {
   const navigation = useNavigation();
   const { problem } = flow;
-  const form = useFormik({
+  const form = useExclusiveForm({
     initialValues: { email: flow.email },
     validationSchema: emailSchema,
     onSubmit: ({ email }) => flow.sendCode(email.trim()),

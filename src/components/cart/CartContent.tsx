@@ -1,9 +1,14 @@
 import { Fragment } from 'react';
 
 import { Divider } from '@/components/common/Divider';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useCartItemCount } from '@/hooks/useCart';
 import type { DeliveryAddress } from '@/hooks/useDeliveryAddress';
+import { t } from '@/i18n';
 import type { Shop } from '@/services/api/generatedApi';
 import { computeSubtotalCents, type StoredCartLine } from '@/utils/cartLines';
+import { formatPrice } from '@/utils/money';
+import { getOrderTotalCents } from '@/utils/orders';
 import { computeCartPricing } from '@/utils/pricing';
 
 import { CartLineRow } from './CartLineRow';
@@ -19,6 +24,17 @@ interface CartContentProps {
 
 export function CartContent({ lines, shop, delivery }: CartContentProps) {
   const pricing = computeCartPricing(computeSubtotalCents(lines), shop.discountTiers);
+  const amounts = { ...pricing, shippingCents: shop.shippingCents };
+
+  // One sentence, because a screen reader drops an announcement when the next one starts.
+  useAnnouncement(
+    t(pricing.discountPct > 0 ? 'cart.announcement.discounted' : 'cart.announcement.fullPrice', {
+      count: useCartItemCount(),
+      total: formatPrice(getOrderTotalCents(amounts)),
+      pct: pricing.discountPct,
+    }),
+  );
+
   return (
     <>
       <TierProgress pricing={pricing} tiers={shop.discountTiers} />
@@ -29,7 +45,7 @@ export function CartContent({ lines, shop, delivery }: CartContentProps) {
         </Fragment>
       ))}
       <DeliveryAddressRow delivery={delivery} />
-      <PriceSummary amounts={{ ...pricing, shippingCents: shop.shippingCents }} />
+      <PriceSummary amounts={amounts} />
     </>
   );
 }

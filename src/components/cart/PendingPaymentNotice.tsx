@@ -1,7 +1,7 @@
 import { Notice } from '@/components/common/Notice';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useOrderUpdates } from '@/hooks/useOrderUpdates';
-import { usePayment } from '@/hooks/usePayment';
+import { usePayOrder } from '@/hooks/usePayOrder';
 import { usePendingOrder } from '@/hooks/usePendingOrder';
 import { t } from '@/i18n';
 import type { OrderDetail } from '@/services/api/generatedApi';
@@ -9,7 +9,7 @@ import { formatPrice } from '@/utils/money';
 import { getOrderTotalCents } from '@/utils/orders';
 
 function ResumeNotice({ order, checkoutUrl }: { order: OrderDetail; checkoutUrl: string }) {
-  const [resumePayment] = useExclusiveAction(usePayment());
+  const [resumePayment] = useExclusiveAction(usePayOrder());
   // A payment can settle after its page was closed.
   useOrderUpdates();
 

@@ -8,7 +8,7 @@ import { useOpenRug } from '@/hooks/useOpenRug';
 import { spacing } from '@/theme';
 import type { RugSummary } from '@/utils/rugSummary';
 
-export const RUG_ROW_IMAGE_WIDTH = 92;
+import { RUG_ROW_GAP, useRugRowImageWidth } from './rugRowLayout';
 
 interface RugRowProps extends PropsWithChildren {
   rug: RugSummary;
@@ -21,13 +21,14 @@ interface RugRowProps extends PropsWithChildren {
 
 /** A rug in the cart or the wishlist. Its picture and its description open Product. */
 export function RugRow({ rug, variantId, price, actions, isDimmed, children }: RugRowProps) {
+  const imageWidth = useRugRowImageWidth();
   const openRug = useOpenRug();
   const openProduct = () => openRug(rug, variantId);
 
   return (
     <View style={styles.row}>
       <PressableScale aria-hidden tabIndex={-1} onPress={openProduct}>
-        <RugImage rug={rug} style={[styles.image, isDimmed && styles.dimmedImage]} />
+        <RugImage rug={rug} style={[{ width: imageWidth }, isDimmed && styles.dimmedImage]} />
       </PressableScale>
       <View style={styles.details}>
         <PressableScale role="link" onPress={openProduct}>
@@ -46,8 +47,7 @@ export function RugRow({ rug, variantId, price, actions, isDimmed, children }: R
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 14 },
-  image: { width: RUG_ROW_IMAGE_WIDTH },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: RUG_ROW_GAP },
   dimmedImage: { opacity: 0.45 },
   details: { flex: 1, alignSelf: 'stretch', justifyContent: 'space-between', gap: spacing.sm },
   titleRow: {

@@ -1,14 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
+import { TILE_ASPECT_RATIO } from '@/components/catalog/RugImage';
 import { Skeleton } from '@/components/common/Skeleton';
 import { radii, sizes, spacing } from '@/theme';
 
-import { RUG_ROW_IMAGE_WIDTH } from './RugRow';
+import { RUG_ROW_GAP, useRugRowImageWidth } from './rugRowLayout';
 
 export function RugRowSkeleton() {
+  const imageWidth = useRugRowImageWidth();
   return (
     <View style={styles.row}>
-      <Skeleton width={RUG_ROW_IMAGE_WIDTH} radius={radii.md} style={styles.image} />
+      <Skeleton width={imageWidth} radius={radii.md} style={styles.image} />
       <View style={styles.details}>
         <Skeleton width="70%" height={20} />
         <Skeleton width="40%" height={14} />
@@ -24,8 +26,8 @@ export function RugRowSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  image: { aspectRatio: 4 / 5 },
+  row: { flexDirection: 'row', gap: RUG_ROW_GAP },
+  image: { alignSelf: 'flex-start', aspectRatio: TILE_ASPECT_RATIO },
   details: { flex: 1, gap: spacing.sm },
   action: { marginTop: 'auto' },
 });

@@ -3,7 +3,6 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { Card } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { t } from '@/i18n';
 import { createStyles, durationsMs, radii, spacing } from '@/theme';
 import { formatPrice } from '@/utils/money';
@@ -29,7 +28,6 @@ export function TierProgress({ pricing, tiers }: TierProgressProps) {
   }));
   const title =
     discountPct > 0 ? t('cart.tiers.saving', { pct: discountPct }) : t('cart.tiers.none');
-  useAnnouncement(title);
 
   return (
     <Card style={styles.card}>

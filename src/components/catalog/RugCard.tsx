@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { PressableScale } from '@/components/common/PressableScale';
 import { Text } from '@/components/common/Text';
-import { WishlistButton } from '@/components/wishlist/WishlistButton';
+import { WishlistToggle } from '@/components/wishlist/WishlistToggle';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useOpenRug } from '@/hooks/useOpenRug';
 import { t } from '@/i18n';
@@ -68,7 +68,7 @@ export const RugCard = memo(function RugCard({
           )}
         </View>
       </PressableScale>
-      <WishlistButton rug={rug} variantId={variantId} variant="card" style={styles.heart} />
+      <WishlistToggle rug={rug} variantId={variantId} variant="card" style={styles.heart} />
     </View>
   );
 });

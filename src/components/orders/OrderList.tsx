@@ -1,12 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Skeleton } from '@/components/common/Skeleton';
 import { SkeletonGroup } from '@/components/common/SkeletonGroup';
 import { useOpenTab } from '@/hooks/useOpenTab';
-import { useOrders } from '@/hooks/useOrders';
+import { useOrderPages } from '@/hooks/useOrderQueries';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
 import { t } from '@/i18n';
 import { radii, spacing } from '@/theme';
@@ -39,7 +40,8 @@ function NoOrders() {
 }
 
 export function OrderList() {
-  const query = useOrders();
+  const query = useOrderPages();
+  const refreshProps = usePullToRefresh(query.refetch);
   const { bottom } = useScreenInsets();
 
   return (
@@ -56,6 +58,9 @@ export function OrderList() {
                 <OrderCard order={item} />
               </View>
             )}
+            refreshControl={<RefreshControl {...refreshProps} />}
+            // A new order must appear at the top, not above the visible area.
+            maintainVisibleContentPosition={{ disabled: true }}
             onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
             ListFooterComponent={query.isFetchingNextPage ? <OrderCardsSkeleton count={1} /> : null}
             contentContainerStyle={{ paddingBottom: bottom + spacing.xl }}

@@ -10,16 +10,14 @@ import type { OrderDetail } from '@/services/api/generatedApi';
 import { spacing } from '@/theme';
 
 import { formatEstimate } from './orderLabels';
-import { OrderLineRow } from './OrderLineRow';
+import { OrderLines } from './OrderLines';
 
 export function OrderReceipt({ order }: { order: OrderDetail }) {
   return (
     <Card style={styles.card}>
       <ListRow icon={Truck} title={formatEstimate(order)} subtitle={t('orders.success.estimate')} />
       <Divider />
-      {order.items.map((line) => (
-        <OrderLineRow key={line.id} line={line} />
-      ))}
+      <OrderLines order={order} />
       <Divider />
       <PriceSummary amounts={order} />
     </Card>

@@ -12,8 +12,8 @@ import { formatOrderDateLine } from './orderLabels';
 function getPaymentMessage(order: OrderDetail): string | undefined {
   if (order.isPaymentUnderReview) return t('orders.underReview');
   if (order.checkoutUrl) return t('orders.unpaid');
-  const hasExpired = order.status === 'cancelled' && order.cancellationReason === 'expired';
-  return hasExpired ? t('orders.expired') : undefined;
+  const reason = order.status === 'cancelled' ? order.cancellationReason : null;
+  return reason === 'expired' || reason === 'replaced' ? t(`orders.${reason}`) : undefined;
 }
 
 export function OrderStatusHeader({ order }: { order: OrderDetail }) {

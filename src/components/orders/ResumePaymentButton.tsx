@@ -2,7 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 
 import { Button } from '@/components/common/Button';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
-import { usePayment } from '@/hooks/usePayment';
+import { usePayOrder } from '@/hooks/usePayOrder';
 import { t } from '@/i18n';
 
 interface ResumePaymentButtonProps {
@@ -11,7 +11,7 @@ interface ResumePaymentButtonProps {
 }
 
 export function ResumePaymentButton({ orderId, checkoutUrl }: ResumePaymentButtonProps) {
-  const [resumePayment, isPaying] = useExclusiveAction(usePayment());
+  const [resumePayment, isPaying] = useExclusiveAction(usePayOrder());
   return (
     <Button
       icon={Lock}

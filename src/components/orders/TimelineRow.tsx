@@ -18,7 +18,7 @@ import type { OrderStatus } from '@/services/api/generatedApi';
 import { createStyles, durationsMs, radii, spacing } from '@/theme';
 import { formatDateTime } from '@/utils/dates';
 import { formatPrice } from '@/utils/money';
-import type { TimelineStep } from '@/utils/orders';
+import type { OrderProgressStep } from '@/utils/orders';
 
 export const MARKER_DIAMETER = 34;
 
@@ -34,7 +34,7 @@ const STATUS_ICONS: Record<OrderStatus, LucideIcon> = {
 };
 const ICON_COLORS = { past: 'primary', current: 'onPrimary', upcoming: 'foregroundMuted' } as const;
 
-function describeStep({ status, event }: TimelineStep): { title: string; icon: LucideIcon } {
+function describeStep({ status, event }: OrderProgressStep): { title: string; icon: LucideIcon } {
   if (event?.kind === 'estimate_revision') {
     return { title: t('orders.timeline.estimateRevision'), icon: CalendarClock };
   }
@@ -46,8 +46,8 @@ function describeStep({ status, event }: TimelineStep): { title: string; icon: L
 }
 
 interface TimelineRowProps {
-  step: TimelineStep;
-  nextStep?: TimelineStep;
+  step: OrderProgressStep;
+  nextStep?: OrderProgressStep;
 }
 
 export function TimelineRow({ step, nextStep }: TimelineRowProps) {

@@ -43,6 +43,7 @@ export function TrackingCard({ order }: { order: OrderDetail }) {
       {trackingUrl && (
         <Button
           compact
+          variant={order.status === 'shipped' ? 'primary' : 'secondary'}
           label={t('orders.tracking.track')}
           aria-label={t('orders.tracking.trackLabel', { carrier })}
           onPress={() => Linking.openURL(trackingUrl).catch(showOpenFailure)}

@@ -2,7 +2,7 @@ import Share from 'lucide-react-native/icons/share';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
-import { WishlistButton } from '@/components/wishlist/WishlistButton';
+import { WishlistToggle } from '@/components/wishlist/WishlistToggle';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
 import { useShareRug } from '@/hooks/useShareRug';
 import { t } from '@/i18n';
@@ -15,7 +15,7 @@ export function GalleryActions({ rug, variantId }: { rug: RugDetail; variantId: 
   const shareRug = useShareRug();
   return (
     <View style={[styles.column, { top: top + sizes.header + spacing.xs }]}>
-      <WishlistButton rug={rug} variantId={variantId} variant="overlay" />
+      <WishlistToggle rug={rug} variantId={variantId} variant="overlay" />
       <IconButton
         icon={Share}
         variant="glass"

@@ -1,6 +1,6 @@
 import { Text } from '@/components/common/Text';
 import { ProductReviews } from '@/components/reviews/ProductReviews';
-import { WishlistButton } from '@/components/wishlist/WishlistButton';
+import { WishlistToggle } from '@/components/wishlist/WishlistToggle';
 
 import { GalleryActions } from './GalleryActions';
 import { PreviewActions } from './PreviewActions';
@@ -17,7 +17,7 @@ export function ProductPage(selection: VariantSelection) {
     <ProductLayout
       rug={rug}
       galleryActions={<GalleryActions rug={rug} variantId={variant.id} />}
-      headerAction={<WishlistButton rug={rug} variantId={variant.id} />}
+      headerAction={<WishlistToggle rug={rug} variantId={variant.id} />}
       bottomBar={<PurchaseBar rug={rug} variant={variant} />}
     >
       <ProductTitle rug={rug} />

@@ -4,7 +4,7 @@ import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 
 import { IconButton } from '@/components/common/IconButton';
 import { Notice } from '@/components/common/Notice';
-import { WishlistButton } from '@/components/wishlist/WishlistButton';
+import { WishlistToggle } from '@/components/wishlist/WishlistToggle';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import type { ReelContent } from '@/hooks/useReel';
 import { useShareRug } from '@/hooks/useShareRug';
@@ -80,7 +80,7 @@ export function ReelPlayer({ rug, items, onViewRug }: ReelPlayerProps) {
         }
         actions={
           <>
-            <WishlistButton rug={rug} variantId={variantId} variant="overlay" />
+            <WishlistToggle rug={rug} variantId={variantId} variant="overlay" />
             <IconButton
               icon={Share}
               label={t('reel.share')}

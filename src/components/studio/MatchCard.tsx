@@ -7,7 +7,7 @@ import { Card } from '@/components/common/Card';
 import { LinkButton } from '@/components/common/LinkButton';
 import { PressableScale } from '@/components/common/PressableScale';
 import { Text } from '@/components/common/Text';
-import { WishlistButton } from '@/components/wishlist/WishlistButton';
+import { WishlistToggle } from '@/components/wishlist/WishlistToggle';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useOpenRug } from '@/hooks/useOpenRug';
 import { t } from '@/i18n';
@@ -67,7 +67,7 @@ export function MatchCard({ match, context }: { match: Match; context: ReasonCon
                 navigation.navigate('RoomPreview', { rugId: rug.id, variantId: variant.id })
               }
             />
-            <WishlistButton rug={rug} variantId={variant.id} />
+            <WishlistToggle rug={rug} variantId={variant.id} />
           </View>
         </View>
       </View>

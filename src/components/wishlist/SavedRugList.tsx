@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 
 import { Divider } from '@/components/common/Divider';
 import type { CompareSelection } from '@/hooks/useCompareSelection';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useSavedRugActions } from '@/hooks/useSavedRugActions';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
 import { spacing } from '@/theme';
@@ -16,11 +17,13 @@ import { WishlistListHeader } from './WishlistListHeader';
 interface SavedRugListProps {
   savedRugs: StoredSavedRug[];
   selection: CompareSelection;
+  onRefresh: () => unknown;
 }
 
 const RowSeparator = () => <Divider style={styles.separator} />;
 
-export function SavedRugList({ savedRugs, selection }: SavedRugListProps) {
+export function SavedRugList({ savedRugs, selection, onRefresh }: SavedRugListProps) {
+  const refreshProps = usePullToRefresh(onRefresh);
   const { bottom } = useScreenInsets();
   const { rugAwaitingSize, moveToCart, moveVariantToCart, cancelSizeChoice, removeWithUndo } =
     useSavedRugActions();
@@ -42,6 +45,7 @@ export function SavedRugList({ savedRugs, selection }: SavedRugListProps) {
             <SavedRugRow savedRug={item} onMoveToCart={moveToCart} onRemove={removeWithUndo} />
           )
         }
+        refreshControl={<RefreshControl {...refreshProps} />}
         ItemSeparatorComponent={RowSeparator}
         ListHeaderComponent={<WishlistListHeader savedRugs={savedRugs} selection={selection} />}
         // A rug saved on another screen must appear at the top, not above the visible area.

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 
-import { RUG_ROW_IMAGE_WIDTH } from '@/components/cart/RugRow';
+import { RUG_ROW_GAP, useRugRowImageWidth } from '@/components/cart/rugRowLayout';
 import { RugImage } from '@/components/catalog/RugImage';
 import { Icon } from '@/components/common/Icon';
 import { PressableScale } from '@/components/common/PressableScale';
@@ -21,6 +21,7 @@ interface SelectableRugRowProps {
 
 export function SelectableRugRow({ savedRug, isSelected, onToggle }: SelectableRugRowProps) {
   const styles = useStyles();
+  const imageWidth = useRugRowImageWidth();
   const { rug } = savedRug;
   return (
     <PressableScale
@@ -30,7 +31,7 @@ export function SelectableRugRow({ savedRug, isSelected, onToggle }: SelectableR
       onPress={() => onToggle(rug.id)}
       style={styles.row}
     >
-      <RugImage rug={rug} style={styles.image} />
+      <RugImage rug={rug} style={{ width: imageWidth }} />
       <View style={styles.details}>
         <Text variant="heading">{rug.name}</Text>
         <SavedRugDetails savedRug={savedRug} />
@@ -43,9 +44,8 @@ export function SelectableRugRow({ savedRug, isSelected, onToggle }: SelectableR
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  image: { width: RUG_ROW_IMAGE_WIDTH },
-  details: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: RUG_ROW_GAP },
+  details: { flex: 1, alignSelf: 'flex-start' },
   checkbox: {
     width: CHECKBOX_SIZE,
     height: CHECKBOX_SIZE,

@@ -16,6 +16,7 @@ export const addresses = {
   limitReached: 'You can save up to %{max} addresses. Remove one to add another.',
   missingTitle: 'That address is gone',
   missingMessage: 'It may have been removed on another device.',
+  missingAction: 'Go back',
   form: {
     createTitle: 'New address',
     editTitle: 'Edit address',

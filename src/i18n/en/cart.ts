@@ -10,6 +10,13 @@ export const cart = {
   lineLimit: 'Your cart is full. It holds up to %{limit} different rugs and sizes.',
   retiredRefusal: '%{name} is no longer sold in that size.',
   changeFailed: 'We couldn’t update your cart. Please try again.',
+  announcement: {
+    fullPrice: { one: '1 rug. Total %{total}.', other: '%{count} rugs. Total %{total}.' },
+    discounted: {
+      one: '1 rug. Total %{total}, with %{pct}% off.',
+      other: '%{count} rugs. Total %{total}, with %{pct}% off.',
+    },
+  },
   empty: {
     title: 'Your cart is empty',
     message: 'Find a rug you love, and see it on your own floor before you decide.',
@@ -41,7 +48,6 @@ export const cart = {
     increase: 'Increase quantity of %{name}',
     decrease: 'Decrease quantity of %{name}',
     remove: 'Remove %{name}',
-    qty: 'Quantity %{qty}',
   },
   notices: {
     changedTitle: 'Your cart has changed',
@@ -72,7 +78,7 @@ export const cart = {
   },
   checkout: {
     action: 'Checkout',
-    caption: 'Shop Pay, cards and more. Tax is added at checkout.',
+    caption: 'Shop Pay, cards and more. Tax added at checkout.',
     reviewCart: 'We’ve updated your cart. Please check it, then tap Checkout.',
     failed: 'We couldn’t start the payment, and you haven’t been charged. Please try again.',
     addressRejected: 'We can’t deliver to that address as it’s written.',

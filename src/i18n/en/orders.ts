@@ -32,6 +32,7 @@ export const orders = {
   underReview: 'We’re checking your payment. There’s nothing you need to do.',
   unpaid: 'You haven’t been charged. We’re holding your rugs for now.',
   expired: 'The payment wasn’t finished in time, and you haven’t been charged.',
+  replaced: 'You started a new checkout before paying for this one, so it wasn’t charged.',
   timeline: {
     estimateRevision: 'Delivery estimate updated',
     partialRefund: '%{amount} refunded',

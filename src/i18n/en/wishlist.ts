@@ -19,7 +19,7 @@ export const wishlist = {
   },
   signIn: {
     title: 'Keep your wishlist',
-    message: 'These rugs are saved on this phone only. Sign in to keep them in your account.',
+    message: 'It’s saved on this phone only.',
     action: 'Sign in',
     emptyAction: 'Sign in to see your saved rugs',
   },

@@ -3,13 +3,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { selectThemePreference, selectUnitSystem } from '@/store/preferencesSlice';
 import { selectIsSignedIn } from '@/store/sessionSlice';
 import { buildAccount, SIGN_IN_ACTION } from '@/testing/accountBuilders';
-import { mockApi } from '@/testing/mockApi';
+import { doubleTapButton, pressButton } from '@/testing/interactions';
+import { listRequests, mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
 
 import { AccountScreen } from '../AccountScreen';
-
-const pressButton = (name: string) =>
-  fireEvent.press(screen.getAllByRole('button', { name }).slice(-1)[0]);
 
 const renderSignedIn = () => renderScreen('Account', AccountScreen, { actions: [SIGN_IN_ACTION] });
 
@@ -17,8 +15,8 @@ async function confirmSignOut() {
   mockApi.onGet('/account').reply(200, buildAccount());
   const view = await renderSignedIn();
   await screen.findByText('Test Customer');
-  pressButton('Sign out');
-  pressButton('Sign out');
+  await pressButton('Sign out');
+  await doubleTapButton('Sign out');
   return view;
 }
 
@@ -56,6 +54,15 @@ it.each([204, 401])('leaves no customer data after a sign-out answered with %d',
   expect(JSON.stringify(store.getState())).not.toContain('customer@example.com');
 });
 
+it('signs out once for a double tap', async () => {
+  mockApi.onDelete('/auth/session').reply(204, '');
+
+  await confirmSignOut();
+
+  await screen.findByText('You’re signed out');
+  expect(listRequests('delete', '/auth/session')).toHaveLength(1);
+});
+
 it('stays signed in under Retry until the token is revoked', async () => {
   mockApi.onDelete('/auth/session').networkError();
 
@@ -74,5 +81,17 @@ it('cancels a scheduled deletion from its notice', async () => {
 
   fireEvent.press(await screen.findByRole('button', { name: 'Keep my account' }));
 
-  await waitFor(() => expect(screen.queryByText(/Jan 24, 2027/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/Jan 24, 2027/)).not.toBeOnTheScreen());
+});
+
+it('cancels a deletion once for a double tap', async () => {
+  const deletionScheduledAt = '2027-01-24T12:00:00Z';
+  mockApi.onGet('/account').reply(200, buildAccount({ deletionScheduledAt }));
+  mockApi.onDelete('/account/deletion').reply(204, '');
+  await renderSignedIn();
+
+  await doubleTapButton('Keep my account');
+
+  await waitFor(() => expect(listRequests('get', '/account').length).toBeGreaterThan(1));
+  expect(listRequests('delete', '/account/deletion')).toHaveLength(1);
 });

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ADDRESS_RULES, buildSavedAddress, SIGN_IN_ACTION } from '@/testing/accountBuilders';
-import { mockApi } from '@/testing/mockApi';
+import { doubleTapButton, pressButton } from '@/testing/interactions';
+import { listRequests, mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
 
 import { AddressFormScreen } from '../AddressFormScreen';
@@ -15,26 +16,21 @@ async function renderForm(addressId?: string) {
   });
 }
 
-async function pressControl(role: 'button' | 'radio', name: string | RegExp) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
 it('names what is missing beside each field and sends nothing', async () => {
   await renderForm();
 
-  await pressControl('button', 'Save address');
+  await pressButton('Save address');
 
   expect(await screen.findByText('Enter a code like 95014')).toBeOnTheScreen();
   expect(screen.getByText('Choose one from the list')).toBeOnTheScreen();
-  expect(mockApi.history.post.filter(({ url }) => url === '/addresses')).toHaveLength(0);
+  expect(listRequests('post', '/addresses')).toHaveLength(0);
 });
 
 it('shows the fields of the chosen country and forgets the previous region', async () => {
   await renderForm('1');
 
-  await pressControl('button', 'Country, United States');
-  await pressControl('radio', 'United Arab Emirates');
+  await pressButton('Country, United States');
+  await pressButton('United Arab Emirates', 'radio');
 
   expect(screen.getByRole('button', { name: 'Emirate, Choose' })).toBeOnTheScreen();
   expect(screen.queryByLabelText('ZIP code')).toBeNull();
@@ -42,7 +38,7 @@ it('shows the fields of the chosen country and forgets the previous region', asy
 
 it('finds a region by its code', async () => {
   await renderForm();
-  await pressControl('button', /^State/);
+  await pressButton(/^State/);
 
   fireEvent.changeText(screen.getByLabelText('Search'), 'wa');
 
@@ -55,10 +51,20 @@ it('saves an edit to the same address', async () => {
   const cityInput = await screen.findByLabelText('City');
   await act(async () => fireEvent.changeText(cityInput, 'Salem'));
 
-  await pressControl('button', 'Save address');
+  await pressButton('Save address');
 
   await screen.findByText('Address saved');
   expect(JSON.parse(mockApi.history.put[0].data)).toMatchObject({ city: 'Salem', region: 'OR' });
+});
+
+it('saves once for a double tap', async () => {
+  mockApi.onPut('/addresses/1').reply(200, buildSavedAddress());
+  await renderForm('1');
+
+  await doubleTapButton('Save address');
+
+  await screen.findByText('Address saved');
+  expect(listRequests('put', '/addresses/1')).toHaveLength(1);
 });
 
 it('shows the server’s refusal of a phone number beside the field', async () => {
@@ -66,7 +72,7 @@ it('shows the server’s refusal of a phone number beside the field', async () =
   mockApi.onPut('/addresses/1').reply(422, { error });
   await renderForm('1');
 
-  await pressControl('button', 'Save address');
+  await pressButton('Save address');
 
   expect(await screen.findByText(/Enter the full number/)).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ADDRESS_RULES, buildSavedAddress, SIGN_IN_ACTION } from '@/testing/accountBuilders';
-import { mockApi } from '@/testing/mockApi';
+import { doubleTapButton } from '@/testing/interactions';
+import { listRequests, mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
 
 import { AddressesScreen } from '../AddressesScreen';
@@ -29,6 +30,26 @@ it('makes another address the default', async () => {
 
   await screen.findByText('Default address changed');
   expect(JSON.parse(mockApi.history.put[0].data).isDefault).toBe(true);
+});
+
+it('changes the default once for a double tap', async () => {
+  mockApi.onPut('/addresses/2').reply(200, buildSavedAddress());
+  await renderTwoAddresses();
+
+  await doubleTapButton('Make default: 48 Hemlock St');
+
+  await screen.findByText('Default address changed');
+  expect(listRequests('put', '/addresses/2')).toHaveLength(1);
+});
+
+it('removes once for a double tap', async () => {
+  mockApi.onDelete('/addresses/2').reply(204, '');
+  await renderTwoAddresses();
+
+  await doubleTapButton('Remove 48 Hemlock St');
+
+  await screen.findByText('Address removed');
+  expect(listRequests('delete', '/addresses/2')).toHaveLength(1);
 });
 
 it('names the limit in place of the add button', async () => {

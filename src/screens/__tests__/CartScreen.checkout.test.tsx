@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync, WebBrowserResultType } from 'expo-web-browser';
 
 import { usePaymentWatcher } from '@/hooks/usePaymentWatcher';
@@ -18,8 +18,8 @@ import {
 } from '@/testing/cartBuilders';
 import { buildShop } from '@/testing/catalogBuilders';
 import { createFakeCheckoutBrowser } from '@/testing/fakes/checkoutBrowser';
-import { pressButton } from '@/testing/interactions';
-import { mockApi } from '@/testing/mockApi';
+import { doubleTapButton, pressButton } from '@/testing/interactions';
+import { listRequests, mockApi } from '@/testing/mockApi';
 import { buildOrder, CHECKOUT_URL } from '@/testing/orderBuilders';
 import { renderScreen } from '@/testing/render';
 
@@ -67,7 +67,7 @@ async function renderCart(
 
 const waitForBrowser = (openCount = 1) =>
   waitFor(() => expect(browser.open).toHaveBeenCalledTimes(openCount));
-const listCheckoutRequests = () => mockApi.history.post.filter(({ url }) => url === '/checkout');
+const listCheckoutRequests = () => listRequests('post', '/checkout');
 const mockAddresses = (items: unknown[]) => mockApi.onGet('/addresses').reply(200, { items });
 const mockOrder = (...statuses: OrderStatus[]) =>
   mockApi.onGet('/orders/7').reply(200, buildOrder(statuses));
@@ -106,12 +106,8 @@ describe('starting a checkout', () => {
 
   it('sends one request for a double tap', async () => {
     await renderCart();
-    const button = await screen.findByRole('button', { name: 'Checkout' });
 
-    await act(async () => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
+    await doubleTapButton('Checkout');
 
     await waitForBrowser();
     expect(listCheckoutRequests()).toHaveLength(1);

@@ -1,18 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import type { CartLine } from '@/services/api/generatedApi';
 import { selectSavedRugs } from '@/store/wishlistSlice';
+import { synchronizeWishlist } from '@/store/wishlistSync';
 import {
   buildCartLine,
   buildGuestCartActions,
   buildRunnerLine,
+  buildSavedRug,
   buildSignInAction,
   mockCartLines,
 } from '@/testing/cartBuilders';
-import { buildShop } from '@/testing/catalogBuilders';
+import { buildShop, buildVariant } from '@/testing/catalogBuilders';
 import { pressButton } from '@/testing/interactions';
-import { mockApi } from '@/testing/mockApi';
+import { listRequests, mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
 
 import { CartScreen } from '../CartScreen';
@@ -59,6 +62,16 @@ describe('CartScreen', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('announces the new total and discount', async () => {
+    await renderGuestCart([buildRunnerLine()]);
+
+    await pressButton('Increase quantity of Jaisal Runner');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      '2 rugs. Total $721.80, with 10% off.',
+    );
+  });
+
   it('stops the stepper at 10', async () => {
     await renderGuestCart([buildCartLine({ qty: 9 })]);
     const name = 'Increase quantity of Amer Medallion';
@@ -86,6 +99,24 @@ describe('CartScreen', () => {
 
     await screen.findByText('Your cart is empty');
     expect(selectSavedRugs(store.getState())).toMatchObject([{ variantId: '12' }]);
+  });
+
+  it('restores the size that was already saved on Undo', async () => {
+    const savedRug = buildSavedRug({ variant: buildVariant({ id: '13' }) });
+    mockCartLines([buildCartLine()]);
+    mockApi.onGet('/wishlist').reply(200, { items: [savedRug] });
+    mockApi.onPut('/wishlist/items/1').reply(200, savedRug);
+    mockApi.onDelete('/cart/items/12').reply(204, '');
+    mockApi.onPut('/cart/items/12').reply(200, buildCartLine());
+    const { store } = await renderScreen('Cart', CartScreen, { actions: [buildSignInAction()] });
+    await act(() => store.dispatch(synchronizeWishlist()));
+    await pressButton('Save for later: Amer Medallion');
+
+    await pressButton('Undo');
+
+    await waitFor(() =>
+      expect(listRequests('put', '/wishlist/items/1').at(-1)?.data).toBe('{"variantId":"13"}'),
+    );
   });
 
   it('keeps the line when saving it for later fails', async () => {

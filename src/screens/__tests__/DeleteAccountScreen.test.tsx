@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SIGN_IN_ACTION } from '@/testing/accountBuilders';
-import { mockApi } from '@/testing/mockApi';
+import { doubleTapButton, pressButton } from '@/testing/interactions';
+import { listRequests, mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
 
 import { DeleteAccountScreen } from '../DeleteAccountScreen';
@@ -23,5 +24,16 @@ it('sends nothing unless the customer confirms', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Request Data Deletion' }));
   fireEvent.press(screen.getByRole('button', { name: 'Keep my account' }));
 
-  expect(mockApi.history.post.filter(({ url }) => url === '/account/deletion')).toHaveLength(0);
+  expect(listRequests('post', '/account/deletion')).toHaveLength(0);
+});
+
+it('requests the deletion once for a double tap', async () => {
+  mockApi.onPost('/account/deletion').networkError();
+  await renderSummary(0);
+  await pressButton('Request Data Deletion');
+
+  await doubleTapButton('Delete my account');
+
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(listRequests('post', '/account/deletion')).toHaveLength(1);
 });

@@ -1,13 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { Linking } from 'react-native';
+import { Linking, RefreshControl } from 'react-native';
 
 import type { OrderDetail } from '@/services/api/generatedApi';
 import type { Services } from '@/services/types';
 import { buildSignInAction } from '@/testing/cartBuilders';
 import { buildShop } from '@/testing/catalogBuilders';
 import { createFakeOrderEvents } from '@/testing/fakes/orderEvents';
-import { pressButton } from '@/testing/interactions';
+import { doubleTapButton, pressButton } from '@/testing/interactions';
 import { mockApi } from '@/testing/mockApi';
 import { buildOrder, buildOrderEvent, CHECKOUT_URL } from '@/testing/orderBuilders';
 import { renderScreen } from '@/testing/render';
@@ -59,6 +59,15 @@ describe('OrderDetailScreen', () => {
     expect(await screen.findByText('$530.00')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['expired', /wasn’t finished in time/],
+    ['replaced', /started a new checkout/],
+  ] as const)('explains why an unpaid order was %s', async (cancellationReason, expectedText) => {
+    await renderOrder(buildOrder(['cancelled'], { cancellationReason }));
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('copies the tracking number', async () => {
     await renderOrder(SHIPPED_ORDER);
 
@@ -92,6 +101,15 @@ describe('OrderDetailScreen', () => {
     await pressButton('Resume payment');
 
     await waitFor(() => expect(services.checkoutBrowser.open).toHaveBeenCalledWith(CHECKOUT_URL));
+  });
+
+  it('opens one payment page for a double tap', async () => {
+    const { services } = await renderOrder(buildOrder());
+
+    await doubleTapButton('Resume payment');
+
+    await waitFor(() => expect(services.checkoutBrowser.open).toHaveBeenCalled());
+    expect(services.checkoutBrowser.open).toHaveBeenCalledTimes(1);
   });
 
   it('updates on a socket event', async () => {
@@ -146,6 +164,19 @@ describe('OrdersScreen', () => {
     await renderOrders();
 
     expect(await screen.findByText('No orders yet')).toBeOnTheScreen();
+  });
+
+  it('fetches the orders again when pulled down', async () => {
+    const mockOrders = (order: OrderDetail) =>
+      mockApi.onGet('/orders').reply(200, { items: [order], totalCount: 1, nextCursor: null });
+    mockOrders(buildOrder(['paid']));
+    await renderOrders();
+    await screen.findByText('Paid');
+    mockOrders(SHIPPED_ORDER);
+
+    await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+    expect(await screen.findByText('Shipped')).toBeOnTheScreen();
   });
 
   it('loads the next page at the end of the list', async () => {

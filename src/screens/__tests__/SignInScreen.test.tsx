@@ -3,12 +3,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sessionExpired } from '@/services/api/sessionExpired';
 import { selectToken } from '@/store/sessionSlice';
 import { buildAccount, SIGN_IN_ACTION } from '@/testing/accountBuilders';
-import { mockApi } from '@/testing/mockApi';
+import { doubleTapButton } from '@/testing/interactions';
+import { listRequests, mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
 
 import { SignInScreen } from '../SignInScreen';
-
-const listRequests = (path: string) => mockApi.history.post.filter(({ url }) => url === path);
 
 async function submitEmail(email = 'customer@example.com') {
   await act(async () => fireEvent.changeText(screen.getByLabelText('Email'), email));
@@ -31,7 +30,7 @@ it('signs in with a pasted code, keeping its leading zeros', async () => {
   fireEvent.changeText(codeInput, '004 217');
 
   await waitFor(() => expect(selectToken(store.getState())).toBe('new-token'));
-  expect(JSON.parse(listRequests('/auth/verify')[0].data).code).toBe('004217');
+  expect(JSON.parse(listRequests('post', '/auth/verify')[0].data).code).toBe('004217');
 });
 
 it('shows "Try again" and an empty field for a wrong code', async () => {
@@ -50,7 +49,7 @@ it('refuses an invalid email without a request', async () => {
   await submitEmail('customer');
 
   expect(await screen.findByText(/Enter an email address/)).toBeOnTheScreen();
-  expect(listRequests('/auth/code')).toHaveLength(0);
+  expect(listRequests('post', '/auth/code')).toHaveLength(0);
 });
 
 it('explains a rate limit and keeps the email', async () => {
@@ -69,15 +68,23 @@ it('requests one code for a double tap', async () => {
   await act(async () =>
     fireEvent.changeText(screen.getByLabelText('Email'), 'customer@example.com'),
   );
-  const button = screen.getByRole('button', { name: 'Send code' });
 
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  await doubleTapButton('Send code');
 
   await screen.findByLabelText('Six-digit code');
-  expect(listRequests('/auth/code')).toHaveLength(1);
+  expect(listRequests('post', '/auth/code')).toHaveLength(1);
+});
+
+it('sends one guess for a double tap', async () => {
+  mockApi.onPost('/auth/verify').replyOnce(429).onPost('/auth/verify').reply(401);
+  const { codeInput } = await openCodeStep();
+  fireEvent.changeText(codeInput, '123456');
+  await screen.findByText(/a lot of tries/);
+
+  await doubleTapButton('Sign in');
+
+  await screen.findByText('Try again');
+  expect(listRequests('post', '/auth/verify')).toHaveLength(2);
 });
 
 it('repeats the request on Retry after a network error', async () => {

@@ -2,10 +2,15 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { SavedRug } from '@/services/api/generatedApi';
 import { selectCartLines } from '@/store/cartSlice';
-import { buildCartLine, buildSavedRug, buildSignInAction } from '@/testing/cartBuilders';
-import { buildRug, buildRugCard } from '@/testing/catalogBuilders';
-import { pressButton } from '@/testing/interactions';
-import { mockApi } from '@/testing/mockApi';
+import {
+  buildCartLine,
+  buildRunnerLine,
+  buildSavedRug,
+  buildSignInAction,
+} from '@/testing/cartBuilders';
+import { buildRug, buildRugCard, buildVariant } from '@/testing/catalogBuilders';
+import { doubleTapButton, pressButton } from '@/testing/interactions';
+import { listRequests, mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
 
 import { WishlistScreen } from '../WishlistScreen';
@@ -65,6 +70,37 @@ describe('WishlistScreen', () => {
 
     await screen.findByText('Nothing saved yet');
     expect(selectCartLines(store.getState())).toMatchObject([{ variantId: '12', qty: 1 }]);
+  });
+
+  it('adds one unit for a double tap', async () => {
+    mockApi.onPut('/cart/items/12').reply(200, buildCartLine());
+    await renderWishlist([buildSavedRug()]);
+
+    await doubleTapButton('Move to cart: Amer Medallion');
+
+    await screen.findByText('Nothing saved yet');
+    expect(listRequests('put', '/cart/items/12').map(({ data }) => data)).toEqual(['{"qty":1}']);
+  });
+
+  it('moves a second rug while the first is being sent', async () => {
+    let finishRequest = () => {};
+    mockApi.onPut('/cart/items/12').reply(
+      () =>
+        new Promise((resolve) => {
+          finishRequest = () => resolve([200, buildCartLine()]);
+        }),
+    );
+    const runner = buildRunnerLine();
+    mockApi.onPut('/cart/items/21').reply(200, runner);
+    mockApi.onDelete('/wishlist/items/2').reply(204, '');
+    const savedRunner = buildSavedRug({ rug: runner.rug, variant: buildVariant({ id: '21' }) });
+    await renderWishlist([buildSavedRug(), savedRunner]);
+    await pressButton('Move to cart: Amer Medallion');
+
+    await pressButton('Move to cart: Jaisal Runner');
+    await act(async () => finishRequest());
+
+    expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
   });
 
   it('keeps the rug when the cart refuses it', async () => {

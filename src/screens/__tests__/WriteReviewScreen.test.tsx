@@ -9,8 +9,8 @@ import {
   createFakePhotoPicker,
   FAKE_PHOTO,
 } from '@/testing/fakes/photos';
-import { mockApi } from '@/testing/mockApi';
-import { pressButton } from '@/testing/interactions';
+import { doubleTapButton, pressButton } from '@/testing/interactions';
+import { listRequests, mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
 import { buildLinePage, buildOwnReview, buildReviewableLine } from '@/testing/reviewBuilders';
 import { createTestStore } from '@/testing/store';
@@ -44,10 +44,6 @@ async function renderDraftWithPhotos(photoCount: number) {
   await pressButton('Choose photos');
 }
 
-function listPosts(url: string) {
-  return mockApi.history.post.filter((request) => request.url === url);
-}
-
 function buildRefusal(fields: Record<string, string>) {
   return { error: { code: 'invalid_input', message: 'invalid', details: { fields } } };
 }
@@ -65,12 +61,23 @@ it('sends the stars and the trimmed text', async () => {
   await pressButton('Send Review');
 
   expect(await screen.findByText('Thank you')).toBeOnTheScreen();
-  expect(JSON.parse(listPosts('/reviews')[0].data)).toEqual({
+  expect(JSON.parse(listRequests('post', '/reviews')[0].data)).toEqual({
     orderLineId,
     stars: 4,
     body: BODY,
     photoKeys: [],
   });
+});
+
+it('sends one review and one copy of its photo for a double tap', async () => {
+  mockApi.onPost('/reviews/photos').reply(200, { photoKeys: ['key'] });
+  await renderDraftWithPhotos(1);
+
+  await doubleTapButton('Send Review');
+
+  await screen.findByText('Thank you');
+  expect(listRequests('post', '/reviews/photos')).toHaveLength(1);
+  expect(listRequests('post', '/reviews')).toHaveLength(1);
 });
 
 it('names both missing fields and sends nothing', async () => {
@@ -80,7 +87,7 @@ it('names both missing fields and sends nothing', async () => {
 
   expect(await screen.findByText('Choose from 1 to 5 stars.')).toBeOnTheScreen();
   expect(screen.getByText(/^Write at least 20 characters/)).toBeOnTheScreen();
-  expect(listPosts('/reviews')).toEqual([]);
+  expect(listRequests('post', '/reviews')).toEqual([]);
 });
 
 it('saves the draft as it is typed', async () => {
@@ -119,7 +126,10 @@ it('repeats only the failed upload on Retry', async () => {
   await pressButton('Retry');
   await screen.findByText('Thank you');
 
-  expect(JSON.parse(listPosts('/reviews')[0].data).photoKeys).toEqual(['first', 'second']);
+  expect(JSON.parse(listRequests('post', '/reviews')[0].data).photoKeys).toEqual([
+    'first',
+    'second',
+  ]);
 });
 
 it('keeps the rest of the review when a photo is refused', async () => {
@@ -135,7 +145,7 @@ it('keeps the rest of the review when a photo is refused', async () => {
   await pressButton('Send Review');
   await screen.findByText('Thank you');
 
-  expect(JSON.parse(listPosts('/reviews')[0].data)).toMatchObject({
+  expect(JSON.parse(listRequests('post', '/reviews')[0].data)).toMatchObject({
     body: BODY,
     photoKeys: ['first'],
   });
@@ -152,7 +162,7 @@ it('uploads a photo again after the server has discarded it', async () => {
   await pressButton('Send Review');
   await screen.findByText('Thank you');
 
-  expect(listPosts('/reviews/photos')).toHaveLength(2);
+  expect(listRequests('post', '/reviews/photos')).toHaveLength(2);
 });
 
 it('shows the progress of an upload', async () => {

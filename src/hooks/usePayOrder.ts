@@ -9,7 +9,7 @@ import { useToast } from './useToast';
  * Returns a function that shows an order's payment page and fetches the order once the page has
  * closed. `usePaymentWatcher` reacts to the order's status.
  */
-export function usePayment() {
+export function usePayOrder() {
   const dispatch = useAppDispatch();
   const submitRequest = useSubmitRequest();
   const showToast = useToast();

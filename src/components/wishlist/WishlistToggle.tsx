@@ -2,20 +2,20 @@ import Heart from 'lucide-react-native/icons/heart';
 
 import { IconButton, type IconButtonProps } from '@/components/common/IconButton';
 import { announce } from '@/hooks/useAnnouncement';
-import { useIsRugSaved, useWishlist } from '@/hooks/useWishlist';
+import { useIsRugSaved, useWishlistActions } from '@/hooks/useWishlist';
 import { t } from '@/i18n';
 import type { RugSummary } from '@/utils/rugSummary';
 
-interface WishlistButtonProps extends Pick<IconButtonProps, 'style'> {
+interface WishlistToggleProps extends Pick<IconButtonProps, 'style'> {
   rug: RugSummary;
   variantId?: string;
   /** `overlay` is for a picture; `card` is its smaller form for a tile. */
   variant?: 'card' | 'overlay' | 'plain';
 }
 
-export function WishlistButton({ rug, variantId, variant = 'plain', style }: WishlistButtonProps) {
+export function WishlistToggle({ rug, variantId, variant = 'plain', style }: WishlistToggleProps) {
   const isSaved = useIsRugSaved(rug.id);
-  const { saveRugs, removeRug } = useWishlist();
+  const { saveRugs, removeRug } = useWishlistActions();
   const { name } = rug;
 
   function toggleSaved() {

@@ -6,7 +6,7 @@ import { radii, spacing } from '@/theme';
 
 import { RugRowSkeleton } from './RugRowSkeleton';
 
-export function CartSkeleton() {
+export function CartContentSkeleton() {
   return (
     <SkeletonGroup style={styles.page}>
       <Skeleton height={104} radius={radii.lg} />

@@ -5,7 +5,7 @@ import { useOrderUpdates } from './useOrderUpdates';
 
 const FRESH_DATA_OPTIONS = { refetchOnFocus: true, refetchOnMountOrArgChange: true };
 
-export function useOrders() {
+export function useOrderPages() {
   useOrderUpdates();
   return useListOrderPagesInfiniteQuery(undefined, FRESH_DATA_OPTIONS);
 }

@@ -7,7 +7,7 @@ import { buildRugCard } from '@/testing/catalogBuilders';
 import { mockApi } from '@/testing/mockApi';
 import { renderWithProviders } from '@/testing/render';
 
-import { WishlistButton } from '../WishlistButton';
+import { WishlistToggle } from '../WishlistToggle';
 
 const RUG = buildRugCard();
 const SAVE_LABEL = 'Save Amer Medallion to wishlist';
@@ -15,7 +15,7 @@ const REMOVE_LABEL = 'Remove Amer Medallion from wishlist';
 
 const pressHeart = () => act(async () => fireEvent.press(screen.getByLabelText(SAVE_LABEL)));
 
-describe('WishlistButton', () => {
+describe('WishlistToggle', () => {
   it('re-renders no other card', async () => {
     const recordRender = jest.fn();
     await renderWithProviders(
@@ -36,7 +36,7 @@ describe('WishlistButton', () => {
 
   it('rolls back and says so when saving fails', async () => {
     mockApi.onPut('/wishlist/items/1').networkError();
-    await renderWithProviders(<WishlistButton rug={RUG} />, { actions: [buildSignInAction()] });
+    await renderWithProviders(<WishlistToggle rug={RUG} />, { actions: [buildSignInAction()] });
 
     await pressHeart();
 
@@ -45,7 +45,7 @@ describe('WishlistButton', () => {
   });
 
   it('merges a guest’s heart and its size at sign-in', async () => {
-    const { store } = await renderWithProviders(<WishlistButton rug={RUG} variantId="12" />);
+    const { store } = await renderWithProviders(<WishlistToggle rug={RUG} variantId="12" />);
     await pressHeart();
 
     await act(async () => store.dispatch(buildSignInAction()));

@@ -18,7 +18,7 @@ import { PhotoAttachments } from './PhotoAttachments';
 import { ReviewedRug } from './ReviewedRug';
 import { StarInput } from './StarInput';
 
-interface ReviewFormProps {
+interface ReviewEditorProps {
   line: ReviewableLine;
   onSubmitted: (review: OwnReview) => void;
 }
@@ -29,7 +29,7 @@ function formatUploadStatus(attachments: ReviewAttachment[]): string | undefined
   return t('reviews.form.uploading', { number: index + 1, total: attachments.length });
 }
 
-export function ReviewForm({ line, onSubmitted }: ReviewFormProps) {
+export function ReviewEditor({ line, onSubmitted }: ReviewEditorProps) {
   const { formik, photos, submitError } = useReviewForm(line.orderLineId, onSubmitted);
   const { values, isSubmitting, submitForm } = formik;
   const uploadStatus = formatUploadStatus(photos.attachments);

@@ -7,7 +7,7 @@ import { StackHeader } from '@/components/common/StackHeader';
 import { t } from '@/i18n';
 import { radii, sizes, spacing } from '@/theme';
 
-export function ReviewFormSkeleton() {
+export function ReviewEditorSkeleton() {
   return (
     <Screen header={<StackHeader title={t('reviews.form.title')} />}>
       <SkeletonGroup style={styles.group}>

@@ -11,7 +11,7 @@ import { createStyles, durationsMs, radii, spacing, withAlpha } from '@/theme';
 
 const BADGE_DIAMETER = 76;
 
-export function OrderConfirmation({ orderNumber }: { orderNumber: string }) {
+export function PaymentConfirmation({ orderNumber }: { orderNumber: string }) {
   const styles = useStyles();
   useEffect(() => announce(t('orders.success.message')), []);
 

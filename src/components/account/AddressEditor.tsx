@@ -7,13 +7,13 @@ import type { AddressRules, SavedAddress } from '@/services/api/generatedApi';
 
 import { AddressFields } from './AddressFields';
 
-interface AddressFormProps {
+interface AddressEditorProps {
   title: string;
   rules: AddressRules;
   address?: SavedAddress;
 }
 
-export function AddressForm({ title, rules, address }: AddressFormProps) {
+export function AddressEditor({ title, rules, address }: AddressEditorProps) {
   const form = useAddressForm(rules, address);
   return (
     <FormikProvider value={form}>
