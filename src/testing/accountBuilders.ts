@@ -15,7 +15,9 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
   };
 }
 
-export const SIGN_IN_ACTION = signedIn({ token: 'token-1', user: buildAccount() });
+export function buildSignInAction(token = 'token-1') {
+  return signedIn({ token, user: buildAccount() });
+}
 
 export function buildSavedAddress(overrides: Partial<SavedAddress> = {}): SavedAddress {
   return {

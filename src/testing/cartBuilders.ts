@@ -1,6 +1,5 @@
 import type { CartLine, SavedRug } from '@/services/api/generatedApi';
 import { cartList } from '@/store/cartSlice';
-import { signedIn } from '@/store/sessionSlice';
 import { getLineTerms, type StoredCartLine } from '@/utils/cartLines';
 
 import { buildRugCard, buildVariant } from './catalogBuilders';
@@ -64,8 +63,4 @@ export function buildSavedRug(overrides: Partial<SavedRug> = {}): SavedRug {
     addedAt: '2027-01-10T09:00:00Z',
     ...overrides,
   };
-}
-
-export function buildSignInAction(token = 'token') {
-  return signedIn({ token, user: { id: '1', email: 'customer@example.com' } });
 }

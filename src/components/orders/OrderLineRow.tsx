@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RugImage } from '@/components/catalog/RugImage';
 import { PressableScale } from '@/components/common/PressableScale';
 import { Text } from '@/components/common/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useUnitSystem } from '@/hooks/useUnitSystem';
 import { t } from '@/i18n';
 import type { OrderItem } from '@/services/api/generatedApi';
@@ -14,7 +15,9 @@ import { formatSize } from '@/utils/sizes';
 export function OrderLineRow({ line }: { line: OrderItem }) {
   const navigation = useNavigation();
   const size = formatSize(line, useUnitSystem(), line.shape);
+  const isLargeText = useIsLargeText();
   const { rugId, variantId, qty } = line;
+  const price = <Text variant="bodyStrong">{formatPrice(line.unitPriceCents * qty)}</Text>;
 
   return (
     <PressableScale
@@ -28,8 +31,9 @@ export function OrderLineRow({ line }: { line: OrderItem }) {
         <Text variant="caption" color="foregroundMuted">
           {t('orders.lineSummary', { size, qty })}
         </Text>
+        {isLargeText && price}
       </View>
-      <Text variant="bodyStrong">{formatPrice(line.unitPriceCents * qty)}</Text>
+      {!isLargeText && price}
     </PressableScale>
   );
 }

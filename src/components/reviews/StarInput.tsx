@@ -22,28 +22,28 @@ export function StarInput({ disabled }: { disabled: boolean }) {
 
   return (
     <View style={styles.field}>
-      <Text aria-hidden variant="caption" color="foregroundMuted">
-        {t('reviews.form.rating')}
-      </Text>
-      <View style={styles.row}>
-        <View role="radiogroup" aria-label={t('reviews.form.rating')} style={styles.stars}>
-          {STAR_VALUES.map((stars) => (
-            <PressableScale
-              key={stars}
-              role="radio"
-              aria-checked={stars === value}
-              aria-label={t('reviews.stars', { count: stars })}
-              disabled={disabled}
-              onPress={() => setValue(stars)}
-              style={styles.star}
-            >
-              <Icon icon={Star} size={STAR_SIZE} color="warning" fill={stars <= value} />
-            </PressableScale>
-          ))}
-        </View>
+      <View style={styles.labelRow}>
+        <Text aria-hidden variant="caption" color="foregroundMuted">
+          {t('reviews.form.rating')}
+        </Text>
         {selectedStars && (
-          <Text variant="bodyStrong">{t(`reviews.form.ratingWords.stars${selectedStars}`)}</Text>
+          <Text variant="captionStrong">{t(`reviews.form.ratingWords.stars${selectedStars}`)}</Text>
         )}
+      </View>
+      <View role="radiogroup" aria-label={t('reviews.form.rating')} style={styles.stars}>
+        {STAR_VALUES.map((stars) => (
+          <PressableScale
+            key={stars}
+            role="radio"
+            aria-checked={stars === value}
+            aria-label={t('reviews.stars', { count: stars })}
+            disabled={disabled}
+            onPress={() => setValue(stars)}
+            style={styles.star}
+          >
+            <Icon icon={Star} size={STAR_SIZE} color="warning" fill={stars <= value} />
+          </PressableScale>
+        ))}
       </View>
       {visibleError && <FieldError message={visibleError} />}
     </View>
@@ -52,7 +52,7 @@ export function StarInput({ disabled }: { disabled: boolean }) {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xxs },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  labelRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   stars: { flexDirection: 'row', marginLeft: (STAR_SIZE - sizes.touchTarget) / 2 },
   star: {
     width: sizes.touchTarget,

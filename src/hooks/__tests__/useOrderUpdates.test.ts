@@ -2,7 +2,7 @@ import { act, waitFor } from '@testing-library/react-native';
 
 import { useGetOrderQuery } from '@/services/api/generatedApi';
 import { customerDataCleared } from '@/store/sessionSlice';
-import { SIGN_IN_ACTION } from '@/testing/accountBuilders';
+import { buildSignInAction } from '@/testing/accountBuilders';
 import { createFakeOrderEvents } from '@/testing/fakes/orderEvents';
 import { mockApi } from '@/testing/mockApi';
 import { renderHookWithProviders } from '@/testing/render';
@@ -20,7 +20,7 @@ async function renderLiveStatus() {
   const orderEvents = createFakeOrderEvents();
   const view = await renderHookWithProviders(useLiveStatus, {
     services: { orderEvents },
-    actions: [SIGN_IN_ACTION],
+    actions: [buildSignInAction()],
   });
   await waitFor(() => expect(view.result.current).toBe('paid'));
   return { ...view, orderEvents };

@@ -34,12 +34,13 @@ export const cart = {
   line: {
     inStock: 'In stock',
     madeToOrder: {
-      one: 'Made to order · about 1 week',
-      other: 'Made to order · about %{count} weeks',
+      one: 'Made to order · about\u00A01\u00A0week',
+      other: 'Made to order · about\u00A0%{count}\u00A0weeks',
     },
     partlyInStock: {
-      one: '%{stockQty} in stock, %{madeToOrderQty} made to order · about 1 week',
-      other: '%{stockQty} in stock, %{madeToOrderQty} made to order · about %{count} weeks',
+      one: '%{stockQty} in stock, %{madeToOrderQty} made to order · about\u00A01\u00A0week',
+      other:
+        '%{stockQty} in stock, %{madeToOrderQty} made to order · about\u00A0%{count}\u00A0weeks',
     },
     retired: 'No longer available',
     sizeAndUnitPrice: '%{size} · %{price} each',

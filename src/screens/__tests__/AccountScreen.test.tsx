@@ -2,14 +2,15 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { selectThemePreference, selectUnitSystem } from '@/store/preferencesSlice';
 import { selectIsSignedIn } from '@/store/sessionSlice';
-import { buildAccount, SIGN_IN_ACTION } from '@/testing/accountBuilders';
+import { buildAccount, buildSignInAction } from '@/testing/accountBuilders';
 import { doubleTapButton, pressButton } from '@/testing/interactions';
 import { listRequests, mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
 
 import { AccountScreen } from '../AccountScreen';
 
-const renderSignedIn = () => renderScreen('Account', AccountScreen, { actions: [SIGN_IN_ACTION] });
+const renderSignedIn = () =>
+  renderScreen('Account', AccountScreen, { actions: [buildSignInAction()] });
 
 async function confirmSignOut() {
   mockApi.onGet('/account').reply(200, buildAccount());

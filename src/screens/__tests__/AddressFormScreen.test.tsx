@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { ADDRESS_RULES, buildSavedAddress, SIGN_IN_ACTION } from '@/testing/accountBuilders';
+import { ADDRESS_RULES, buildSavedAddress, buildSignInAction } from '@/testing/accountBuilders';
 import { doubleTapButton, pressButton } from '@/testing/interactions';
 import { listRequests, mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
@@ -12,7 +12,7 @@ async function renderForm(addressId?: string) {
   mockApi.onGet('/addresses').reply(200, { items: [buildSavedAddress()] });
   await renderScreen('AddressForm', AddressFormScreen, {
     params: { addressId },
-    actions: [SIGN_IN_ACTION],
+    actions: [buildSignInAction()],
   });
 }
 

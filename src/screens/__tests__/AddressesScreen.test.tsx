@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { ADDRESS_RULES, buildSavedAddress, SIGN_IN_ACTION } from '@/testing/accountBuilders';
+import { ADDRESS_RULES, buildSavedAddress, buildSignInAction } from '@/testing/accountBuilders';
 import { doubleTapButton } from '@/testing/interactions';
 import { listRequests, mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
@@ -11,7 +11,7 @@ async function renderTwoAddresses() {
   const secondAddress = buildSavedAddress({ id: '2', line1: '48 Hemlock St', isDefault: false });
   mockApi.onGet('/address-rules').reply(200, ADDRESS_RULES);
   mockApi.onGet('/addresses').reply(200, { items: [buildSavedAddress(), secondAddress] });
-  await renderScreen('Addresses', AddressesScreen, { actions: [SIGN_IN_ACTION] });
+  await renderScreen('Addresses', AddressesScreen, { actions: [buildSignInAction()] });
 }
 
 it('asks a guest to sign in', async () => {

@@ -9,11 +9,11 @@ import type { OrderStatus } from '@/services/api/generatedApi';
 import type { CheckoutBrowser } from '@/services/checkoutBrowser';
 import { checkoutBrowser as deviceBrowser } from '@/services/device/checkoutBrowser';
 import { selectCartLines } from '@/store/cartSlice';
+import { buildSignInAction } from '@/testing/accountBuilders';
 import {
   buildCartLine,
   buildGuestCartActions,
   buildRunnerLine,
-  buildSignInAction,
   mockCartLines,
 } from '@/testing/cartBuilders';
 import { buildShop } from '@/testing/catalogBuilders';

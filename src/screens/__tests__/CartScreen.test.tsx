@@ -5,12 +5,12 @@ import { AccessibilityInfo } from 'react-native';
 import type { CartLine } from '@/services/api/generatedApi';
 import { selectSavedRugs } from '@/store/wishlistSlice';
 import { synchronizeWishlist } from '@/store/wishlistSync';
+import { buildSignInAction } from '@/testing/accountBuilders';
 import {
   buildCartLine,
   buildGuestCartActions,
   buildRunnerLine,
   buildSavedRug,
-  buildSignInAction,
   mockCartLines,
 } from '@/testing/cartBuilders';
 import { buildShop, buildVariant } from '@/testing/catalogBuilders';

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { SIGN_IN_ACTION } from '@/testing/accountBuilders';
+import { buildSignInAction } from '@/testing/accountBuilders';
 import { doubleTapButton, pressButton } from '@/testing/interactions';
 import { listRequests, mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
@@ -9,7 +9,7 @@ import { DeleteAccountScreen } from '../DeleteAccountScreen';
 
 async function renderSummary(undeliveredOrderCount: number) {
   mockApi.onGet('/account/deletion').reply(200, { gracePeriodDays: 14, undeliveredOrderCount });
-  await renderScreen('DeleteAccount', DeleteAccountScreen, { actions: [SIGN_IN_ACTION] });
+  await renderScreen('DeleteAccount', DeleteAccountScreen, { actions: [buildSignInAction()] });
 }
 
 it('warns that an undelivered order can no longer be followed', async () => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { PushPermission } from '@/services/push';
-import { buildAccount, SIGN_IN_ACTION } from '@/testing/accountBuilders';
+import { buildAccount, buildSignInAction } from '@/testing/accountBuilders';
 import { createFakePush } from '@/testing/fakes/push';
 import { mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
@@ -13,7 +13,7 @@ async function renderSettings(permission: PushPermission) {
   const push = createFakePush({ permission });
   await renderScreen('NotificationSettings', NotificationSettingsScreen, {
     services: { push },
-    actions: [SIGN_IN_ACTION],
+    actions: [buildSignInAction()],
   });
   await screen.findByText('Push notifications');
   return push;

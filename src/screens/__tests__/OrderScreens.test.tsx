@@ -4,7 +4,7 @@ import { Linking, RefreshControl } from 'react-native';
 
 import type { OrderDetail } from '@/services/api/generatedApi';
 import type { Services } from '@/services/types';
-import { buildSignInAction } from '@/testing/cartBuilders';
+import { buildSignInAction } from '@/testing/accountBuilders';
 import { buildShop } from '@/testing/catalogBuilders';
 import { createFakeOrderEvents } from '@/testing/fakes/orderEvents';
 import { doubleTapButton, pressButton } from '@/testing/interactions';

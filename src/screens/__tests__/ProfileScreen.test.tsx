@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildAccount, SIGN_IN_ACTION } from '@/testing/accountBuilders';
+import { buildAccount, buildSignInAction } from '@/testing/accountBuilders';
 import { doubleTapButton, pressButton } from '@/testing/interactions';
 import { listRequests, mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
@@ -14,7 +14,7 @@ const [{ maxLength: SERVER_MAX_LENGTH = 0 }] =
 async function enterName(name: string) {
   mockApi.onGet('/account').reply(200, buildAccount());
   mockApi.onPatch('/account').reply(200, buildAccount());
-  await renderScreen('Profile', ProfileScreen, { actions: [SIGN_IN_ACTION] });
+  await renderScreen('Profile', ProfileScreen, { actions: [buildSignInAction()] });
   const nameInput = await screen.findByLabelText('Name');
   await act(async () => fireEvent.changeText(nameInput, name));
 }

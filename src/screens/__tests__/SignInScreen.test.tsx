@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { sessionExpired } from '@/services/api/sessionExpired';
 import { selectToken } from '@/store/sessionSlice';
-import { buildAccount, SIGN_IN_ACTION } from '@/testing/accountBuilders';
+import { buildAccount, buildSignInAction } from '@/testing/accountBuilders';
 import { doubleTapButton } from '@/testing/interactions';
 import { listRequests, mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
@@ -109,7 +109,7 @@ it('offers a new code after 30 seconds', async () => {
 });
 
 it('fills in the email of an expired session', async () => {
-  await renderScreen('SignIn', SignInScreen, { actions: [SIGN_IN_ACTION, sessionExpired()] });
+  await renderScreen('SignIn', SignInScreen, { actions: [buildSignInAction(), sessionExpired()] });
 
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('customer@example.com');
 });

@@ -2,12 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { SavedRug } from '@/services/api/generatedApi';
 import { selectCartLines } from '@/store/cartSlice';
-import {
-  buildCartLine,
-  buildRunnerLine,
-  buildSavedRug,
-  buildSignInAction,
-} from '@/testing/cartBuilders';
+import { changeSavedRug } from '@/store/wishlistSync';
+import { buildSignInAction } from '@/testing/accountBuilders';
+import { buildCartLine, buildRunnerLine, buildSavedRug } from '@/testing/cartBuilders';
 import { buildRug, buildRugCard, buildVariant } from '@/testing/catalogBuilders';
 import { doubleTapButton, pressButton } from '@/testing/interactions';
 import { listRequests, mockApi } from '@/testing/mockApi';
@@ -148,6 +145,14 @@ describe('WishlistScreen', () => {
     await pressButton('Compare 2 rugs');
 
     expect(navigationRef.getCurrentRoute()?.params).toEqual({ rugIds: ['1', '2'] });
+  });
+
+  it('deselects a rug that leaves the wishlist', async () => {
+    const { store } = await selectRugs(3);
+
+    await act(() => store.dispatch(changeSavedRug({ key: '1', item: null })));
+
+    expect(await screen.findByRole('button', { name: 'Compare 2 rugs' })).toBeOnTheScreen();
   });
 
   it('refuses a fifth rug for comparison', async () => {

@@ -3,7 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Services } from '@/services/types';
 import { reviewDraftChanged, selectReviewDraft } from '@/store/reviewDraftsSlice';
-import { customerDataCleared, signedIn } from '@/store/sessionSlice';
+import { customerDataCleared } from '@/store/sessionSlice';
+import { buildSignInAction } from '@/testing/accountBuilders';
 import {
   createFakeCameraPermission,
   createFakePhotoPicker,
@@ -20,7 +21,7 @@ import { WriteReviewScreen } from '../WriteReviewScreen';
 const LINE = buildReviewableLine();
 const { orderLineId, rugId } = LINE;
 const BODY = 'The pile is dense and the colours are deep.';
-const SIGN_IN = signedIn({ token: 'token', user: { id: '7', email: 'customer@example.com' } });
+const SIGN_IN = buildSignInAction();
 const SAVE_DRAFT = reviewDraftChanged({ orderLineId, stars: 4, body: BODY });
 
 function renderWriteReview(actions: UnknownAction[], services: Partial<Services> = {}) {

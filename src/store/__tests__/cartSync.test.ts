@@ -2,11 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
 import { sessionExpired } from '@/services/api/sessionExpired';
+import { buildSignInAction } from '@/testing/accountBuilders';
 import {
   buildCartLine,
   buildGuestCartActions,
   buildRunnerLine,
-  buildSignInAction,
   mockCartLines,
   toStoredLine,
 } from '@/testing/cartBuilders';

@@ -4,7 +4,7 @@ import { waitFor } from '@testing-library/react-native';
 import { api } from '@/services/api/generatedApi';
 import { sessionExpired } from '@/services/api/sessionExpired';
 import type { SecureStorageService } from '@/services/secureStorage';
-import { buildAccount, SIGN_IN_ACTION } from '@/testing/accountBuilders';
+import { buildAccount, buildSignInAction } from '@/testing/accountBuilders';
 import { createFakePush, FAKE_PUSH_TOKEN } from '@/testing/fakes/push';
 import { createFakeSecureStorage } from '@/testing/fakes/secureStorage';
 import { mockApi } from '@/testing/mockApi';
@@ -26,7 +26,7 @@ async function launchApp() {
 
 async function launchAndSignIn() {
   const store = await launchApp();
-  store.dispatch(SIGN_IN_ACTION);
+  store.dispatch(buildSignInAction());
   await waitFor(async () => expect(await secureStorage.getItem('session')).not.toBeNull());
   return store;
 }
@@ -82,7 +82,7 @@ describe('the stored session', () => {
     jest.spyOn(secureStorage, 'setItem').mockRejectedValue(new Error('storage is full'));
     const store = await launchApp();
 
-    store.dispatch(SIGN_IN_ACTION);
+    store.dispatch(buildSignInAction());
 
     await waitFor(() => expect(warn).toHaveBeenCalled());
     expect(selectIsSignedIn(store.getState())).toBe(true);
@@ -108,14 +108,14 @@ describe('push registration', () => {
   it('sends the device token at sign-in when notifications are allowed', async () => {
     const push = createFakePush({ permission: 'granted' });
 
-    await createTestStore({ services: { push }, actions: [SIGN_IN_ACTION] });
+    await createTestStore({ services: { push }, actions: [buildSignInAction()] });
 
     await waitFor(() => expect(mockApi.history.put).toHaveLength(1));
     expect(JSON.parse(mockApi.history.put[0].data)).toEqual({ token: FAKE_PUSH_TOKEN });
   });
 
   it('never asks for permission at sign-in', async () => {
-    const { services } = await createTestStore({ actions: [SIGN_IN_ACTION] });
+    const { services } = await createTestStore({ actions: [buildSignInAction()] });
 
     expect(services.push.requestPermission).not.toHaveBeenCalled();
   });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { api } from '@/services/api/generatedApi';
-import { buildSavedAddress, SIGN_IN_ACTION } from '@/testing/accountBuilders';
+import { buildSavedAddress, buildSignInAction } from '@/testing/accountBuilders';
 import { mockApi } from '@/testing/mockApi';
 import { renderWithProviders } from '@/testing/render';
 
@@ -14,7 +14,7 @@ async function renderSheet() {
   const onSelect = jest.fn();
   const { store } = await renderWithProviders(
     <AddressPickerSheet isVisible selectedAddressId="1" onSelect={onSelect} onClose={jest.fn()} />,
-    { actions: [SIGN_IN_ACTION] },
+    { actions: [buildSignInAction()] },
   );
   return { store, onSelect };
 }

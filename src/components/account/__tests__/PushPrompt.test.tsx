@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { SIGN_IN_ACTION } from '@/testing/accountBuilders';
+import { buildSignInAction } from '@/testing/accountBuilders';
 import { createFakePush } from '@/testing/fakes/push';
 import { mockApi } from '@/testing/mockApi';
 import { renderWithProviders } from '@/testing/render';
@@ -8,7 +8,7 @@ import { renderWithProviders } from '@/testing/render';
 import { PushPrompt } from '../PushPrompt';
 
 it('registers the device once the customer accepts', async () => {
-  await renderWithProviders(<PushPrompt />, { actions: [SIGN_IN_ACTION] });
+  await renderWithProviders(<PushPrompt />, { actions: [buildSignInAction()] });
 
   fireEvent.press(screen.getByRole('button', { name: 'Notify me' }));
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { signedIn } from '@/store/sessionSlice';
+import { buildSignInAction } from '@/testing/accountBuilders';
 import { mockApi } from '@/testing/mockApi';
 import { renderWithProviders } from '@/testing/render';
 import {
@@ -21,7 +21,7 @@ const REVIEWS = [
   buildReview({ id: '2', stars: 4, body: 'A touch darker than on my screen.', authorName: '' }),
 ];
 const CUSTOMER = {
-  actions: [signedIn({ token: 'token', user: { id: '7', email: 'customer@example.com' } })],
+  actions: [buildSignInAction()],
 };
 
 beforeEach(() => {

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import { RugCard } from '@/components/catalog/RugCard';
-import { buildSignInAction } from '@/testing/cartBuilders';
+import { buildSignInAction } from '@/testing/accountBuilders';
 import { buildRugCard } from '@/testing/catalogBuilders';
 import { mockApi } from '@/testing/mockApi';
 import { renderWithProviders } from '@/testing/render';
