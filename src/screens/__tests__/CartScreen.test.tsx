@@ -143,6 +143,7 @@ describe('CartScreen', () => {
   });
 
   it('still changes when device storage is full', async () => {
+    jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
     const warn = jest.spyOn(console, 'warn').mockImplementation(() => undefined);
     await renderGuestCart([buildRunnerLine()]);
     const storageError = new Error('database or disk is full');
