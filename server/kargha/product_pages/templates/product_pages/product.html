@@ -18,7 +18,6 @@
         </span>
         {% endif %}
       </p>
-      {% if rug.description %}<p class="muted prose">{{ rug.description }}</p>{% endif %}
     </div>
 
     <section class="card">
@@ -31,6 +30,8 @@
       {% include "product_pages/app_actions.html" %}
       {% endwith %}
     </section>
+
+    {% if rug.description %}<p class="muted prose">{{ rug.description }}</p>{% endif %}
 
     <section>
       <h2>Sizes</h2>
