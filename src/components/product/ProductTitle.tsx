@@ -34,7 +34,7 @@ export function ProductTitle({ rug }: { rug: RugDetail }) {
             <Icon icon={Star} size={13} color="warning" fill />
             <Text variant="captionStrong">{rating}</Text>
             <Text variant="caption" color="foregroundMuted">
-              {reviewCount}
+              · {reviewCount}
             </Text>
           </PressableScale>
         )}

@@ -6,7 +6,7 @@ import { Text } from '@/components/common/Text';
 import { useUnitSystem } from '@/hooks/useUnitSystem';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
-import { formatSize } from '@/utils/sizes';
+import { formatSize, preventLineBreaks } from '@/utils/sizes';
 
 import { Availability } from './Availability';
 import { SizeGuideSheet } from './SizeGuideSheet';
@@ -24,7 +24,7 @@ export function SizeSelector(selection: VariantSelection) {
       <View style={styles.header}>
         <Text color="foregroundMuted" style={styles.label}>
           <Text variant="bodyStrong">{t('product.size')}</Text>
-          {` · ${formatSize(variant, otherUnitSystem, rug.shape)}`}
+          {` · ${preventLineBreaks(formatSize(variant, otherUnitSystem, rug.shape))}`}
         </Text>
         <LinkButton label={t('product.sizeGuide.title')} onPress={() => setIsGuideOpen(true)} />
       </View>
@@ -36,6 +36,12 @@ export function SizeSelector(selection: VariantSelection) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: -spacing.sm },
-  label: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    marginTop: -spacing.sm,
+  },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

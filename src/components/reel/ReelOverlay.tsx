@@ -36,11 +36,8 @@ export function ReelOverlay({ controls, actions, children }: ReelOverlayProps) {
       </View>
       <View style={styles.actions}>{actions}</View>
       <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}>
-        <LinearGradient
-          colors={[getShade(0), getShade(0.74), getShade(0.92)]}
-          locations={[0, 0.42, 1]}
-          style={styles.bottomGradient}
-        />
+        <LinearGradient colors={[getShade(0), getShade(0.7)]} style={styles.fade} />
+        <LinearGradient colors={[getShade(0.7), getShade(0.92)]} style={styles.captionShade} />
         {children}
       </View>
     </View>
@@ -50,7 +47,15 @@ export function ReelOverlay({ controls, actions, children }: ReelOverlayProps) {
 const styles = StyleSheet.create({
   overlay: { pointerEvents: 'box-none' },
   topGradient: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
-  bottomGradient: { position: 'absolute', inset: 0, top: -FADE_HEIGHT, pointerEvents: 'none' },
+  fade: {
+    position: 'absolute',
+    top: -FADE_HEIGHT,
+    left: 0,
+    right: 0,
+    height: FADE_HEIGHT,
+    pointerEvents: 'none',
+  },
+  captionShade: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   header: {
     flex: 1,
     flexDirection: 'row',
