@@ -41,6 +41,8 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.page,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
     backgroundColor: colors.surfaceRaised,
   },
   message: { flex: 1, paddingVertical: spacing.xs },
