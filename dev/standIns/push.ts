@@ -3,7 +3,6 @@
 import type { PushPermission, PushService, PushTapListener } from '@/services/push';
 import { randomUUID } from 'expo-crypto';
 
-
 import { getPreviewOverrides } from '../previewOverrides';
 
 const PERMISSION_KEY = 'push:permission';

@@ -10,7 +10,6 @@ import { Image } from 'expo-image';
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { StyleSheet } from 'react-native';
 
-
 import { getPreviewOverrides } from '../previewOverrides';
 
 const ROOM_PHOTO_URIS = [

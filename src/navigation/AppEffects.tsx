@@ -1,8 +1,8 @@
-import { useCatalogIndexSync } from '@/hooks/useCatalogIndex';
-import { usePaymentWatcher } from '@/hooks/usePaymentWatcher';
-import { usePushTaps } from '@/hooks/usePushTaps';
-import { useRefetchTriggers } from '@/hooks/useRefetchTriggers';
-import { useSignInOnExpiry } from '@/hooks/useSignInOnExpiry';
+import { usePushTaps } from '@/hooks/account/usePushTaps';
+import { useSignInOnExpiry } from '@/hooks/account/useSignInOnExpiry';
+import { usePaymentWatcher } from '@/hooks/cart/usePaymentWatcher';
+import { useRefetchTriggers } from '@/hooks/common/useRefetchTriggers';
+import { useCatalogIndexSync } from '@/hooks/studio/useCatalogIndex';
 
 /** Runs the hooks that last as long as the app. It mounts once navigation is ready. */
 export function AppEffects() {

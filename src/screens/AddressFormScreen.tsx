@@ -5,9 +5,9 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
-import { useAddresses } from '@/hooks/useAddresses';
-import { useAddressRules } from '@/hooks/useAddressRules';
-import { useGoBack } from '@/hooks/useGoBack';
+import { useAddresses } from '@/hooks/account/useAddresses';
+import { useAddressRules } from '@/hooks/account/useAddressRules';
+import { useGoBack } from '@/hooks/common/useGoBack';
 import { t } from '@/i18n';
 import type { RootStackScreenProps } from '@/navigation/types';
 

@@ -2,7 +2,7 @@ import { AddressList } from '@/components/account/AddressList';
 import { CardListSkeleton } from '@/components/account/CardListSkeleton';
 import { RequireSignIn } from '@/components/account/RequireSignIn';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
-import { useAddresses } from '@/hooks/useAddresses';
+import { useAddresses } from '@/hooks/account/useAddresses';
 import { t } from '@/i18n';
 
 export function AddressesScreen() {

@@ -7,11 +7,11 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
-import { useCartItemCount } from '@/hooks/useCart';
-import { useCartPage } from '@/hooks/useCartPage';
-import { useCheckout } from '@/hooks/useCheckout';
-import { useDeliveryAddress } from '@/hooks/useDeliveryAddress';
-import { useOpenTab } from '@/hooks/useOpenTab';
+import { useCartItemCount } from '@/hooks/cart/useCart';
+import { useCartPage } from '@/hooks/cart/useCartPage';
+import { useCheckout } from '@/hooks/cart/useCheckout';
+import { useDeliveryAddress } from '@/hooks/cart/useDeliveryAddress';
+import { useOpenTab } from '@/hooks/common/useOpenTab';
 import { t } from '@/i18n';
 
 export function CartScreen() {

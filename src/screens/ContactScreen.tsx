@@ -4,8 +4,8 @@ import Copy from 'lucide-react-native/icons/copy';
 import { ShopPage } from '@/components/account/ShopPage';
 import { EmptyState } from '@/components/common/EmptyState';
 import { LinkButton } from '@/components/common/LinkButton';
-import { useContactSupport } from '@/hooks/useContactSupport';
-import { useToast } from '@/hooks/useToast';
+import { useContactSupport } from '@/hooks/account/useContactSupport';
+import { useToast } from '@/hooks/common/useToast';
 import { t } from '@/i18n';
 
 export function ContactScreen() {

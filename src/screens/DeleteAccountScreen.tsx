@@ -2,7 +2,7 @@ import { CardListSkeleton } from '@/components/account/CardListSkeleton';
 import { DeletionRequest } from '@/components/account/DeletionRequest';
 import { RequireSignIn } from '@/components/account/RequireSignIn';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
-import { useDeletionSummary } from '@/hooks/useAccountDeletion';
+import { useDeletionSummary } from '@/hooks/account/useAccountDeletion';
 import { t } from '@/i18n';
 
 export function DeleteAccountScreen() {

@@ -2,7 +2,7 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
-import { useGoBack } from '@/hooks/useGoBack';
+import { useGoBack } from '@/hooks/common/useGoBack';
 import { t } from '@/i18n';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { formatDate } from '@/utils/dates';

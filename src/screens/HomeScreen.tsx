@@ -2,7 +2,7 @@ import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { EmptyShop } from '@/components/home/EmptyShop';
 import { HomePage } from '@/components/home/HomePage';
 import { HomeSkeleton } from '@/components/home/HomeSkeleton';
-import { useHome } from '@/hooks/useHome';
+import { useHome } from '@/hooks/catalog/useHome';
 
 export function HomeScreen() {
   const homeQuery = useHome();

@@ -1,9 +1,9 @@
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
-import { useCancelDeletion } from '@/hooks/useAccountDeletion';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useSignOut } from '@/hooks/useSignOut';
+import { useCancelDeletion } from '@/hooks/account/useAccountDeletion';
+import { useSignOut } from '@/hooks/account/useSignOut';
+import { useGoBack } from '@/hooks/common/useGoBack';
 import { t } from '@/i18n';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { formatDate } from '@/utils/dates';

@@ -5,7 +5,7 @@ import { OrderBoundary } from '@/components/orders/OrderBoundary';
 import { OrderPage } from '@/components/orders/OrderPage';
 import { OrderReceipt } from '@/components/orders/OrderReceipt';
 import { PaymentConfirmation } from '@/components/orders/PaymentConfirmation';
-import { useOpenTab } from '@/hooks/useOpenTab';
+import { useOpenTab } from '@/hooks/common/useOpenTab';
 import { t } from '@/i18n';
 import type { RootStackScreenProps } from '@/navigation/types';
 

@@ -2,7 +2,7 @@ import { CardListSkeleton } from '@/components/account/CardListSkeleton';
 import { ProfileForm } from '@/components/account/ProfileForm';
 import { RequireSignIn } from '@/components/account/RequireSignIn';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 import { t } from '@/i18n';
 
 export function ProfileScreen() {

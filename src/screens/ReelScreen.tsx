@@ -7,7 +7,7 @@ import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { ReelPlayer } from '@/components/reel/ReelPlayer';
 import { ReelSkeleton } from '@/components/reel/ReelSkeleton';
-import { useReel } from '@/hooks/useReel';
+import { useReel } from '@/hooks/catalog/useReel';
 import { t } from '@/i18n';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { getErrorStatus } from '@/services/api/errors';

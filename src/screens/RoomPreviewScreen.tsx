@@ -3,7 +3,7 @@ import { PreviewMessage } from '@/components/preview/PreviewMessage';
 import { PreviewSurface } from '@/components/preview/PreviewSurface';
 import { RoomPreview } from '@/components/preview/RoomPreview';
 import { RoomPreviewSkeleton } from '@/components/preview/RoomPreviewSkeleton';
-import { useRug } from '@/hooks/useRug';
+import { useRug } from '@/hooks/catalog/useRug';
 import { t } from '@/i18n';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { selectVariant } from '@/utils/variants';

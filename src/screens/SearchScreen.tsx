@@ -4,7 +4,7 @@ import { NoResults } from '@/components/search/NoResults';
 import { ResultGrid } from '@/components/search/ResultGrid';
 import { SearchControls } from '@/components/search/SearchControls';
 import { SearchLayout } from '@/components/search/SearchLayout';
-import { useSearch } from '@/hooks/useSearch';
+import { useSearch } from '@/hooks/search/useSearch';
 import type { TabScreenProps } from '@/navigation/types';
 
 export function SearchScreen(props: TabScreenProps<'Search'>) {

@@ -1,6 +1,6 @@
 import { SignInCodeStep } from '@/components/account/SignInCodeStep';
 import { SignInEmailStep } from '@/components/account/SignInEmailStep';
-import { useSignIn } from '@/hooks/useSignIn';
+import { useSignIn } from '@/hooks/account/useSignIn';
 
 export function SignInScreen() {
   const flow = useSignIn();

@@ -5,8 +5,8 @@ import { EmptyWishlist } from '@/components/wishlist/EmptyWishlist';
 import { SavedRugList } from '@/components/wishlist/SavedRugList';
 import { WishlistHeader } from '@/components/wishlist/WishlistHeader';
 import { WishlistSkeleton } from '@/components/wishlist/WishlistSkeleton';
-import { useCompareSelection } from '@/hooks/useCompareSelection';
-import { useWishlistQuery } from '@/hooks/useWishlistPage';
+import { useCompareSelection } from '@/hooks/wishlist/useCompareSelection';
+import { useWishlistQuery } from '@/hooks/wishlist/useWishlistPage';
 import { t } from '@/i18n';
 import { MIN_COMPARED_RUGS } from '@/utils/comparison';
 

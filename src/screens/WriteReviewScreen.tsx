@@ -9,7 +9,7 @@ import { StackHeader } from '@/components/common/StackHeader';
 import { ReviewEditor } from '@/components/reviews/ReviewEditor';
 import { ReviewEditorSkeleton } from '@/components/reviews/ReviewEditorSkeleton';
 import { SubmittedReview } from '@/components/reviews/SubmittedReview';
-import { useReviewableLines } from '@/hooks/useReviews';
+import { useReviewableLines } from '@/hooks/reviews/useReviews';
 import { t } from '@/i18n';
 import type { RootStackParamList, RootStackScreenProps } from '@/navigation/types';
 import type { OwnReview } from '@/services/api/generatedApi';

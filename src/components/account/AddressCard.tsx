@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Divider } from '@/components/common/Divider';
 import { LinkButton } from '@/components/common/LinkButton';
-import { useAddressActions } from '@/hooks/useAddressActions';
+import { useAddressActions } from '@/hooks/account/useAddressActions';
 import { t } from '@/i18n';
 import type { SavedAddress } from '@/services/api/generatedApi';
 import { spacing } from '@/theme';

@@ -1,7 +1,7 @@
 import { FormikProvider } from 'formik';
 
 import { FormScreen } from '@/components/common/FormScreen';
-import { useAddressForm } from '@/hooks/useAddressForm';
+import { useAddressForm } from '@/hooks/account/useAddressForm';
 import { t } from '@/i18n';
 import type { AddressRules, SavedAddress } from '@/services/api/generatedApi';
 

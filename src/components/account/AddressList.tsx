@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
-import { useAddressRules } from '@/hooks/useAddressRules';
+import { useAddressRules } from '@/hooks/account/useAddressRules';
 import { t } from '@/i18n';
 import type { SavedAddress } from '@/services/api/generatedApi';
 

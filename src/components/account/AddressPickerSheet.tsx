@@ -13,7 +13,7 @@ import { PressableScale } from '@/components/common/PressableScale';
 import { Sheet } from '@/components/common/Sheet';
 import { Skeleton } from '@/components/common/Skeleton';
 import { SkeletonGroup } from '@/components/common/SkeletonGroup';
-import { useAddresses } from '@/hooks/useAddresses';
+import { useAddresses } from '@/hooks/account/useAddresses';
 import { t } from '@/i18n';
 import { getErrorMessage } from '@/services/api/errors';
 import type { SavedAddress } from '@/services/api/generatedApi';

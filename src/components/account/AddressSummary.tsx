@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
-import { useCountryName } from '@/hooks/useAddressRules';
+import { useCountryName } from '@/hooks/account/useAddressRules';
 import { t } from '@/i18n';
 import type { SavedAddress } from '@/services/api/generatedApi';
 import { createStyles, radii, spacing } from '@/theme';

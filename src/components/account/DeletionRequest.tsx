@@ -10,7 +10,7 @@ import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { Text } from '@/components/common/Text';
-import { useRequestDeletion } from '@/hooks/useAccountDeletion';
+import { useRequestDeletion } from '@/hooks/account/useAccountDeletion';
 import { t } from '@/i18n';
 import type { DeletionSummary } from '@/services/api/generatedApi';
 

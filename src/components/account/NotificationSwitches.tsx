@@ -3,8 +3,8 @@ import Mail from 'lucide-react-native/icons/mail';
 
 import { Notice } from '@/components/common/Notice';
 import { SwitchRow } from '@/components/common/SwitchRow';
-import { useUpdateAccount } from '@/hooks/useAccount';
-import { usePushPermission } from '@/hooks/usePushPermission';
+import { useUpdateAccount } from '@/hooks/account/useAccount';
+import { usePushPermission } from '@/hooks/account/usePushPermission';
 import { t } from '@/i18n';
 import type { Account } from '@/services/api/generatedApi';
 

@@ -1,5 +1,5 @@
 import { Notice } from '@/components/common/Notice';
-import { useCancelDeletion } from '@/hooks/useAccountDeletion';
+import { useCancelDeletion } from '@/hooks/account/useAccountDeletion';
 import { t } from '@/i18n';
 import { formatDate } from '@/utils/dates';
 

@@ -1,5 +1,5 @@
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { usePreferences } from '@/hooks/usePreferences';
+import { usePreferences } from '@/hooks/account/usePreferences';
 import { t } from '@/i18n';
 
 import { AccountSection } from './AccountSection';

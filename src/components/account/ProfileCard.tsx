@@ -6,7 +6,7 @@ import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { PressableScale } from '@/components/common/PressableScale';
 import { Text } from '@/components/common/Text';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { t } from '@/i18n';
 import { createStyles, radii, spacing } from '@/theme';
 

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
-import { usePushPermission } from '@/hooks/usePushPermission';
-import { useToast } from '@/hooks/useToast';
+import { usePushPermission } from '@/hooks/account/usePushPermission';
+import { useToast } from '@/hooks/common/useToast';
 import { t } from '@/i18n';
 import { sizes, spacing } from '@/theme';
 

@@ -4,7 +4,7 @@ import type { PropsWithChildren } from 'react';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/account/useSession';
 import { t } from '@/i18n';
 
 interface RequireSignInProps extends PropsWithChildren {

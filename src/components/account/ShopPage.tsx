@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
-import { useShop } from '@/hooks/useShop';
+import { useShop } from '@/hooks/catalog/useShop';
 import type { Shop } from '@/services/api/generatedApi';
 
 import { CardListSkeleton } from './CardListSkeleton';

@@ -8,9 +8,9 @@ import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { Text } from '@/components/common/Text';
-import { useCountdown } from '@/hooks/useCountdown';
-import type { SignInFlow } from '@/hooks/useSignIn';
-import { useToast } from '@/hooks/useToast';
+import type { SignInFlow } from '@/hooks/account/useSignIn';
+import { useCountdown } from '@/hooks/common/useCountdown';
+import { useToast } from '@/hooks/common/useToast';
 import { t } from '@/i18n';
 import { sizes, typography } from '@/theme';
 

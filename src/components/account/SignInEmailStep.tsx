@@ -9,8 +9,8 @@ import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { Text } from '@/components/common/Text';
 import { TextField } from '@/components/common/TextField';
-import { useExclusiveForm } from '@/hooks/useExclusiveForm';
-import type { SignInFlow } from '@/hooks/useSignIn';
+import type { SignInFlow } from '@/hooks/account/useSignIn';
+import { useExclusiveForm } from '@/hooks/common/useExclusiveForm';
 import { t } from '@/i18n';
 
 import { PageIntroduction } from './PageIntroduction';

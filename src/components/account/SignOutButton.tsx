@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
-import { useSignOut } from '@/hooks/useSignOut';
+import { useSignOut } from '@/hooks/account/useSignOut';
 import { t } from '@/i18n';
 
 export function SignOutButton() {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 
 import { IconButton, type IconButtonProps } from '@/components/common/IconButton';
-import { useCartItemCount } from '@/hooks/useCart';
+import { useCartItemCount } from '@/hooks/cart/useCart';
 import { t } from '@/i18n';
 
 interface CartButtonProps extends Pick<IconButtonProps, 'style'> {

@@ -1,9 +1,9 @@
 import { Fragment } from 'react';
 
 import { Divider } from '@/components/common/Divider';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useCartItemCount } from '@/hooks/useCart';
-import type { DeliveryAddress } from '@/hooks/useDeliveryAddress';
+import { useCartItemCount } from '@/hooks/cart/useCart';
+import type { DeliveryAddress } from '@/hooks/cart/useDeliveryAddress';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { t } from '@/i18n';
 import type { Shop } from '@/services/api/generatedApi';
 import { computeSubtotalCents, type StoredCartLine } from '@/utils/cartLines';

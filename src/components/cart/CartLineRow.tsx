@@ -1,7 +1,7 @@
 import { LinkButton } from '@/components/common/LinkButton';
 import { Text } from '@/components/common/Text';
-import { useCartLineActions } from '@/hooks/useCartLineActions';
-import { useUnitSystem } from '@/hooks/useUnitSystem';
+import { useCartLineActions } from '@/hooks/cart/useCartLineActions';
+import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
 import type { StoredCartLine } from '@/utils/cartLines';
 import { formatPrice } from '@/utils/money';

@@ -1,6 +1,6 @@
 import { Notice } from '@/components/common/Notice';
-import { useCartNotices } from '@/hooks/useCartNotices';
-import { useUnitSystem } from '@/hooks/useUnitSystem';
+import { useCartNotices } from '@/hooks/cart/useCartNotices';
+import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
 import { MAX_CART_LINES, type LineChange, type StoredCartLine } from '@/utils/cartLines';
 import { formatPrice } from '@/utils/money';

@@ -8,7 +8,7 @@ import { Divider } from '@/components/common/Divider';
 import { Icon } from '@/components/common/Icon';
 import { PressableScale } from '@/components/common/PressableScale';
 import { Text } from '@/components/common/Text';
-import type { DeliveryAddress } from '@/hooks/useDeliveryAddress';
+import type { DeliveryAddress } from '@/hooks/cart/useDeliveryAddress';
 import { t } from '@/i18n';
 import { sizes, spacing } from '@/theme';
 import { formatLocality } from '@/utils/addresses';

@@ -1,8 +1,8 @@
 import { Notice } from '@/components/common/Notice';
-import { useExclusiveAction } from '@/hooks/useExclusiveAction';
-import { useOrderUpdates } from '@/hooks/useOrderUpdates';
-import { usePayOrder } from '@/hooks/usePayOrder';
-import { usePendingOrder } from '@/hooks/usePendingOrder';
+import { usePayOrder } from '@/hooks/cart/usePayOrder';
+import { usePendingOrder } from '@/hooks/cart/usePendingOrder';
+import { useExclusiveAction } from '@/hooks/common/useExclusiveAction';
+import { useOrderUpdates } from '@/hooks/orders/useOrderUpdates';
 import { t } from '@/i18n';
 import type { OrderDetail } from '@/services/api/generatedApi';
 import { formatPrice } from '@/utils/money';

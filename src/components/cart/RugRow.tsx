@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RugImage } from '@/components/catalog/RugImage';
 import { PressableScale } from '@/components/common/PressableScale';
 import { Text } from '@/components/common/Text';
-import { useOpenRug } from '@/hooks/useOpenRug';
+import { useOpenRug } from '@/hooks/catalog/useOpenRug';
 import { spacing } from '@/theme';
 import type { RugSummary } from '@/utils/rugSummary';
 

@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useCallback, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 
-import { useScreenInsets } from '@/hooks/useScreenInsets';
+import { useScreenInsets } from '@/hooks/common/useScreenInsets';
 import { spacing } from '@/theme';
 
 import { cardLayout } from './cardLayout';

@@ -1,5 +1,5 @@
-import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 
 /** Half of a narrow window cannot hold one long word of a rug's name in large text. */
 export function useGridColumnCount(): number {

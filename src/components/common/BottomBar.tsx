@@ -1,7 +1,7 @@
 import { View, type ViewProps } from 'react-native';
 
-import { useScreenInsets } from '@/hooks/useScreenInsets';
-import { useToastClearance } from '@/hooks/useToastClearance';
+import { useScreenInsets } from '@/hooks/common/useScreenInsets';
+import { useToastClearance } from '@/hooks/common/useToastClearance';
 import { createStyles, spacing } from '@/theme';
 
 /** Holds a screen's main action, clear of the tab bar or home bar. */

@@ -2,8 +2,8 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 
-import { announce } from '@/hooks/useAnnouncement';
-import { useScreenInsets } from '@/hooks/useScreenInsets';
+import { announce } from '@/hooks/common/useAnnouncement';
+import { useScreenInsets } from '@/hooks/common/useScreenInsets';
 import { t } from '@/i18n';
 import { createStyles, spacing } from '@/theme';
 

@@ -1,7 +1,7 @@
 import { useContext, useEffect, useId, type PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
-import { useFeedback } from '@/hooks/useFeedback';
+import { useFeedback } from '@/hooks/common/useFeedback';
 
 import { FeedbackStateContext } from './FeedbackProvider';
 import { RetryOverlay } from './RetryOverlay';

@@ -5,7 +5,7 @@ import {
   type BottomBarLayout,
   type RetryPrompt,
   type ToastOptions,
-} from '@/hooks/useFeedback';
+} from '@/hooks/common/useFeedback';
 
 interface FeedbackState {
   toast: ToastOptions | null;

@@ -1,7 +1,7 @@
 import { useFormikContext } from 'formik';
 import { useEffect, type PropsWithChildren } from 'react';
 
-import { useGoBack } from '@/hooks/useGoBack';
+import { useGoBack } from '@/hooks/common/useGoBack';
 
 import { Button } from './Button';
 import { DiscardChangesDialog } from './DiscardChangesDialog';

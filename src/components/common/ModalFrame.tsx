@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScreenInsetsContext } from '@/hooks/useScreenInsets';
+import { ScreenInsetsContext } from '@/hooks/common/useScreenInsets';
 
 import { FeedbackLayer } from './FeedbackLayer';
 

@@ -6,7 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { announce } from '@/hooks/useAnnouncement';
+import { announce } from '@/hooks/common/useAnnouncement';
 import { t } from '@/i18n';
 import { radii, spacing, useTheme, withAlpha } from '@/theme';
 

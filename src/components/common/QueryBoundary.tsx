@@ -1,8 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useGoBackFromStack } from '@/hooks/useGoBack';
-import { ScreenInsetsContext, useScreenInsets } from '@/hooks/useScreenInsets';
+import { useGoBackFromStack } from '@/hooks/common/useGoBack';
+import { ScreenInsetsContext, useScreenInsets } from '@/hooks/common/useScreenInsets';
 import { isConnectionError, type RequestError } from '@/services/api/errors';
 
 import { CachedContentBanner } from './CachedContentBanner';

@@ -2,8 +2,8 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { useAndroidBack } from '@/hooks/useAndroidBack';
-import type { RetryPrompt } from '@/hooks/useFeedback';
+import { useAndroidBack } from '@/hooks/common/useAndroidBack';
+import type { RetryPrompt } from '@/hooks/common/useFeedback';
 import { t } from '@/i18n';
 import { useTheme } from '@/theme';
 

@@ -1,7 +1,7 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useEffect } from 'react';
 
-import { announce } from '@/hooks/useAnnouncement';
+import { announce } from '@/hooks/common/useAnnouncement';
 import { t } from '@/i18n';
 import { getErrorStatus, isConnectionError, isServerError } from '@/services/api/errors';
 

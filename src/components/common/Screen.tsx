@@ -2,7 +2,7 @@ import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScreenInsetsContext, useScreenInsets } from '@/hooks/useScreenInsets';
+import { ScreenInsetsContext, useScreenInsets } from '@/hooks/common/useScreenInsets';
 import { createStyles, spacing } from '@/theme';
 
 import { BottomBar } from './BottomBar';

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
-import { useGoBackFromStack } from '@/hooks/useGoBack';
+import { useGoBackFromStack } from '@/hooks/common/useGoBack';
 import { baseApi } from '@/services/api/baseApi';
 import { useAppDispatch } from '@/store/hooks';
 

@@ -1,6 +1,6 @@
 import { View, type ViewProps } from 'react-native';
 
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { createStyles, radii, sizes, spacing } from '@/theme';
 
 import { PressableScale } from './PressableScale';

@@ -10,7 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useScreenInsets } from '@/hooks/useScreenInsets';
+import { useScreenInsets } from '@/hooks/common/useScreenInsets';
 import { t } from '@/i18n';
 import { createStyles, durationsMs, radii, spacing } from '@/theme';
 

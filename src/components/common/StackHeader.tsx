@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useGoBack } from '@/hooks/useGoBack';
+import { useGoBack } from '@/hooks/common/useGoBack';
 import { t } from '@/i18n';
 import { MAX_HEADER_FONT_SCALE, sizes, spacing } from '@/theme';
 

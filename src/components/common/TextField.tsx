@@ -1,7 +1,7 @@
 import { useState, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { createStyles, fontFamilies, radii, sizes, spacing, useTheme } from '@/theme';
 
 import { FieldError } from './FieldError';

@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { announce } from '@/hooks/useAnnouncement';
-import { useFeedback, type ToastOptions } from '@/hooks/useFeedback';
+import { announce } from '@/hooks/common/useAnnouncement';
+import { useFeedback, type ToastOptions } from '@/hooks/common/useFeedback';
 import { createStyles, durationsMs, radii, sizes, spacing, ThemeProvider, useTheme } from '@/theme';
 
 import { LinkButton } from './LinkButton';

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { PressableScale } from '@/components/common/PressableScale';
 import { Text } from '@/components/common/Text';
-import { useOpenTab } from '@/hooks/useOpenTab';
+import { useOpenTab } from '@/hooks/common/useOpenTab';
 import type { CategoryTile } from '@/services/api/generatedApi';
 import { durationsMs, radii, spacing, ThemeProvider, themes, withAlpha } from '@/theme';
 import { formatRugCount } from '@/utils/rugLabels';

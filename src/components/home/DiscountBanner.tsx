@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useShop } from '@/hooks/useShop';
+import { useShop } from '@/hooks/catalog/useShop';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { t } from '@/i18n';
 import { createStyles, radii, spacing } from '@/theme';
 import { formatPrice } from '@/utils/money';

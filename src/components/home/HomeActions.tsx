@@ -3,7 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import { ButtonPair } from '@/components/common/ButtonPair';
-import { useOpenTab } from '@/hooks/useOpenTab';
+import { useOpenTab } from '@/hooks/common/useOpenTab';
 import { t } from '@/i18n';
 
 export function HomeActions() {

@@ -4,7 +4,7 @@ import { CartButton } from '@/components/cart/CartButton';
 import { FloatingHeader } from '@/components/common/FloatingHeader';
 import { FocusedStatusBar } from '@/components/common/FocusedStatusBar';
 import { Text } from '@/components/common/Text';
-import { useScreenInsets } from '@/hooks/useScreenInsets';
+import { useScreenInsets } from '@/hooks/common/useScreenInsets';
 import { t } from '@/i18n';
 import { MAX_HEADER_FONT_SCALE, spacing, ThemeProvider, useTheme } from '@/theme';
 

@@ -2,8 +2,8 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
 
-import { useScreenInsets } from '@/hooks/useScreenInsets';
-import { useScrollThreshold } from '@/hooks/useScrollThreshold';
+import { useScreenInsets } from '@/hooks/common/useScreenInsets';
+import { useScrollThreshold } from '@/hooks/common/useScrollThreshold';
 import type { Home, HomeHero as HomeHeroData } from '@/services/api/generatedApi';
 import { spacing, useTheme } from '@/theme';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CarouselSection } from '@/components/catalog/CarouselSection';
 import { RugCarousel } from '@/components/catalog/RugCarousel';
-import { useOpenTab } from '@/hooks/useOpenTab';
+import { useOpenTab } from '@/hooks/common/useOpenTab';
 import { t } from '@/i18n';
 import type { Home } from '@/services/api/generatedApi';
 import { spacing } from '@/theme';

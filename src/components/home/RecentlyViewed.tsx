@@ -1,6 +1,6 @@
 import { CarouselSection } from '@/components/catalog/CarouselSection';
 import { RugCarousel } from '@/components/catalog/RugCarousel';
-import { useClearRecentRugs, useRecentRugs } from '@/hooks/useRecentRugs';
+import { useClearRecentRugs, useRecentRugs } from '@/hooks/catalog/useRecentRugs';
 import { t } from '@/i18n';
 
 export function RecentlyViewed() {

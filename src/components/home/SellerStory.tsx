@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Illustration } from '@/components/common/Illustration';
 import { Text } from '@/components/common/Text';
-import { useOpenTab } from '@/hooks/useOpenTab';
+import { useOpenTab } from '@/hooks/common/useOpenTab';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
 import { formatRugCount } from '@/utils/rugLabels';

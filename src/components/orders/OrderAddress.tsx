@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
-import { useCountryName } from '@/hooks/useAddressRules';
+import { useCountryName } from '@/hooks/account/useAddressRules';
 import { t } from '@/i18n';
 import type { OrderAddress as Address } from '@/services/api/generatedApi';
 import { spacing } from '@/theme';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { RequireSignIn } from '@/components/account/RequireSignIn';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
-import { useOrder } from '@/hooks/useOrderQueries';
+import { useOrder } from '@/hooks/orders/useOrderQueries';
 import { t } from '@/i18n';
 import type { OrderDetail } from '@/services/api/generatedApi';
 

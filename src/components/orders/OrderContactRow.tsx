@@ -1,8 +1,8 @@
 import Mail from 'lucide-react-native/icons/mail';
 
 import { ListRow } from '@/components/common/ListRow';
-import { useContactSupport } from '@/hooks/useContactSupport';
-import { useShop } from '@/hooks/useShop';
+import { useContactSupport } from '@/hooks/account/useContactSupport';
+import { useShop } from '@/hooks/catalog/useShop';
 import { t } from '@/i18n';
 
 export function OrderContactRow({ orderNumber }: { orderNumber: string }) {

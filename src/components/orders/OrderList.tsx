@@ -5,10 +5,10 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Skeleton } from '@/components/common/Skeleton';
 import { SkeletonGroup } from '@/components/common/SkeletonGroup';
-import { useOpenTab } from '@/hooks/useOpenTab';
-import { useOrderPages } from '@/hooks/useOrderQueries';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { useScreenInsets } from '@/hooks/useScreenInsets';
+import { useOpenTab } from '@/hooks/common/useOpenTab';
+import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
+import { useScreenInsets } from '@/hooks/common/useScreenInsets';
+import { useOrderPages } from '@/hooks/orders/useOrderQueries';
 import { t } from '@/i18n';
 import { radii, spacing } from '@/theme';
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/common/Notice';
 import { Text } from '@/components/common/Text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { t } from '@/i18n';
 import type { OrderDetail } from '@/services/api/generatedApi';
 import { spacing } from '@/theme';

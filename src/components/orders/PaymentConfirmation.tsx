@@ -5,7 +5,7 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
-import { announce } from '@/hooks/useAnnouncement';
+import { announce } from '@/hooks/common/useAnnouncement';
 import { t } from '@/i18n';
 import { createStyles, durationsMs, radii, spacing, withAlpha } from '@/theme';
 

@@ -1,8 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
 
 import { Button } from '@/components/common/Button';
-import { useExclusiveAction } from '@/hooks/useExclusiveAction';
-import { usePayOrder } from '@/hooks/usePayOrder';
+import { usePayOrder } from '@/hooks/cart/usePayOrder';
+import { useExclusiveAction } from '@/hooks/common/useExclusiveAction';
 import { t } from '@/i18n';
 
 interface ResumePaymentButtonProps {

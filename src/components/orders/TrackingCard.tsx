@@ -7,7 +7,7 @@ import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { PressableScale } from '@/components/common/PressableScale';
 import { Text } from '@/components/common/Text';
-import { useToast } from '@/hooks/useToast';
+import { useToast } from '@/hooks/common/useToast';
 import { t } from '@/i18n';
 import type { OrderDetail } from '@/services/api/generatedApi';
 import { sizes, spacing } from '@/theme';

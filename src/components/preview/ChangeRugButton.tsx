@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { PressableScale } from '@/components/common/PressableScale';
 import { Text } from '@/components/common/Text';
-import type { PreviewSelection } from '@/hooks/usePreviewSelection';
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
+import type { PreviewSelection } from '@/hooks/preview/usePreviewSelection';
 import { t } from '@/i18n';
 import { sizes, spacing } from '@/theme';
 import { formatPrice } from '@/utils/money';

@@ -2,7 +2,7 @@ import { useEffect, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
-import { announce } from '@/hooks/useAnnouncement';
+import { announce } from '@/hooks/common/useAnnouncement';
 import { createStyles, radii, spacing } from '@/theme';
 
 import { MAX_OVERLAY_FONT_SCALE } from './layout';

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
-import { useScreenInsets } from '@/hooks/useScreenInsets';
+import { useScreenInsets } from '@/hooks/common/useScreenInsets';
 import { createStyles, radii, sizes, spacing } from '@/theme';
 
 import { layoutStyles } from './layout';

@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useScreenInsets } from '@/hooks/useScreenInsets';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+import { useGoBack } from '@/hooks/common/useGoBack';
+import { useScreenInsets } from '@/hooks/common/useScreenInsets';
 import { t } from '@/i18n';
 import { createStyles, radii, sizes, spacing, useTheme, withAlpha } from '@/theme';
 

@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
-import { useScreenInsets } from '@/hooks/useScreenInsets';
-import { useToastClearance } from '@/hooks/useToastClearance';
+import { useScreenInsets } from '@/hooks/common/useScreenInsets';
+import { useToastClearance } from '@/hooks/common/useToastClearance';
 import { createStyles, radii, spacing } from '@/theme';
 
 export function PreviewPanel({ children }: PropsWithChildren) {

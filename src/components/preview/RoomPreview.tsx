@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
-import { useAddToCart } from '@/hooks/useAddToCart';
-import { useArSupport } from '@/hooks/useArSupport';
-import { usePreviewCapture, type CaptureSource } from '@/hooks/usePreviewCapture';
-import { usePreviewSelection, type PreviewSelection } from '@/hooks/usePreviewSelection';
-import { useUnitSystem } from '@/hooks/useUnitSystem';
+import { useAddToCart } from '@/hooks/cart/useAddToCart';
+import { useUnitSystem } from '@/hooks/common/useUnitSystem';
+import { useArSupport } from '@/hooks/preview/useArSupport';
+import { usePreviewCapture, type CaptureSource } from '@/hooks/preview/usePreviewCapture';
+import { usePreviewSelection, type PreviewSelection } from '@/hooks/preview/usePreviewSelection';
 import { t } from '@/i18n';
 import type { Photo } from '@/services/photos';
 import { spacing } from '@/theme';

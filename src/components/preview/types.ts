@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 
-import type { CaptureSource } from '@/hooks/usePreviewCapture';
+import type { CaptureSource } from '@/hooks/preview/usePreviewCapture';
 import type { RugDetail, Variant } from '@/services/api/generatedApi';
 
 export type PreviewMode = 'ar' | 'photo' | 'rooms';

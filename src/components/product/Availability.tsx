@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useShop } from '@/hooks/useShop';
+import { useShop } from '@/hooks/catalog/useShop';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { t } from '@/i18n';
 import type { Shop, Variant } from '@/services/api/generatedApi';
 import { spacing } from '@/theme';

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
 import { WishlistToggle } from '@/components/wishlist/WishlistToggle';
-import { useScreenInsets } from '@/hooks/useScreenInsets';
-import { useShareRug } from '@/hooks/useShareRug';
+import { useShareRug } from '@/hooks/catalog/useShareRug';
+import { useScreenInsets } from '@/hooks/common/useScreenInsets';
 import { t } from '@/i18n';
 import type { RugDetail } from '@/services/api/generatedApi';
 import { sizes, spacing } from '@/theme';

@@ -12,8 +12,8 @@ import Animated from 'react-native-reanimated';
 import { IconButton } from '@/components/common/IconButton';
 import { ModalFrame } from '@/components/common/ModalFrame';
 import { Text } from '@/components/common/Text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useScreenInsets } from '@/hooks/useScreenInsets';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+import { useScreenInsets } from '@/hooks/common/useScreenInsets';
 import { t } from '@/i18n';
 import { createStyles, durationsMs, spacing } from '@/theme';
 

@@ -6,8 +6,8 @@ import { CartButton } from '@/components/cart/CartButton';
 import { FloatingHeader } from '@/components/common/FloatingHeader';
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { useGoBack } from '@/hooks/common/useGoBack';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import { t } from '@/i18n';
 import { MAX_HEADER_FONT_SCALE, sizes } from '@/theme';
 

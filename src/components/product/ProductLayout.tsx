@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useScrollThreshold } from '@/hooks/useScrollThreshold';
+import { useScrollThreshold } from '@/hooks/common/useScrollThreshold';
 import type { RugDetail } from '@/services/api/generatedApi';
 import { sizes, spacing } from '@/theme';
 

@@ -5,7 +5,7 @@ import { ButtonPairSkeleton } from '@/components/common/ButtonPairSkeleton';
 import { Skeleton } from '@/components/common/Skeleton';
 import { SkeletonGroup } from '@/components/common/SkeletonGroup';
 import { Text } from '@/components/common/Text';
-import { useTappedRug } from '@/hooks/useOpenRug';
+import { useTappedRug } from '@/hooks/catalog/useOpenRug';
 import { radii, sizes, spacing } from '@/theme';
 
 import { GalleryRugImage } from './GalleryRugImage';

@@ -1,7 +1,7 @@
 import { BottomBar } from '@/components/common/BottomBar';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
-import { useOpenTab } from '@/hooks/useOpenTab';
+import { useOpenTab } from '@/hooks/common/useOpenTab';
 import { t } from '@/i18n';
 import type { RugDetail } from '@/services/api/generatedApi';
 

@@ -1,7 +1,7 @@
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
-import { useOpenTab } from '@/hooks/useOpenTab';
+import { useOpenTab } from '@/hooks/common/useOpenTab';
 import { t } from '@/i18n';
 
 export function RugNotFound() {

@@ -4,7 +4,7 @@ import { CarouselSection } from '@/components/catalog/CarouselSection';
 import { RugCarousel } from '@/components/catalog/RugCarousel';
 import { RugCarouselSkeleton } from '@/components/catalog/RugCarouselSkeleton';
 import { Notice } from '@/components/common/Notice';
-import { useSimilarRugs } from '@/hooks/useSimilarRugs';
+import { useSimilarRugs } from '@/hooks/catalog/useSimilarRugs';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
 

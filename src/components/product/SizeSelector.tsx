@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LinkButton } from '@/components/common/LinkButton';
 import { Text } from '@/components/common/Text';
-import { useUnitSystem } from '@/hooks/useUnitSystem';
+import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
 import { formatSize, preventLineBreaks } from '@/utils/sizes';

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { useScreenInsets } from '@/hooks/useScreenInsets';
+import { useScreenInsets } from '@/hooks/common/useScreenInsets';
 
 /** Leaves the rug's name on the first screen of a short phone. */
 const MAX_WINDOW_SHARE = 0.48;

@@ -1,4 +1,4 @@
-import { useUnitSystem } from '@/hooks/useUnitSystem';
+import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
 import type { GalleryImage, RugDetail } from '@/services/api/generatedApi';
 import { formatSize, preventLineBreaks } from '@/utils/sizes';

@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useUnitSystem } from '@/hooks/useUnitSystem';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
+import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
 import type { ReelItem, RugDetail } from '@/services/api/generatedApi';
 import { spacing } from '@/theme';

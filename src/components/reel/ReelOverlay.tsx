@@ -4,8 +4,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useScreenInsets } from '@/hooks/useScreenInsets';
+import { useGoBack } from '@/hooks/common/useGoBack';
+import { useScreenInsets } from '@/hooks/common/useScreenInsets';
 import { t } from '@/i18n';
 import { sizes, spacing, useTheme, withAlpha } from '@/theme';
 

@@ -5,9 +5,9 @@ import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { IconButton } from '@/components/common/IconButton';
 import { Notice } from '@/components/common/Notice';
 import { WishlistToggle } from '@/components/wishlist/WishlistToggle';
-import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
-import type { ReelContent } from '@/hooks/useReel';
-import { useShareRug } from '@/hooks/useShareRug';
+import type { ReelContent } from '@/hooks/catalog/useReel';
+import { useShareRug } from '@/hooks/catalog/useShareRug';
+import { useIsScreenVisible } from '@/hooks/common/useIsScreenVisible';
 import { t } from '@/i18n';
 import { useTheme } from '@/theme';
 

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
-import type { ReviewAttachment } from '@/hooks/useReviewPhotos';
+import type { ReviewAttachment } from '@/hooks/reviews/useReviewPhotos';
 import { t } from '@/i18n';
 import { createStyles, radii, spacing } from '@/theme';
 

@@ -1,6 +1,6 @@
 import { Skeleton } from '@/components/common/Skeleton';
 import { SkeletonGroup } from '@/components/common/SkeletonGroup';
-import { usePhotoReviews } from '@/hooks/useReviews';
+import { usePhotoReviews } from '@/hooks/reviews/useReviews';
 import { radii, spacing } from '@/theme';
 
 import { ReviewPhotoRow } from './ReviewPhotoRow';

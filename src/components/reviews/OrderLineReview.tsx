@@ -1,5 +1,5 @@
 import { LinkButton } from '@/components/common/LinkButton';
-import { useReviewableLines } from '@/hooks/useReviews';
+import { useReviewableLines } from '@/hooks/reviews/useReviews';
 import { t } from '@/i18n';
 
 import { ReviewAction } from './ReviewAction';

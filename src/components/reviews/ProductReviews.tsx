@@ -6,7 +6,7 @@ import { Button } from '@/components/common/Button';
 import { Divider } from '@/components/common/Divider';
 import { Notice } from '@/components/common/Notice';
 import { Text } from '@/components/common/Text';
-import { useRecentReviews, useReviewableLines } from '@/hooks/useReviews';
+import { useRecentReviews, useReviewableLines } from '@/hooks/reviews/useReviews';
 import { t } from '@/i18n';
 import type { RugCard } from '@/services/api/generatedApi';
 import { spacing } from '@/theme';

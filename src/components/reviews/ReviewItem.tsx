@@ -6,7 +6,7 @@ import { Icon } from '@/components/common/Icon';
 import { LinkButton } from '@/components/common/LinkButton';
 import { Stars } from '@/components/common/Stars';
 import { Text } from '@/components/common/Text';
-import { useUnitSystem } from '@/hooks/useUnitSystem';
+import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
 import type { PublicReview } from '@/services/api/generatedApi';
 import { spacing } from '@/theme';

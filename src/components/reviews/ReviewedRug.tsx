@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RugImage } from '@/components/catalog/RugImage';
 import { Text } from '@/components/common/Text';
-import { useUnitSystem } from '@/hooks/useUnitSystem';
+import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import type { ReviewableLine } from '@/services/api/generatedApi';
 import { spacing } from '@/theme';
 import { formatSize } from '@/utils/sizes';

@@ -6,7 +6,7 @@ import { FieldError } from '@/components/common/FieldError';
 import { Icon } from '@/components/common/Icon';
 import { PressableScale } from '@/components/common/PressableScale';
 import { Text } from '@/components/common/Text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { t } from '@/i18n';
 import { sizes, spacing } from '@/theme';
 import { STAR_VALUES } from '@/utils/reviewForm';

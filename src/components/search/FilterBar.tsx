@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { ColorSwatch } from '@/components/catalog/ColorSwatch';
 import { Chip } from '@/components/common/Chip';
-import { useSearchLabelContext } from '@/hooks/useSearchLabelContext';
+import { useSearchLabelContext } from '@/hooks/search/useSearchLabelContext';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
 import { listActiveChips } from '@/utils/searchChips';

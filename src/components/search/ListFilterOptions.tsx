@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { COLOR_FAMILIES } from '@/components/catalog/ColorSwatch';
-import { useSearchLabelContext } from '@/hooks/useSearchLabelContext';
+import { useSearchLabelContext } from '@/hooks/search/useSearchLabelContext';
 import type { Facets, Material, Shape, SizeBand } from '@/services/api/generatedApi';
 import { describeSizeBand, formatValue } from '@/utils/searchLabels';
 import {

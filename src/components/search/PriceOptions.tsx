@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
 import { TextField } from '@/components/common/TextField';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
 import { formatPriceRange } from '@/utils/searchLabels';

@@ -1,5 +1,5 @@
 import { RugCard } from '@/components/catalog/RugCard';
-import { useUnitSystem } from '@/hooks/useUnitSystem';
+import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import type { RugListItem } from '@/services/api/generatedApi';
 import { formatPrice } from '@/utils/money';
 import { formatMaterials } from '@/utils/rugLabels';

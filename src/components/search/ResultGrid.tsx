@@ -5,8 +5,8 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { RugGrid } from '@/components/catalog/RugGrid';
 import { Notice } from '@/components/common/Notice';
-import { useSearchLabelContext } from '@/hooks/useSearchLabelContext';
-import { useSearchPages } from '@/hooks/useSearchPages';
+import { useSearchLabelContext } from '@/hooks/search/useSearchLabelContext';
+import { useSearchPages } from '@/hooks/search/useSearchPages';
 import { t } from '@/i18n';
 import type { RugListItem, SearchResults } from '@/services/api/generatedApi';
 import { spacing, useTheme } from '@/theme';

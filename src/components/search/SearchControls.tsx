@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { t } from '@/i18n';
 import type { Facets } from '@/services/api/generatedApi';
 import { spacing } from '@/theme';

@@ -4,7 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { t } from '@/i18n';
 import { createStyles, fontFamilies, radii, spacing, useTheme } from '@/theme';
 import { MAX_QUERY_LENGTH } from '@/utils/searchRequest';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CartButton } from '@/components/cart/CartButton';
 import { LinkButton } from '@/components/common/LinkButton';
 import { Screen } from '@/components/common/Screen';
-import { useSearchDraft } from '@/hooks/useSearchDraft';
+import { useSearchDraft } from '@/hooks/search/useSearchDraft';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
 

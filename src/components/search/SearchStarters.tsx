@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
 import { SectionHeader } from '@/components/common/SectionHeader';
-import { useQueryHistory } from '@/hooks/useQueryHistory';
+import { useQueryHistory } from '@/hooks/search/useQueryHistory';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
 

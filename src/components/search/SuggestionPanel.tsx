@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { useScreenInsets } from '@/hooks/useScreenInsets';
+import { useScreenInsets } from '@/hooks/common/useScreenInsets';
 import { createStyles, spacing } from '@/theme';
 
 import { SearchStarters } from './SearchStarters';

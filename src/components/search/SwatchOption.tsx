@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ColorSwatch } from '@/components/catalog/ColorSwatch';
 import { PressableScale } from '@/components/common/PressableScale';
 import { Text } from '@/components/common/Text';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import type { ColorFamily } from '@/services/api/generatedApi';
 import { createStyles, radii, spacing } from '@/theme';
 import { formatCount } from '@/utils/numbers';

@@ -8,9 +8,9 @@ import { Screen } from '@/components/common/Screen';
 import { Skeleton } from '@/components/common/Skeleton';
 import { SkeletonGroup } from '@/components/common/SkeletonGroup';
 import { StackHeader } from '@/components/common/StackHeader';
-import { useIsAppActive } from '@/hooks/useIsAppActive';
-import { useLibraryPhotos } from '@/hooks/useLibraryPhotos';
-import { useScreenInsets } from '@/hooks/useScreenInsets';
+import { useIsAppActive } from '@/hooks/common/useIsAppActive';
+import { useScreenInsets } from '@/hooks/common/useScreenInsets';
+import { useLibraryPhotos } from '@/hooks/studio/useLibraryPhotos';
 import { t } from '@/i18n';
 
 const COLUMN_COUNT = 3;

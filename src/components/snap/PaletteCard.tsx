@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
-import type { RoomPalette } from '@/hooks/useRoomPalette';
+import type { RoomPalette } from '@/hooks/studio/useRoomPalette';
 import { t } from '@/i18n';
 import type { RoomPhoto } from '@/services/roomPhotos';
 import { radii, sizes, spacing } from '@/theme';

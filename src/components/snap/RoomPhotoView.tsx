@@ -3,7 +3,7 @@ import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TapSurface } from '@/components/preview/TapSurface';
-import { useIsAppActive } from '@/hooks/useIsAppActive';
+import { useIsAppActive } from '@/hooks/common/useIsAppActive';
 import { t } from '@/i18n';
 import type { RoomPhoto } from '@/services/roomPhotos';
 import { createStyles, spacing } from '@/theme';

@@ -7,8 +7,8 @@ import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { Text } from '@/components/common/Text';
-import { useOpenTab } from '@/hooks/useOpenTab';
-import type { SnapFailure } from '@/hooks/useRoomPhoto';
+import { useOpenTab } from '@/hooks/common/useOpenTab';
+import type { SnapFailure } from '@/hooks/studio/useRoomPhoto';
 import { t } from '@/i18n';
 
 import { PrivacyBadge } from './PrivacyBadge';

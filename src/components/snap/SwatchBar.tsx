@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { PressableScale } from '@/components/common/PressableScale';
-import type { RoomPalette } from '@/hooks/useRoomPalette';
+import type { RoomPalette } from '@/hooks/studio/useRoomPalette';
 import { t } from '@/i18n';
 import { createStyles, radii, sizes, spacing } from '@/theme';
 import { formatColorName } from '@/utils/color/colorNames';

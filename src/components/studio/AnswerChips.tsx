@@ -1,8 +1,8 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
-import { useEditAnswer } from '@/hooks/useStudio';
-import { useUnitSystem } from '@/hooks/useUnitSystem';
+import { useUnitSystem } from '@/hooks/common/useUnitSystem';
+import { useEditAnswer } from '@/hooks/studio/useStudio';
 import { t } from '@/i18n';
 import type { CategoryTile } from '@/services/api/generatedApi';
 import { radii, spacing } from '@/theme';

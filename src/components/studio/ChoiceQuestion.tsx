@@ -3,8 +3,8 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { object, string } from 'yup';
 
-import { useIsLargeText } from '@/hooks/useIsLargeText';
-import type { StudioStep } from '@/hooks/useStudio';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
+import type { StudioStep } from '@/hooks/studio/useStudio';
 import { t } from '@/i18n';
 
 import { OptionCard, type Option, type OptionLayout } from './OptionCard';

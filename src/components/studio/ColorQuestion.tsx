@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { COLOR_FAMILIES } from '@/components/catalog/ColorSwatch';
 import { Button } from '@/components/common/Button';
-import { useStudioDraft, type StudioStep } from '@/hooks/useStudio';
+import { useStudioDraft, type StudioStep } from '@/hooks/studio/useStudio';
 import { t } from '@/i18n';
 import type { ColorChoice } from '@/store/studioSlice';
 import { FAMILY_SHADES } from '@/utils/color/colorFamilies';

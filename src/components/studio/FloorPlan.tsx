@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
-import { useUnitSystem } from '@/hooks/useUnitSystem';
+import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
 import { createStyles, spacing } from '@/theme';
 import { formatFloorSize } from '@/utils/floorSize';

@@ -6,9 +6,9 @@ import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-nat
 import { FormikTextField } from '@/components/common/FormikTextField';
 import { LinkButton } from '@/components/common/LinkButton';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { useFloorForm } from '@/hooks/useFloorForm';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useStudioDraft, type StudioStep } from '@/hooks/useStudio';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
+import { useFloorForm } from '@/hooks/studio/useFloorForm';
+import { useStudioDraft, type StudioStep } from '@/hooks/studio/useStudio';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
 import { getClearanceCm } from '@/utils/fitScore/clearance';

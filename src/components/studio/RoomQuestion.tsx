@@ -1,4 +1,4 @@
-import { useStudioDraft, type StudioStep } from '@/hooks/useStudio';
+import { useStudioDraft, type StudioStep } from '@/hooks/studio/useStudio';
 import { t } from '@/i18n';
 import { ROOM_TYPES } from '@/utils/studioQuestions';
 

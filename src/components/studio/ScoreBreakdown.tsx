@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { t } from '@/i18n';
 import { createStyles, radii, spacing, useTheme } from '@/theme';
 import { MAX_POINTS, SCORE_PARTS } from '@/utils/fitScore/points';

@@ -10,7 +10,7 @@ import { Icon } from '@/components/common/Icon';
 import { Screen } from '@/components/common/Screen';
 import { TabHeader } from '@/components/common/TabHeader';
 import { Text } from '@/components/common/Text';
-import { useStudioDraft } from '@/hooks/useStudio';
+import { useStudioDraft } from '@/hooks/studio/useStudio';
 import { t } from '@/i18n';
 import { createStyles, radii, spacing } from '@/theme';
 

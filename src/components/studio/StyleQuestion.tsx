@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Skeleton } from '@/components/common/Skeleton';
 import { SkeletonGroup } from '@/components/common/SkeletonGroup';
-import { useCatalogIndex } from '@/hooks/useCatalogIndex';
-import { useStudioDraft, type StudioStep } from '@/hooks/useStudio';
+import { useCatalogIndex } from '@/hooks/studio/useCatalogIndex';
+import { useStudioDraft, type StudioStep } from '@/hooks/studio/useStudio';
 import type { CategoryTile } from '@/services/api/generatedApi';
 import { durationsMs, radii, spacing } from '@/theme';
 

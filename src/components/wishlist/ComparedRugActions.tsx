@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { LinkButton } from '@/components/common/LinkButton';
-import { useAddToCart } from '@/hooks/useAddToCart';
+import { useAddToCart } from '@/hooks/cart/useAddToCart';
 import { t } from '@/i18n';
 
 import type { ComparedRug } from './ComparisonFacts';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
-import { useUnitSystem } from '@/hooks/useUnitSystem';
+import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
 import type { RugDetail } from '@/services/api/generatedApi';
 import { spacing } from '@/theme';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import type { RugDetail } from '@/services/api/generatedApi';
 import { createStyles, spacing } from '@/theme';
 import type { Size } from '@/utils/sizes';

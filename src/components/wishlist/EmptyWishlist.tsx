@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { LinkButton } from '@/components/common/LinkButton';
-import { useOpenTab } from '@/hooks/useOpenTab';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/account/useSession';
+import { useOpenTab } from '@/hooks/common/useOpenTab';
 import { t } from '@/i18n';
 
 export function EmptyWishlist() {

@@ -1,6 +1,6 @@
 import { Availability } from '@/components/cart/Availability';
 import { Text } from '@/components/common/Text';
-import { useUnitSystem } from '@/hooks/useUnitSystem';
+import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
 import { formatPrice } from '@/utils/money';
 import { formatFromPrice } from '@/utils/rugLabels';

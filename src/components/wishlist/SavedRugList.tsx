@@ -2,10 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { RefreshControl, StyleSheet } from 'react-native';
 
 import { Divider } from '@/components/common/Divider';
-import type { CompareSelection } from '@/hooks/useCompareSelection';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { useSavedRugActions } from '@/hooks/useSavedRugActions';
-import { useScreenInsets } from '@/hooks/useScreenInsets';
+import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
+import { useScreenInsets } from '@/hooks/common/useScreenInsets';
+import type { CompareSelection } from '@/hooks/wishlist/useCompareSelection';
+import { useSavedRugActions } from '@/hooks/wishlist/useSavedRugActions';
 import { spacing } from '@/theme';
 import type { StoredSavedRug } from '@/utils/savedRugs';
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { RugRow } from '@/components/cart/RugRow';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
-import { useShareRug } from '@/hooks/useShareRug';
+import { useShareRug } from '@/hooks/catalog/useShareRug';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
 import type { StoredSavedRug } from '@/utils/savedRugs';

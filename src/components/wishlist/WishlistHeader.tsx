@@ -3,8 +3,8 @@ import Share from 'lucide-react-native/icons/share';
 import { CartButton } from '@/components/cart/CartButton';
 import { IconButton } from '@/components/common/IconButton';
 import { TabHeader } from '@/components/common/TabHeader';
-import { useShareRugs } from '@/hooks/useShareRug';
-import { useSavedRugs } from '@/hooks/useWishlist';
+import { useShareRugs } from '@/hooks/catalog/useShareRug';
+import { useSavedRugs } from '@/hooks/wishlist/useWishlist';
 import { t } from '@/i18n';
 
 export function WishlistHeader() {

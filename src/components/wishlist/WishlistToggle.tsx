@@ -1,8 +1,8 @@
 import Heart from 'lucide-react-native/icons/heart';
 
 import { IconButton, type IconButtonProps } from '@/components/common/IconButton';
-import { announce } from '@/hooks/useAnnouncement';
-import { useIsRugSaved, useWishlistActions } from '@/hooks/useWishlist';
+import { announce } from '@/hooks/common/useAnnouncement';
+import { useIsRugSaved, useWishlistActions } from '@/hooks/wishlist/useWishlist';
 import { t } from '@/i18n';
 import type { RugSummary } from '@/utils/rugSummary';
 

@@ -3,8 +3,8 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync, WebBrowserResultType } from 'expo-web-browser';
 
-import { usePaymentWatcher } from '@/hooks/usePaymentWatcher';
-import { useSignInOnExpiry } from '@/hooks/useSignInOnExpiry';
+import { useSignInOnExpiry } from '@/hooks/account/useSignInOnExpiry';
+import { usePaymentWatcher } from '@/hooks/cart/usePaymentWatcher';
 import type { OrderStatus } from '@/services/api/generatedApi';
 import type { CheckoutBrowser } from '@/services/checkoutBrowser';
 import { checkoutBrowser as deviceBrowser } from '@/services/device/checkoutBrowser';

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { useFloorMeasurement } from '@/hooks/useFloorMeasurement';
+import { useFloorMeasurement } from '@/hooks/preview/useFloorMeasurement';
 import { floorMeasured, selectMeasuredFloorSize } from '@/store/floorMeasurementSlice';
 import { createFakeAr } from '@/testing/fakes/ar';
-import { renderHookWithProviders, renderScreen } from '@/testing/render';
 import { pressButton } from '@/testing/interactions';
+import { renderHookWithProviders, renderScreen } from '@/testing/render';
 import { detectFloor, tapFloor } from '@/testing/roomPreview';
 
 import { MeasureFloorScreen } from '../MeasureFloorScreen';

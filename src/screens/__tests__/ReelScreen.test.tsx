@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { VideoView } from 'expo-video';
 import { AppState, Dimensions, type AppStateStatus } from 'react-native';
 
-import { CLIP_POLLING_INTERVAL_MS } from '@/hooks/useReel';
+import { CLIP_POLLING_INTERVAL_MS } from '@/hooks/catalog/useReel';
 import type { ReelItem } from '@/services/api/generatedApi';
 import { buildRug } from '@/testing/catalogBuilders';
 import { installFakeVideoPlayers } from '@/testing/fakes/videoPlayers';

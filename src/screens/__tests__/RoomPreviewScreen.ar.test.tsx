@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { FLOOR_SEARCH_TIMEOUT_MS, TRACKING_DEBOUNCE_MS } from '@/hooks/useArSession';
+import { FLOOR_SEARCH_TIMEOUT_MS, TRACKING_DEBOUNCE_MS } from '@/hooks/preview/useArSession';
 import { createFakeAr } from '@/testing/fakes/ar';
 import { createFakeCameraPermission } from '@/testing/fakes/photos';
 import { pressButton } from '@/testing/interactions';

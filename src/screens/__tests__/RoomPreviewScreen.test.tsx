@@ -3,8 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { buildRug, buildRugCard, buildVariant } from '@/testing/catalogBuilders';
 import { FAKE_AR_CAPTURE_URI } from '@/testing/fakes/ar';
 import { createFakeCameraPermission, createFakeGallery } from '@/testing/fakes/photos';
-import { mockApi } from '@/testing/mockApi';
 import { pressButton } from '@/testing/interactions';
+import { mockApi } from '@/testing/mockApi';
 import {
   detectFloor,
   getArViewProps,

@@ -1,21 +1,21 @@
-import { baseApi as api } from "./baseApi";
+import { baseApi as api } from './baseApi';
 export const addTagTypes = [
-  "health",
-  "session",
-  "account",
-  "accountDeletion",
-  "addresses",
-  "addressRules",
-  "storefront",
-  "search",
-  "scenes",
-  "cart",
-  "wishlist",
-  "orders",
-  "checkout",
-  "reviews",
-  "ownReviews",
-  "reviewUploads",
+  'health',
+  'session',
+  'account',
+  'accountDeletion',
+  'addresses',
+  'addressRules',
+  'storefront',
+  'search',
+  'scenes',
+  'cart',
+  'wishlist',
+  'orders',
+  'checkout',
+  'reviews',
+  'ownReviews',
+  'reviewUploads',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -25,165 +25,124 @@ const injectedRtkApi = api
     endpoints: (build) => ({
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
-        providesTags: ["health"],
+        providesTags: ['health'],
       }),
-      requestSignInCode: build.mutation<
-        RequestSignInCodeApiResponse,
-        RequestSignInCodeApiArg
-      >({
+      requestSignInCode: build.mutation<RequestSignInCodeApiResponse, RequestSignInCodeApiArg>({
         query: (queryArg) => ({
           url: `/auth/code`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.signInCodeRequest,
         }),
-        invalidatesTags: ["session"],
+        invalidatesTags: ['session'],
       }),
-      verifySignInCode: build.mutation<
-        VerifySignInCodeApiResponse,
-        VerifySignInCodeApiArg
-      >({
+      verifySignInCode: build.mutation<VerifySignInCodeApiResponse, VerifySignInCodeApiArg>({
         query: (queryArg) => ({
           url: `/auth/verify`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.signInRequest,
         }),
-        invalidatesTags: ["session"],
+        invalidatesTags: ['session'],
       }),
-      deleteSession: build.mutation<
-        DeleteSessionApiResponse,
-        DeleteSessionApiArg
-      >({
-        query: () => ({ url: `/auth/session`, method: "DELETE" }),
-        invalidatesTags: ["session"],
+      deleteSession: build.mutation<DeleteSessionApiResponse, DeleteSessionApiArg>({
+        query: () => ({ url: `/auth/session`, method: 'DELETE' }),
+        invalidatesTags: ['session'],
       }),
-      registerPushToken: build.mutation<
-        RegisterPushTokenApiResponse,
-        RegisterPushTokenApiArg
-      >({
+      registerPushToken: build.mutation<RegisterPushTokenApiResponse, RegisterPushTokenApiArg>({
         query: (queryArg) => ({
           url: `/auth/session/push-token`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.pushTokenRequest,
         }),
-        invalidatesTags: ["session"],
+        invalidatesTags: ['session'],
       }),
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/account` }),
-        providesTags: ["account"],
+        providesTags: ['account'],
       }),
-      updateAccount: build.mutation<
-        UpdateAccountApiResponse,
-        UpdateAccountApiArg
-      >({
+      updateAccount: build.mutation<UpdateAccountApiResponse, UpdateAccountApiArg>({
         query: (queryArg) => ({
           url: `/account`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.accountUpdate,
         }),
-        invalidatesTags: ["account"],
+        invalidatesTags: ['account'],
       }),
-      getDeletionSummary: build.query<
-        GetDeletionSummaryApiResponse,
-        GetDeletionSummaryApiArg
-      >({
+      getDeletionSummary: build.query<GetDeletionSummaryApiResponse, GetDeletionSummaryApiArg>({
         query: () => ({ url: `/account/deletion` }),
-        providesTags: ["accountDeletion"],
+        providesTags: ['accountDeletion'],
       }),
       requestAccountDeletion: build.mutation<
         RequestAccountDeletionApiResponse,
         RequestAccountDeletionApiArg
       >({
-        query: () => ({ url: `/account/deletion`, method: "POST" }),
-        invalidatesTags: ["accountDeletion"],
+        query: () => ({ url: `/account/deletion`, method: 'POST' }),
+        invalidatesTags: ['accountDeletion'],
       }),
       cancelAccountDeletion: build.mutation<
         CancelAccountDeletionApiResponse,
         CancelAccountDeletionApiArg
       >({
-        query: () => ({ url: `/account/deletion`, method: "DELETE" }),
-        invalidatesTags: ["account", "accountDeletion"],
+        query: () => ({ url: `/account/deletion`, method: 'DELETE' }),
+        invalidatesTags: ['account', 'accountDeletion'],
       }),
-      listAddresses: build.query<ListAddressesApiResponse, ListAddressesApiArg>(
-        {
-          query: () => ({ url: `/addresses` }),
-          providesTags: ["addresses"],
-        },
-      ),
-      createAddress: build.mutation<
-        CreateAddressApiResponse,
-        CreateAddressApiArg
-      >({
+      listAddresses: build.query<ListAddressesApiResponse, ListAddressesApiArg>({
+        query: () => ({ url: `/addresses` }),
+        providesTags: ['addresses'],
+      }),
+      createAddress: build.mutation<CreateAddressApiResponse, CreateAddressApiArg>({
         query: (queryArg) => ({
           url: `/addresses`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.addressInput,
         }),
-        invalidatesTags: ["addresses"],
+        invalidatesTags: ['addresses'],
       }),
-      updateAddress: build.mutation<
-        UpdateAddressApiResponse,
-        UpdateAddressApiArg
-      >({
+      updateAddress: build.mutation<UpdateAddressApiResponse, UpdateAddressApiArg>({
         query: (queryArg) => ({
           url: `/addresses/${encodeURIComponent(String(queryArg.addressId))}`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.addressInput,
         }),
-        invalidatesTags: ["addresses"],
+        invalidatesTags: ['addresses'],
       }),
-      deleteAddress: build.mutation<
-        DeleteAddressApiResponse,
-        DeleteAddressApiArg
-      >({
+      deleteAddress: build.mutation<DeleteAddressApiResponse, DeleteAddressApiArg>({
         query: (queryArg) => ({
           url: `/addresses/${encodeURIComponent(String(queryArg.addressId))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["addresses"],
+        invalidatesTags: ['addresses'],
       }),
-      getAddressRules: build.query<
-        GetAddressRulesApiResponse,
-        GetAddressRulesApiArg
-      >({
+      getAddressRules: build.query<GetAddressRulesApiResponse, GetAddressRulesApiArg>({
         query: () => ({ url: `/address-rules` }),
-        providesTags: ["addressRules"],
+        providesTags: ['addressRules'],
       }),
       getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
         query: () => ({ url: `/home` }),
-        providesTags: ["storefront"],
+        providesTags: ['storefront'],
       }),
       getShop: build.query<GetShopApiResponse, GetShopApiArg>({
         query: () => ({ url: `/shop` }),
-        providesTags: ["storefront"],
+        providesTags: ['storefront'],
       }),
-      listCategories: build.query<
-        ListCategoriesApiResponse,
-        ListCategoriesApiArg
-      >({
+      listCategories: build.query<ListCategoriesApiResponse, ListCategoriesApiArg>({
         query: () => ({ url: `/categories` }),
-        providesTags: ["storefront"],
+        providesTags: ['storefront'],
       }),
       getRug: build.query<GetRugApiResponse, GetRugApiArg>({
         query: (queryArg) => ({
           url: `/rugs/${encodeURIComponent(String(queryArg.rugId))}`,
         }),
-        providesTags: ["storefront"],
+        providesTags: ['storefront'],
       }),
-      listSimilarRugs: build.query<
-        ListSimilarRugsApiResponse,
-        ListSimilarRugsApiArg
-      >({
+      listSimilarRugs: build.query<ListSimilarRugsApiResponse, ListSimilarRugsApiArg>({
         query: (queryArg) => ({
           url: `/rugs/${encodeURIComponent(String(queryArg.rugId))}/similar`,
         }),
-        providesTags: ["storefront"],
+        providesTags: ['storefront'],
       }),
-      getCatalogIndex: build.query<
-        GetCatalogIndexApiResponse,
-        GetCatalogIndexApiArg
-      >({
+      getCatalogIndex: build.query<GetCatalogIndexApiResponse, GetCatalogIndexApiArg>({
         query: () => ({ url: `/catalog/index` }),
-        providesTags: ["storefront"],
+        providesTags: ['storefront'],
       }),
       listRugs: build.query<ListRugsApiResponse, ListRugsApiArg>({
         query: (queryArg) => ({
@@ -202,7 +161,7 @@ const injectedRtkApi = api
             sort: queryArg.sort,
           },
         }),
-        providesTags: ["search"],
+        providesTags: ['search'],
       }),
       searchRugs: build.query<SearchRugsApiResponse, SearchRugsApiArg>({
         query: (queryArg) => ({
@@ -222,116 +181,98 @@ const injectedRtkApi = api
             q: queryArg.q,
           },
         }),
-        providesTags: ["search"],
+        providesTags: ['search'],
       }),
-      listSuggestions: build.query<
-        ListSuggestionsApiResponse,
-        ListSuggestionsApiArg
-      >({
+      listSuggestions: build.query<ListSuggestionsApiResponse, ListSuggestionsApiArg>({
         query: (queryArg) => ({
           url: `/search/suggestions`,
           params: {
             q: queryArg.q,
           },
         }),
-        providesTags: ["search"],
+        providesTags: ['search'],
       }),
       getReel: build.query<GetReelApiResponse, GetReelApiArg>({
         query: (queryArg) => ({
           url: `/rugs/${encodeURIComponent(String(queryArg.rugId))}/reel`,
         }),
-        providesTags: ["scenes"],
+        providesTags: ['scenes'],
       }),
-      listVariantScenes: build.query<
-        ListVariantScenesApiResponse,
-        ListVariantScenesApiArg
-      >({
+      listVariantScenes: build.query<ListVariantScenesApiResponse, ListVariantScenesApiArg>({
         query: (queryArg) => ({
           url: `/variants/${encodeURIComponent(String(queryArg.variantId))}/scenes`,
         }),
-        providesTags: ["scenes"],
+        providesTags: ['scenes'],
       }),
       getCart: build.query<GetCartApiResponse, GetCartApiArg>({
         query: () => ({ url: `/cart` }),
-        providesTags: ["cart"],
+        providesTags: ['cart'],
       }),
       setCartLine: build.mutation<SetCartLineApiResponse, SetCartLineApiArg>({
         query: (queryArg) => ({
           url: `/cart/items/${encodeURIComponent(String(queryArg.variantId))}`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.cartLineRequest,
         }),
-        invalidatesTags: ["cart"],
+        invalidatesTags: ['cart'],
       }),
-      deleteCartLine: build.mutation<
-        DeleteCartLineApiResponse,
-        DeleteCartLineApiArg
-      >({
+      deleteCartLine: build.mutation<DeleteCartLineApiResponse, DeleteCartLineApiArg>({
         query: (queryArg) => ({
           url: `/cart/items/${encodeURIComponent(String(queryArg.variantId))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["cart"],
+        invalidatesTags: ['cart'],
       }),
       mergeCart: build.mutation<MergeCartApiResponse, MergeCartApiArg>({
         query: (queryArg) => ({
           url: `/cart/merge`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.guestCart,
         }),
-        invalidatesTags: ["cart"],
+        invalidatesTags: ['cart'],
       }),
       quoteCart: build.mutation<QuoteCartApiResponse, QuoteCartApiArg>({
         query: (queryArg) => ({
           url: `/cart/quote`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.guestCart,
         }),
-        invalidatesTags: ["cart"],
+        invalidatesTags: ['cart'],
       }),
       getWishlist: build.query<GetWishlistApiResponse, GetWishlistApiArg>({
         query: () => ({ url: `/wishlist` }),
-        providesTags: ["wishlist"],
+        providesTags: ['wishlist'],
       }),
       setSavedRug: build.mutation<SetSavedRugApiResponse, SetSavedRugApiArg>({
         query: (queryArg) => ({
           url: `/wishlist/items/${encodeURIComponent(String(queryArg.rugId))}`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.savedRugRequest,
         }),
-        invalidatesTags: ["wishlist"],
+        invalidatesTags: ['wishlist'],
       }),
-      deleteSavedRug: build.mutation<
-        DeleteSavedRugApiResponse,
-        DeleteSavedRugApiArg
-      >({
+      deleteSavedRug: build.mutation<DeleteSavedRugApiResponse, DeleteSavedRugApiArg>({
         query: (queryArg) => ({
           url: `/wishlist/items/${encodeURIComponent(String(queryArg.rugId))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["wishlist"],
+        invalidatesTags: ['wishlist'],
       }),
-      mergeWishlist: build.mutation<
-        MergeWishlistApiResponse,
-        MergeWishlistApiArg
-      >({
+      mergeWishlist: build.mutation<MergeWishlistApiResponse, MergeWishlistApiArg>({
         query: (queryArg) => ({
           url: `/wishlist/merge`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.guestWishlist,
         }),
-        invalidatesTags: ["wishlist"],
+        invalidatesTags: ['wishlist'],
       }),
-      quoteWishlist: build.mutation<
-        QuoteWishlistApiResponse,
-        QuoteWishlistApiArg
-      >({
+      quoteWishlist: build.mutation<QuoteWishlistApiResponse, QuoteWishlistApiArg>({
         query: (queryArg) => ({
           url: `/wishlist/quote`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.guestWishlist,
         }),
-        invalidatesTags: ["wishlist"],
+        invalidatesTags: ['wishlist'],
       }),
       listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
         query: (queryArg) => ({
@@ -341,27 +282,24 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["orders"],
+        providesTags: ['orders'],
       }),
       getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
         query: (queryArg) => ({
           url: `/orders/${encodeURIComponent(String(queryArg.orderId))}`,
         }),
-        providesTags: ["orders"],
+        providesTags: ['orders'],
       }),
-      createCheckout: build.mutation<
-        CreateCheckoutApiResponse,
-        CreateCheckoutApiArg
-      >({
+      createCheckout: build.mutation<CreateCheckoutApiResponse, CreateCheckoutApiArg>({
         query: (queryArg) => ({
           url: `/checkout`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.checkoutRequest,
           headers: {
-            "Idempotency-Key": queryArg["Idempotency-Key"],
+            'Idempotency-Key': queryArg['Idempotency-Key'],
           },
         }),
-        invalidatesTags: ["orders", "checkout"],
+        invalidatesTags: ['orders', 'checkout'],
       }),
       listReviews: build.query<ListReviewsApiResponse, ListReviewsApiArg>({
         query: (queryArg) => ({
@@ -374,12 +312,9 @@ const injectedRtkApi = api
             hasPhotos: queryArg.hasPhotos,
           },
         }),
-        providesTags: ["reviews"],
+        providesTags: ['reviews'],
       }),
-      listReviewableLines: build.query<
-        ListReviewableLinesApiResponse,
-        ListReviewableLinesApiArg
-      >({
+      listReviewableLines: build.query<ListReviewableLinesApiResponse, ListReviewableLinesApiArg>({
         query: (queryArg) => ({
           url: `/reviews/lines`,
           params: {
@@ -389,28 +324,23 @@ const injectedRtkApi = api
             orderId: queryArg.orderId,
           },
         }),
-        providesTags: ["ownReviews"],
+        providesTags: ['ownReviews'],
       }),
-      createReview: build.mutation<CreateReviewApiResponse, CreateReviewApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/reviews`,
-            method: "POST",
-            body: queryArg.reviewRequest,
-          }),
-          invalidatesTags: ["ownReviews"],
-        },
-      ),
-      uploadReviewPhotos: build.mutation<
-        UploadReviewPhotosApiResponse,
-        UploadReviewPhotosApiArg
-      >({
+      createReview: build.mutation<CreateReviewApiResponse, CreateReviewApiArg>({
+        query: (queryArg) => ({
+          url: `/reviews`,
+          method: 'POST',
+          body: queryArg.reviewRequest,
+        }),
+        invalidatesTags: ['ownReviews'],
+      }),
+      uploadReviewPhotos: build.mutation<UploadReviewPhotosApiResponse, UploadReviewPhotosApiArg>({
         query: (queryArg) => ({
           url: `/reviews/photos`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.reviewPhotoForm,
         }),
-        invalidatesTags: ["reviewUploads"],
+        invalidatesTags: ['reviewUploads'],
       }),
     }),
     overrideExisting: false,
@@ -438,11 +368,9 @@ export type UpdateAccountApiResponse = /** status 200 OK */ Account;
 export type UpdateAccountApiArg = {
   accountUpdate: AccountUpdate;
 };
-export type GetDeletionSummaryApiResponse =
-  /** status 200 OK */ DeletionSummary;
+export type GetDeletionSummaryApiResponse = /** status 200 OK */ DeletionSummary;
 export type GetDeletionSummaryApiArg = void;
-export type RequestAccountDeletionApiResponse =
-  /** status 200 OK */ ScheduledDeletion;
+export type RequestAccountDeletionApiResponse = /** status 200 OK */ ScheduledDeletion;
 export type RequestAccountDeletionApiArg = void;
 export type CancelAccountDeletionApiResponse = unknown;
 export type CancelAccountDeletionApiArg = void;
@@ -519,8 +447,7 @@ export type GetReelApiArg = {
   /** The rug's id or slug. */
   rugId: string;
 };
-export type ListVariantScenesApiResponse =
-  /** status 200 OK */ VariantSceneList;
+export type ListVariantScenesApiResponse = /** status 200 OK */ VariantSceneList;
 export type ListVariantScenesApiArg = {
   variantId: string;
 };
@@ -573,7 +500,7 @@ export type GetOrderApiArg = {
 };
 export type CreateCheckoutApiResponse = /** status 200 OK */ CheckoutResponse;
 export type CreateCheckoutApiArg = {
-  "Idempotency-Key": string;
+  'Idempotency-Key': string;
   checkoutRequest: CheckoutRequest;
 };
 export type ListReviewsApiResponse = /** status 200 OK */ ReviewPage;
@@ -587,8 +514,7 @@ export type ListReviewsApiArg = {
   /** True keeps only reviews with photos. */
   hasPhotos?: boolean;
 };
-export type ListReviewableLinesApiResponse =
-  /** status 200 OK */ ReviewableLinePage;
+export type ListReviewableLinesApiResponse = /** status 200 OK */ ReviewableLinePage;
 export type ListReviewableLinesApiArg = {
   cursor?: string | null;
   limit?: number;
@@ -599,8 +525,7 @@ export type CreateReviewApiResponse = /** status 200 OK */ OwnReview;
 export type CreateReviewApiArg = {
   reviewRequest: ReviewRequest;
 };
-export type UploadReviewPhotosApiResponse =
-  /** status 200 OK */ UploadedReviewPhotos;
+export type UploadReviewPhotosApiResponse = /** status 200 OK */ UploadedReviewPhotos;
 export type UploadReviewPhotosApiArg = {
   reviewPhotoForm: ReviewPhotoForm;
 };
@@ -689,10 +614,10 @@ export type Region = {
 export type CountryRules = {
   code: string;
   name: string;
-  regionType: "state" | "province" | "county" | "emirate";
+  regionType: 'state' | 'province' | 'county' | 'emirate';
   /** Empty where addresses have no region. */
   regions: Region[];
-  postalCodeType: "zip" | "postal" | "eircode";
+  postalCodeType: 'zip' | 'postal' | 'eircode';
   /** Matches an upper-case postal code. Null where addresses have none. */
   postalCodePattern: string | null;
   postalCodeExample: string;
@@ -718,22 +643,22 @@ export type CategoryTile = {
   rugCount: number;
 };
 export type ColorFamily =
-  | "blue"
-  | "teal"
-  | "green"
-  | "red"
-  | "orange"
-  | "yellow"
-  | "pink"
-  | "purple"
-  | "brown"
-  | "beige"
-  | "white"
-  | "grey"
-  | "black"
-  | "multi";
-export type Material = "wool" | "silk" | "jute";
-export type Shape = "rectangle" | "round" | "runner" | "square";
+  | 'blue'
+  | 'teal'
+  | 'green'
+  | 'red'
+  | 'orange'
+  | 'yellow'
+  | 'pink'
+  | 'purple'
+  | 'brown'
+  | 'beige'
+  | 'white'
+  | 'grey'
+  | 'black'
+  | 'multi';
+export type Material = 'wool' | 'silk' | 'jute';
+export type Shape = 'rectangle' | 'round' | 'runner' | 'square';
 export type RugCard = {
   id: string;
   slug: string;
@@ -794,21 +719,21 @@ export type Variant = {
   widthCm: number;
   lengthCm: number;
   priceCents: number;
-  currency: "USD";
+  currency: 'USD';
   stock: number;
   leadTimeWeeks: number;
 };
 export type RoomType =
-  | "living_room"
-  | "bedroom"
-  | "dining_room"
-  | "hallway"
-  | "entryway"
-  | "kitchen"
-  | "office"
-  | "nursery";
+  | 'living_room'
+  | 'bedroom'
+  | 'dining_room'
+  | 'hallway'
+  | 'entryway'
+  | 'kitchen'
+  | 'office'
+  | 'nursery';
 export type GalleryImage = {
-  kind: "top_down" | "photo" | "room" | "close_up";
+  kind: 'top_down' | 'photo' | 'room' | 'close_up';
   url: string;
   isVisualization: boolean;
   roomType: RoomType | null;
@@ -893,8 +818,8 @@ export type RugListPage = {
   totalCount: number;
   nextCursor: string | null;
 };
-export type SizeBand = "small" | "medium" | "large" | "oversize";
-export type SortOrder = "relevance" | "price_asc" | "price_desc" | "newest";
+export type SizeBand = 'small' | 'medium' | 'large' | 'oversize';
+export type SortOrder = 'relevance' | 'price_asc' | 'price_desc' | 'newest';
 export type FacetCount = {
   value: string;
   count: number;
@@ -907,19 +832,19 @@ export type Facets = {
   categoryIds: FacetCount[];
 };
 export type TermKind =
-  | "color"
-  | "shape"
-  | "material"
-  | "category"
-  | "size_band"
-  | "size"
-  | "price"
-  | "low_price"
-  | "in_stock"
-  | "room"
-  | "need"
-  | "keyword";
-export type TermStatus = "applied" | "dropped" | "overridden";
+  | 'color'
+  | 'shape'
+  | 'material'
+  | 'category'
+  | 'size_band'
+  | 'size'
+  | 'price'
+  | 'low_price'
+  | 'in_stock'
+  | 'room'
+  | 'need'
+  | 'keyword';
+export type TermStatus = 'applied' | 'dropped' | 'overridden';
 export type QueryTerm = {
   kind: TermKind;
   /** Empty for the size, price, low_price and in_stock kinds. */
@@ -1048,14 +973,14 @@ export type GuestWishlist = {
   items: GuestSavedRug[];
 };
 export type OrderStatus =
-  | "pending_payment"
-  | "paid"
-  | "weaving"
-  | "finishing"
-  | "shipped"
-  | "delivered"
-  | "cancelled"
-  | "refunded";
+  | 'pending_payment'
+  | 'paid'
+  | 'weaving'
+  | 'finishing'
+  | 'shipped'
+  | 'delivered'
+  | 'cancelled'
+  | 'refunded';
 export type OrderItem = {
   id: string;
   rugId: string;
@@ -1107,9 +1032,8 @@ export type OrderAddress = {
   country: string;
 };
 export type CancellationReason =
-  "expired" | "replaced" | "address_rejected" | "account_deleted" | "staff";
-export type OrderEventKind =
-  "status_change" | "estimate_revision" | "partial_refund";
+  'expired' | 'replaced' | 'address_rejected' | 'account_deleted' | 'staff';
+export type OrderEventKind = 'status_change' | 'estimate_revision' | 'partial_refund';
 export type OrderTimelineEvent = {
   id: string;
   kind: OrderEventKind;
@@ -1202,8 +1126,8 @@ export type ReviewPage = {
   /** Covers all published reviews, whatever the filter. */
   summary: RatingSummary;
 };
-export type ReviewSort = "newest" | "highest" | "lowest";
-export type ReviewStatus = "pending" | "published" | "rejected";
+export type ReviewSort = 'newest' | 'highest' | 'lowest';
+export type ReviewStatus = 'pending' | 'published' | 'rejected';
 export type OwnReview = {
   id: string;
   status: ReviewStatus;

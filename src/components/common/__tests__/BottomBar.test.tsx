@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { useToast } from '@/hooks/useToast';
+import { useToast } from '@/hooks/common/useToast';
 import { pressButton } from '@/testing/interactions';
 import { renderWithProviders } from '@/testing/render';
 import { spacing } from '@/theme';

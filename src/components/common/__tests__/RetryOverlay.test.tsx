@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Keyboard, Modal, Platform } from 'react-native';
 
-import { useSubmitRequest } from '@/hooks/useSubmitRequest';
+import { useSubmitRequest } from '@/hooks/common/useSubmitRequest';
 import { pressButton } from '@/testing/interactions';
 import { renderWithProviders } from '@/testing/render';
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { useToast } from '@/hooks/useToast';
+import { useToast } from '@/hooks/common/useToast';
 import { renderHookWithProviders } from '@/testing/render';
 
 const onActionPress = jest.fn();

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ComponentType, type ReactNode } from 'react';
 
-import type { ArSupport } from '@/hooks/useArSupport';
-import { useCameraPermission } from '@/hooks/useCameraPermission';
+import { useCameraPermission } from '@/hooks/common/useCameraPermission';
+import type { ArSupport } from '@/hooks/preview/useArSupport';
 import type { ArViewProps } from '@/services/ar';
 
 import { CameraDenied } from '../CameraDenied';

@@ -1,5 +1,5 @@
 import { Button } from '@/components/common/Button';
-import type { ArSupport } from '@/hooks/useArSupport';
+import type { ArSupport } from '@/hooks/preview/useArSupport';
 import { t } from '@/i18n';
 import { arGuideCompleted, selectIsArGuideCompleted } from '@/store/arGuideSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';

@@ -6,12 +6,12 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
-import { useArSession } from '@/hooks/useArSession';
-import { useFloorSegment } from '@/hooks/useFloorSegment';
-import { useImageFailure } from '@/hooks/useImageFailure';
-import type { CaptureSource } from '@/hooks/usePreviewCapture';
-import { useRugPlacement } from '@/hooks/useRugPlacement';
-import { useUnitSystem } from '@/hooks/useUnitSystem';
+import { useImageFailure } from '@/hooks/common/useImageFailure';
+import { useUnitSystem } from '@/hooks/common/useUnitSystem';
+import { useArSession } from '@/hooks/preview/useArSession';
+import { useFloorSegment } from '@/hooks/preview/useFloorSegment';
+import type { CaptureSource } from '@/hooks/preview/usePreviewCapture';
+import { useRugPlacement } from '@/hooks/preview/useRugPlacement';
 import { t } from '@/i18n';
 import type { ArViewHandle, ArViewProps } from '@/services/ar';
 import { CM_PER_METER } from '@/utils/geometry/worldSpace';

@@ -3,10 +3,10 @@ import { useState, type ComponentType } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
-import { useArSession } from '@/hooks/useArSession';
-import { useFloorSegment } from '@/hooks/useFloorSegment';
-import { useScreenInsets } from '@/hooks/useScreenInsets';
-import { useUnitSystem } from '@/hooks/useUnitSystem';
+import { useScreenInsets } from '@/hooks/common/useScreenInsets';
+import { useUnitSystem } from '@/hooks/common/useUnitSystem';
+import { useArSession } from '@/hooks/preview/useArSession';
+import { useFloorSegment } from '@/hooks/preview/useFloorSegment';
 import { t } from '@/i18n';
 import type { ArViewProps } from '@/services/ar';
 import { formatLength, type Size } from '@/utils/sizes';

@@ -1,5 +1,5 @@
 import { Button } from '@/components/common/Button';
-import { useUnitSystem } from '@/hooks/useUnitSystem';
+import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
 import { compareGapWithRug, type GapVerdict } from '@/utils/roomPreview';
 import { formatLength, type Size, type UnitSystem } from '@/utils/sizes';

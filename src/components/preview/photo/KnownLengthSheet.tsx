@@ -4,7 +4,7 @@ import { number, object } from 'yup';
 import { Button } from '@/components/common/Button';
 import { FormikTextField } from '@/components/common/FormikTextField';
 import { Sheet } from '@/components/common/Sheet';
-import { useUnitSystem } from '@/hooks/useUnitSystem';
+import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
 import { CM_PER_INCH, type UnitSystem } from '@/utils/sizes';
 

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import type { RugPose } from '@/hooks/usePhotoScene';
+import type { RugPose } from '@/hooks/preview/usePhotoScene';
 import { computeFloorPlane, FLOOR_TILT_DEGREES, toPlanePoint } from '@/utils/geometry/floorPlane';
 import { computeFloorTopY, type PhotoCamera } from '@/utils/geometry/photoCamera';
 import type { Size } from '@/utils/sizes';

@@ -4,8 +4,8 @@ import { useState } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
-import { useCameraPermission } from '@/hooks/useCameraPermission';
-import { useServices } from '@/hooks/useServices';
+import { useCameraPermission } from '@/hooks/common/useCameraPermission';
+import { useServices } from '@/hooks/common/useServices';
 import { t } from '@/i18n';
 import type { Photo } from '@/services/photos';
 

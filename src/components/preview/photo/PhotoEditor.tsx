@@ -7,11 +7,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
-import { useImageFailure } from '@/hooks/useImageFailure';
-import { useKnownLengthMarks } from '@/hooks/useKnownLengthMarks';
-import { usePhotoScene } from '@/hooks/usePhotoScene';
-import { useUnitSystem } from '@/hooks/useUnitSystem';
-import { useViewCapture } from '@/hooks/useViewCapture';
+import { useImageFailure } from '@/hooks/common/useImageFailure';
+import { useUnitSystem } from '@/hooks/common/useUnitSystem';
+import { useKnownLengthMarks } from '@/hooks/preview/useKnownLengthMarks';
+import { usePhotoScene } from '@/hooks/preview/usePhotoScene';
+import { useViewCapture } from '@/hooks/preview/useViewCapture';
 import { t } from '@/i18n';
 import type { Photo } from '@/services/photos';
 import type { Size } from '@/utils/geometry/homography';

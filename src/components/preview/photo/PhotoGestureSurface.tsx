@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { PhotoScene } from '@/hooks/usePhotoScene';
+import type { PhotoScene } from '@/hooks/preview/usePhotoScene';
 import { toDegrees } from '@/utils/geometry/angles';
 
 import type { PhotoTool } from './photoTools';

@@ -6,7 +6,7 @@ import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { PressableScale } from '@/components/common/PressableScale';
 import { Text } from '@/components/common/Text';
-import type { PhotoScene } from '@/hooks/usePhotoScene';
+import type { PhotoScene } from '@/hooks/preview/usePhotoScene';
 import { t } from '@/i18n';
 import { sizes, spacing } from '@/theme';
 

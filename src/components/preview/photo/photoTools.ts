@@ -16,7 +16,7 @@ import Scaling from 'lucide-react-native/icons/scaling';
 import Sun from 'lucide-react-native/icons/sun';
 import SunDim from 'lucide-react-native/icons/sun-dim';
 
-import type { PhotoScene } from '@/hooks/usePhotoScene';
+import type { PhotoScene } from '@/hooks/preview/usePhotoScene';
 import type { TranslationKey } from '@/i18n';
 
 import { ROTATION_STEP_DEGREES } from '../layout';

@@ -5,7 +5,7 @@ import { Notice } from '@/components/common/Notice';
 import { Skeleton } from '@/components/common/Skeleton';
 import { SkeletonGroup } from '@/components/common/SkeletonGroup';
 import { Text } from '@/components/common/Text';
-import { usePickerRugs, type PickerSource } from '@/hooks/usePickerRugs';
+import { usePickerRugs, type PickerSource } from '@/hooks/preview/usePickerRugs';
 import { t } from '@/i18n';
 import { radii, spacing } from '@/theme';
 

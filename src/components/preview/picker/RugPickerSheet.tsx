@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Sheet } from '@/components/common/Sheet';
-import { PICKER_SOURCES, type PickerSource } from '@/hooks/usePickerRugs';
+import { PICKER_SOURCES, type PickerSource } from '@/hooks/preview/usePickerRugs';
 import { t } from '@/i18n';
 
 import { RugPickerList, type RugPickerListProps } from './RugPickerList';

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { RugImage } from '@/components/catalog/RugImage';
 import { PressableScale } from '@/components/common/PressableScale';
 import { Text } from '@/components/common/Text';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { spacing, useTheme } from '@/theme';
 import { formatFromPrice } from '@/utils/rugLabels';
 import type { RugSummary } from '@/utils/rugSummary';

@@ -3,9 +3,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { useImageFailure } from '@/hooks/useImageFailure';
-import { useUnitSystem } from '@/hooks/useUnitSystem';
-import { useViewCapture } from '@/hooks/useViewCapture';
+import { useImageFailure } from '@/hooks/common/useImageFailure';
+import { useUnitSystem } from '@/hooks/common/useUnitSystem';
+import { useViewCapture } from '@/hooks/preview/useViewCapture';
 import { t } from '@/i18n';
 import type { VariantScene } from '@/services/api/generatedApi';
 import { createStyles, durationsMs, radii, sizes, spacing, useTheme } from '@/theme';

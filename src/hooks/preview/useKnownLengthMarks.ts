@@ -1,0 +1,26 @@
+import { useState } from 'react';
+
+import { useToast } from '@/hooks/common/useToast';
+import { t } from '@/i18n';
+import { computeDistance, type Point } from '@/utils/geometry/homography';
+import { computeFloorTopY, type PhotoCamera } from '@/utils/geometry/photoCamera';
+
+/** The two ends of a known length, in image points. A further tap moves the nearer end. */
+export function useKnownLengthMarks(camera: PhotoCamera) {
+  const showToast = useToast();
+  const [marks, setMarks] = useState<Point[]>([]);
+
+  function addMark(point: Point) {
+    if (point.y < computeFloorTopY(camera)) {
+      showToast({ message: t('preview.photo.knownLength.offFloor') });
+      return;
+    }
+    const [farthestMark] = [...marks].sort(
+      (first, second) => computeDistance(second, point) - computeDistance(first, point),
+    );
+    const isDistinct = farthestMark && computeDistance(farthestMark, point) > 0;
+    setMarks(isDistinct ? [farthestMark, point] : [point]);
+  }
+
+  return { marks, addMark, clearMarks: () => setMarks([]) };
+}
