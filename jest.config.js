@@ -43,6 +43,8 @@ module.exports = {
   ],
   // Jest's default leaves one core idle, which is half of a two-core machine.
   maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
+  // A worker's heap grows with each suite, until garbage collection takes most of its time.
+  workerIdleMemoryLimit: '1GB',
   // The first render in a file transforms React Native's lazily required modules.
   testTimeout: 60_000,
 };

@@ -84,5 +84,5 @@ test('an empty shop imports, sells, delivers and rates its first rug', async ({
   await publishReview(staffPage);
 
   await page.goto('/products/first-rug');
-  await expect(page.getByText('5.0').first()).toBeVisible();
+  await expect(page.getByRole('button', { name: '5.0 out of 5 stars, 1 review' })).toBeVisible();
 });
