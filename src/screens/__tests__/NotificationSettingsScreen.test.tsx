@@ -19,7 +19,8 @@ async function renderSettings(permission: PushPermission) {
   return push;
 }
 
-const getSwitch = (name: string) => screen.getByRole('switch', { name });
+// Testing Library 13's role query and toBeChecked do not know Android's native switch.
+const getSwitch = (name: string) => screen.getByLabelText(name);
 
 it('moves a switch before the server answers, and back if it refuses', async () => {
   let refuseRequest = () => {};
@@ -29,10 +30,10 @@ it('moves a switch before the server answers, and back if it refuses', async () 
   await renderSettings('granted');
 
   fireEvent(getSwitch('Email'), 'valueChange', false);
-  await waitFor(() => expect(getSwitch('Email')).not.toBeChecked());
+  await waitFor(() => expect(getSwitch('Email')).toHaveProp('value', false));
   refuseRequest();
 
-  await waitFor(() => expect(getSwitch('Email')).toBeChecked());
+  await waitFor(() => expect(getSwitch('Email')).toHaveProp('value', true));
 });
 
 it('asks for permission and registers the device when push is switched on', async () => {
@@ -41,7 +42,7 @@ it('asks for permission and registers the device when push is switched on', asyn
 
   fireEvent(getSwitch('Push notifications'), 'valueChange', true);
 
-  await waitFor(() => expect(getSwitch('Push notifications')).toBeChecked());
+  await waitFor(() => expect(getSwitch('Push notifications')).toHaveProp('value', true));
   expect(mockApi.history.put.map(({ url }) => url)).toEqual(['/auth/session/push-token']);
 });
 
