@@ -1,4 +1,4 @@
-"""The address book. A customer who has any address has exactly one default."""
+"""The address book. A customer with an address has exactly one default."""
 
 from sqlalchemy import select, update
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import type { PushPermission } from '@/services/push';
 import { buildAccount, buildSignInAction } from '@/testing/accountBuilders';
@@ -21,6 +22,7 @@ async function renderSettings(permission: PushPermission) {
 
 // Testing Library 13's role query and toBeChecked do not know Android's native switch.
 const getSwitch = (name: string) => screen.getByLabelText(name);
+const isSwitchOn = (name: string) => getSwitch(name).props[Platform.OS === 'ios' ? 'value' : 'on'];
 
 it('moves a switch before the server answers, and back if it refuses', async () => {
   let refuseRequest = () => {};
@@ -30,10 +32,10 @@ it('moves a switch before the server answers, and back if it refuses', async () 
   await renderSettings('granted');
 
   fireEvent(getSwitch('Email'), 'valueChange', false);
-  await waitFor(() => expect(getSwitch('Email')).toHaveProp('value', false));
+  await waitFor(() => expect(isSwitchOn('Email')).toBe(false));
   refuseRequest();
 
-  await waitFor(() => expect(getSwitch('Email')).toHaveProp('value', true));
+  await waitFor(() => expect(isSwitchOn('Email')).toBe(true));
 });
 
 it('asks for permission and registers the device when push is switched on', async () => {
@@ -42,7 +44,7 @@ it('asks for permission and registers the device when push is switched on', asyn
 
   fireEvent(getSwitch('Push notifications'), 'valueChange', true);
 
-  await waitFor(() => expect(getSwitch('Push notifications')).toHaveProp('value', true));
+  await waitFor(() => expect(isSwitchOn('Push notifications')).toBe(true));
   expect(mockApi.history.put.map(({ url }) => url)).toEqual(['/auth/session/push-token']);
 });
 
