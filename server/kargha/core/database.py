@@ -73,6 +73,11 @@ def acquire_advisory_lock(name: str) -> None:
     db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
 
 
+def use_autocommit() -> None:
+    """Save a request that only reads the round trips of BEGIN and ROLLBACK. Call it first."""
+    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+
+
 def init_database(app: Flask, settings: Settings) -> None:
     # SQLAlchemy 2.1 maps postgresql:// to psycopg 3.
     database_url = make_url(settings.database_url).set(drivername="postgresql+psycopg2")
@@ -82,7 +87,11 @@ def init_database(app: Flask, settings: Settings) -> None:
         "pool_size": 10,
         # Statement parameters hold personal data, which must stay out of logged errors.
         "hide_parameters": True,
-        "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        "connect_args": {
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            # Compiling a plan takes longer than any of the shop's queries.
+            "options": "-c jit=off",
+        },
     }
     db.init_app(app)
 

@@ -1,3 +1,4 @@
+from kargha.core.database import use_autocommit
 from kargha.core.routing import create_blueprint
 from kargha.search.listing import list_rug_page
 from kargha.search.schemas import (
@@ -12,6 +13,7 @@ from kargha.search.service import search_catalog
 from kargha.search.suggestions import build_suggestions
 
 blueprint = create_blueprint("search", __name__)
+blueprint.flask_blueprint.before_request(use_autocommit)
 
 
 @blueprint.get("/rugs")

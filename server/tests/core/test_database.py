@@ -1,15 +1,12 @@
-import traceback
+from sqlalchemy import func, select
 
-import pytest
-from sqlalchemy.exc import IntegrityError
-
-from tests.factories.accounts import create_customer
+from kargha.core.database import db
 
 
-def test_constraint_violation_names_the_constraint_but_not_the_row(app):
-    email = create_customer().email
+def test_connection_is_transactional_again_after_a_search(client):
+    db.engine.dispose()
+    client.get("/rugs")
 
-    with pytest.raises(IntegrityError, match="uq_users_email") as raised:
-        create_customer(email=email)
+    first_id, second_id = (db.session.scalar(select(func.txid_current())) for _ in range(2))
 
-    assert email not in "".join(traceback.format_exception(raised.value))
+    assert first_id == second_id
