@@ -25,3 +25,16 @@ export async function processInBatches<Item>(
     processBatch(batch);
   }
 }
+
+/** Inserts `item` after its equals in the sorted `items`, then truncates them to `maxLength`. */
+export function insertSorted<Item>(
+  items: Item[],
+  item: Item,
+  compareItems: (first: Item, second: Item) => number,
+  maxLength: number,
+): void {
+  let index = items.length;
+  while (index > 0 && compareItems(item, items[index - 1]) < 0) index -= 1;
+  items.splice(index, 0, item);
+  if (items.length > maxLength) items.pop();
+}

@@ -30,9 +30,14 @@ export function getUsableFloor(room: Room, shape: Shape): Size {
 /** Returns the largest variant that fits `usableFloor`. */
 export function chooseVariant(rug: MatchableRug, usableFloor: Size): MatchableVariant | undefined {
   let largest: MatchableVariant | undefined;
+  let largestAreaCm2 = -Infinity;
   for (const variant of rug.variants) {
     if (variant.widthCm > usableFloor.widthCm || variant.lengthCm > usableFloor.lengthCm) continue;
-    if (!largest || computeAreaCm2(variant) > computeAreaCm2(largest)) largest = variant;
+    const areaCm2 = variant.widthCm * variant.lengthCm;
+    if (areaCm2 > largestAreaCm2) {
+      largest = variant;
+      largestAreaCm2 = areaCm2;
+    }
   }
   return largest;
 }

@@ -2,14 +2,16 @@ import { chooseVariant, computeAreaCm2, findSmallestFloor, getUsableFloor } from
 import {
   computeColorPoints,
   computeDurabilityPoints,
+  computeMaxColorDistance,
   computeSizePoints,
   computeStylePoints,
+  MAX_POINTS,
 } from './points';
 import type { Match, StudioAnswers, StudioResult } from './types';
 import type { MatchableCatalog, MatchableRug } from '../catalogIndex';
-import { processInBatches } from '../collections';
+import { insertSorted, processInBatches } from '../collections';
 import { convertHexToLab } from '../color/lab';
-import { computePaletteDistance } from '../color/paletteDistance';
+import { createPaletteMetric } from '../color/paletteDistance';
 
 const MAX_MATCHES = 20;
 
@@ -23,28 +25,33 @@ export async function findMatches(
   answers: StudioAnswers,
   signal?: AbortSignal,
 ): Promise<StudioResult> {
-  const palette = answers.palette.map(convertHexToLab);
+  const computeDistance = createPaletteMetric(answers.palette.map(convertHexToLab));
   const relatedStyles = categories.find(({ id }) => id === answers.style)?.relatedCategoryIds ?? [];
 
-  function scoreRug(rug: MatchableRug): Match | null {
+  /** Returns null if no variant fits or the score cannot reach `minScore`. */
+  function scoreRug(rug: MatchableRug, minScore: number): Match | null {
     const usableFloor = getUsableFloor(answers, rug.shape);
     const variant = chooseVariant(rug, usableFloor);
     if (!variant) return null;
-    const colorDistance = computePaletteDistance(rug.colors, palette);
-    const points = {
-      color: computeColorPoints(colorDistance),
-      size: computeSizePoints(computeAreaCm2(variant, rug.shape), computeAreaCm2(usableFloor)),
-      style: computeStylePoints(rug.styleCategoryIds, answers.style, relatedStyles),
-      durability: computeDurabilityPoints(rug.materials, answers.traffic),
-    };
-    const score = points.color + points.size + points.style + points.durability;
-    return { rug, variant, score, points, colorDistance };
+    const size = computeSizePoints(computeAreaCm2(variant, rug.shape), computeAreaCm2(usableFloor));
+    const style = computeStylePoints(rug.styleCategoryIds, answers.style, relatedStyles);
+    const durability = computeDurabilityPoints(rug.materials, answers.traffic);
+    const minColorPoints = minScore - size - style - durability;
+    if (minColorPoints > MAX_POINTS.color) return null;
+
+    const colorDistance = computeDistance(rug.colors, computeMaxColorDistance(minColorPoints));
+    const color = computeColorPoints(colorDistance);
+    if (color < minColorPoints) return null;
+    const score = color + size + style + durability;
+    return { rug, variant, score, points: { color, size, style, durability }, colorDistance };
   }
 
-  let matches: Match[] = [];
+  const matches: Match[] = [];
   const rankBatch = (batch: MatchableRug[]) => {
-    const candidates = batch.map(scoreRug).filter((match) => match !== null);
-    matches = [...matches, ...candidates].sort(compareMatches).slice(0, MAX_MATCHES);
+    for (const rug of batch) {
+      const match = scoreRug(rug, matches[MAX_MATCHES - 1]?.score ?? 0);
+      if (match) insertSorted(matches, match, compareMatches, MAX_MATCHES);
+    }
   };
   await processInBatches(rugs, rankBatch, signal);
 

@@ -28,6 +28,14 @@ export function computeColorPoints(colorDistance: number): number {
   return Math.round(MAX_POINTS.color * ratio);
 }
 
+/** An upper bound of the color distance that earns at least `colorPoints`. */
+export function computeMaxColorDistance(colorPoints: number): number {
+  if (colorPoints <= 0) return Infinity;
+  // One point less allows for the rounding in computeColorPoints.
+  const ratio = (colorPoints - 1) / MAX_POINTS.color;
+  return ZERO_POINTS_DISTANCE - ratio * (ZERO_POINTS_DISTANCE - FULL_POINTS_DISTANCE);
+}
+
 export function computeSizePoints(rugAreaCm2: number, usableAreaCm2: number): number {
   return Math.round((MAX_POINTS.size * rugAreaCm2) / usableAreaCm2);
 }
