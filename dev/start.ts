@@ -1,5 +1,6 @@
 // `npm run dev`: the server stack, Metro for the phone and the browser preview, until one exits.
 import { concurrently } from 'concurrently';
+import { availableParallelism } from 'node:os';
 
 const API_PORT = 8000;
 const METRO_PORT = 8081;
@@ -7,6 +8,8 @@ const PREVIEW_PORT = 8082;
 
 const phoneHost = process.env.DEV_HOST;
 const hostOption = phoneHost ? '--lan' : '--localhost';
+// Metro's default is one worker on two cores, which slows the first bundle.
+const workerOption = `--max-workers ${availableParallelism()}`;
 const expoEnvironment = {
   EXPO_PUBLIC_API_URL: `http://${phoneHost ?? '127.0.0.1'}:${API_PORT}`,
   REACT_NATIVE_PACKAGER_HOSTNAME: phoneHost,
@@ -23,12 +26,12 @@ concurrently(
     { name: 'server', command: 'poetry -C server run python -m dev --reload' },
     {
       name: 'phone',
-      command: `expo start --dev-client ${hostOption} --port ${METRO_PORT}`,
+      command: `expo start --dev-client ${hostOption} ${workerOption} --port ${METRO_PORT}`,
       env: expoEnvironment,
     },
     {
       name: 'preview',
-      command: `expo start dev --localhost --port ${PREVIEW_PORT}`,
+      command: `expo start dev --localhost ${workerOption} --port ${PREVIEW_PORT}`,
       env: expoEnvironment,
     },
   ],
