@@ -3,7 +3,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 export const TOPICS_DIRECTORY = path.resolve('e2e/screenshots');
-export const OUTPUT_DIRECTORY = path.resolve('screenshots');
+export const OUTPUT_DIRECTORY = path.resolve(process.env.SCREENSHOT_DIRECTORY ?? 'screenshots');
 
 /** Heights of the phones that have these widths, in points. */
 export const VIEWPORT_HEIGHTS: Record<string, number> = { 320: 640, 390: 844, 430: 932 };
