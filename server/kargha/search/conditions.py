@@ -20,6 +20,7 @@ from sqlalchemy import (
     any_,
     bindparam,
     case,
+    exists,
     func,
     or_,
 )
@@ -140,3 +141,5 @@ FIXED_VARIANT_CONDITION = and_(
 )
 
 VARIANT_CONDITION = and_(FIXED_VARIANT_CONDITION, SIZE_CONDITION)
+
+HAS_MATCHING_VARIANT = exists().where(RugVariant.rug_id == Rug.id, VARIANT_CONDITION)

@@ -53,23 +53,23 @@ class Filters:
     @property
     def selects_variant(self) -> bool:
         """Whether a rug's cheapest variant may fail the filters while another passes."""
-        return bool(self.size_band_mask) or self._has_unsummarized_filter
+        return bool(self.size_band_mask or self.length_cm) or self._has_unsummarized_filter
 
     @property
     def needs_variant_rows(self) -> bool:
-        """Whether the summary columns of a rug are too coarse to count size bands."""
+        """Whether the summary columns of a rug are too coarse to tell that it matches."""
+        has_size_band_and_price = bool(self.size_band_mask) and self.max_price_cents is not None
+        return bool(self.length_cm) or has_size_band_and_price or self._has_unsummarized_filter
+
+    @property
+    def narrows_size_bands(self) -> bool:
+        """Whether a filter other than the size may exclude bands of Rug.size_band_mask."""
         return self.max_price_cents is not None or self._has_unsummarized_filter
 
     @property
     def _has_unsummarized_filter(self) -> bool:
         return any(
-            (
-                self.excluded_size_band_mask,
-                self.length_cm,
-                self.min_price_cents,
-                self.min_stock,
-                self.variant_id,
-            )
+            (self.excluded_size_band_mask, self.min_price_cents, self.min_stock, self.variant_id)
         )
 
 

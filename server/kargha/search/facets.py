@@ -1,4 +1,4 @@
-"""The result count and every facet count, in one statement and one pass over the rugs.
+"""The result count and every facet count, in one statement.
 
 A facet is counted under all filters but its own, so that it shows what choosing a value gives.
 """
@@ -19,6 +19,7 @@ from sqlalchemy import (
     literal,
     or_,
     select,
+    true,
     union_all,
 )
 from sqlalchemy.dialects.postgresql import array
@@ -44,7 +45,7 @@ _FACET_NAMES = (*_RUG_FACET_COLUMNS, "size_bands")
 
 
 def count_facets(filters: Filters, ranking: Ranking) -> FacetCounts:
-    statement = _build_statement(filters.needs_variant_rows)
+    statement = _build_statement(filters.needs_variant_rows, filters.narrows_size_bands)
     counts = FacetCounts()
     rows = db.session.connection().execute(statement, build_parameters(filters, ranking))
     for facet_name, values, rug_count in rows:
@@ -74,56 +75,41 @@ def _expand_size_band_mask(values: list[str]) -> set[str]:
 
 
 @cache
-def _build_statement(needs_variant_rows: bool) -> CompoundSelect[*tuple[Any, ...]]:
-    groups = _build_groups(needs_variant_rows)
-    return union_all(*(_count_facet(groups, name) for name in _FACET_NAMES))
+def _build_statement(
+    needs_variant_rows: bool, narrows_size_bands: bool
+) -> CompoundSelect[*tuple[Any, ...]]:
+    groups = _group_rugs(needs_variant_rows)
+    return union_all(
+        *(_count_rug_facet(groups, name) for name in _RUG_FACET_COLUMNS),
+        _count_size_band_masks(narrows_size_bands),
+    )
 
 
-def _build_groups(needs_variant_rows: bool) -> CTE:
+def _group_rugs(needs_variant_rows: bool) -> CTE:
     """Count the rugs by their combination of facet values, with a flag for each filter.
 
     There are only hundreds of combinations, so each facet is then cheap at any catalog size.
     """
     faceted = conditions.FACETED_RUG_CONDITIONS
-    rugs = select(*(column.label(name) for name, column in _RUG_FACET_COLUMNS.items())).where(
-        conditions.FIXED_RUG_CONDITION,
-        # A rug that fails two filters counts in no facet.
-        *(or_(first, second) for first, second in combinations(faceted.values(), 2)),
-    )
-    if needs_variant_rows:
-        sizes = _summarize_variants().subquery()
-        rugs = rugs.join_from(Rug, sizes, sizes.c.rug_id == Rug.id)
-        size_columns = [sizes.c.size_bands, sizes.c.passes_size_bands]
-        rugs = rugs.add_columns(*size_columns).group_by(*size_columns)
-    else:
-        rugs = rugs.add_columns(
-            Rug.size_band_mask.label("size_bands"),
-            conditions.SIZE_BAND_MASK_CONDITION.label("passes_size_bands"),
-        ).group_by(Rug.size_band_mask)
     return (
-        rugs.add_columns(
+        select(
+            *(column.label(name) for name, column in _RUG_FACET_COLUMNS.items()),
             *(condition.label(f"passes_{name}") for name, condition in faceted.items()),
             cast(func.count(), Integer).label("rug_count"),
+        )
+        .where(
+            conditions.FIXED_RUG_CONDITION,
+            conditions.SIZE_BAND_MASK_CONDITION,
+            conditions.HAS_MATCHING_VARIANT if needs_variant_rows else true(),
+            # A rug that fails two filters counts in no facet.
+            *(or_(first, second) for first, second in combinations(faceted.values(), 2)),
         )
         .group_by(*_RUG_FACET_COLUMNS.values())
         .cte("rug_groups")
     )
 
 
-def _summarize_variants() -> Select[*tuple[Any, ...]]:
-    """The counterpart of Rug.size_band_mask over the variants that pass price and stock."""
-    return (
-        select(
-            RugVariant.rug_id,
-            func.bit_or(conditions.VARIANT_SIZE_BAND_BIT).label("size_bands"),
-            func.bool_or(conditions.SIZE_CONDITION).label("passes_size_bands"),
-        )
-        .where(conditions.FIXED_VARIANT_CONDITION)
-        .group_by(RugVariant.rug_id)
-    )
-
-
-def _count_facet(groups: CTE, name: str) -> Select[*tuple[Any, ...]]:
+def _count_rug_facet(groups: CTE, name: str) -> Select[*tuple[Any, ...]]:
     column = groups.c[name]
     values = (
         cast(column, conditions.TEXT_ARRAY)
@@ -132,6 +118,23 @@ def _count_facet(groups: CTE, name: str) -> Select[*tuple[Any, ...]]:
     )
     return (
         select(literal(name), values, func.sum(groups.c.rug_count))
-        .where(*(groups.c[f"passes_{other}"] for other in _FACET_NAMES if other != name))
+        .where(*(groups.c[f"passes_{other}"] for other in _RUG_FACET_COLUMNS if other != name))
         .group_by(column)
+    )
+
+
+def _count_size_band_masks(narrows_size_bands: bool) -> Select[*tuple[Any, ...]]:
+    rugs = select(Rug.size_band_mask.label("mask"))
+    if narrows_size_bands:
+        rugs = (
+            select(func.bit_or(conditions.VARIANT_SIZE_BAND_BIT).label("mask"))
+            .join_from(Rug, RugVariant)
+            .where(conditions.FIXED_VARIANT_CONDITION)
+            .group_by(RugVariant.rug_id)
+        )
+    masks = rugs.where(
+        conditions.FIXED_RUG_CONDITION, *conditions.FACETED_RUG_CONDITIONS.values()
+    ).subquery()
+    return select(literal("size_bands"), array([cast(masks.c.mask, Text)]), func.count()).group_by(
+        masks.c.mask
     )

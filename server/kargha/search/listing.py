@@ -13,7 +13,6 @@ from sqlalchemy import (
     bindparam,
     case,
     desc,
-    exists,
     func,
     select,
     true,
@@ -77,11 +76,7 @@ def _build_item(row: Row[Any], has_variant: bool) -> RugListItem:
 @cache
 def _build_count_statement(needs_variant_rows: bool) -> Select[int]:
     statement = select(func.count()).select_from(Rug).where(conditions.RUG_CONDITION)
-    if needs_variant_rows:
-        return statement.where(
-            exists().where(RugVariant.rug_id == Rug.id, conditions.VARIANT_CONDITION)
-        )
-    return statement
+    return statement.where(conditions.HAS_MATCHING_VARIANT) if needs_variant_rows else statement
 
 
 @cache
