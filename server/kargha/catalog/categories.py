@@ -16,16 +16,25 @@ def list_all_categories() -> list[Category]:
 
 
 def list_category_tiles() -> list[CategoryTile]:
-    """Categories that have rugs for sale. One without a hero image shows one of its rugs."""
+    """Categories that have rugs for sale. One without a hero image shows its first rug."""
     memberships = (
-        select(func.unnest(Rug.style_category_ids).label("category_id"), Rug.texture_key)
+        select(func.unnest(Rug.style_category_ids).label("category_id"), Rug.id)
         .where(Rug.active)
         .subquery()
     )
+    summaries = (
+        select(
+            memberships.c.category_id,
+            func.count().label("rug_count"),
+            func.min(memberships.c.id).label("first_rug_id"),
+        )
+        .group_by(memberships.c.category_id)
+        .subquery()
+    )
     rows = db.session.execute(
-        select(Category, func.count(), func.min(memberships.c.texture_key.collate("C")))
-        .join(memberships, memberships.c.category_id == Category.id)
-        .group_by(Category.id)
+        select(Category, summaries.c.rug_count, Rug.texture_key)
+        .join(summaries, summaries.c.category_id == Category.id)
+        .join(Rug, Rug.id == summaries.c.first_rug_id)
         .order_by(Category.sort_order, Category.id)
     )
     return [
