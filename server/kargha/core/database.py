@@ -89,8 +89,8 @@ def init_database(app: Flask, settings: Settings) -> None:
         "hide_parameters": True,
         "connect_args": {
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            # Compiling a plan takes longer than any of the shop's queries.
-            "options": "-c jit=off",
+            # Compiling a plan or starting parallel workers takes longer than the shop's queries.
+            "options": "-c jit=off -c max_parallel_workers_per_gather=0",
         },
     }
     db.init_app(app)
