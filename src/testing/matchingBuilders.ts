@@ -1,6 +1,7 @@
 import type { CatalogIndex, CategoryTile, IndexRug } from '@/services/api/generatedApi';
 import { decodeRug, type MatchableCatalog } from '@/utils/catalogIndex';
 import { THUMBNAIL_SIZE_PX, type Pixels } from '@/utils/color/pixels';
+import { findMatches } from '@/utils/fitScore/matches';
 import type { StudioAnswers } from '@/utils/fitScore/types';
 
 export const BLUE = '#3b5b8c';
@@ -78,4 +79,9 @@ export function buildAnswers(overrides: Partial<StudioAnswers> = {}): StudioAnsw
     colorFamily: null,
     ...overrides,
   };
+}
+
+/** Matches a catalog that holds only `rug`. */
+export function matchRug(rug: Partial<IndexRug>, answers: Partial<StudioAnswers> = {}) {
+  return findMatches(buildMatchableCatalog([buildIndexRug(rug)]), buildAnswers(answers));
 }

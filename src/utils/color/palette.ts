@@ -60,7 +60,9 @@ function findBestBin(bins: HistogramBin[], computeScore: (bin: HistogramBin) => 
 function chooseSeeds(bins: HistogramBin[]): Lab[] {
   const seeds: Lab[] = [];
   let seedBin = findBestBin(bins, (bin) => bin.pixelCount);
-  while (seedBin && seeds.push(seedBin.lab) < SWATCH_COUNT) {
+  while (seedBin) {
+    seeds.push(seedBin.lab);
+    if (seeds.length === SWATCH_COUNT) break;
     seedBin = findBestBin(bins, ({ lab, pixelCount }) => {
       const squaredDistance = computeNearestSquaredDistance(lab, seeds);
       return squaredDistance < MIN_SEED_DISTANCE ** 2 ? 0 : squaredDistance * pixelCount;

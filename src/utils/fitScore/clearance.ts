@@ -18,13 +18,21 @@ export function computeAreaCm2({ widthCm, lengthCm }: Size, shape?: Shape): numb
   return widthCm * lengthCm * (shape === 'round' ? Math.PI / 4 : 1);
 }
 
-/** The floor inside the clearance, with its shorter side as the width. */
-export function getUsableFloor(room: Room, shape: Shape): Size {
-  const marginsCm = 2 * getClearanceCm(room.roomType, shape);
+/** The area of `floor` that a rug may cover. A side is negative if the floor is too small. */
+export function subtractClearance({ widthCm, lengthCm }: Size, clearanceCm: number): Size {
+  return { widthCm: widthCm - 2 * clearanceCm, lengthCm: lengthCm - 2 * clearanceCm };
+}
+
+/** The floor with its shorter side as the width, like a variant. */
+function getOrientedFloor({ floorWidthCm, floorLengthCm }: Room): Size {
   return {
-    widthCm: Math.min(room.floorWidthCm, room.floorLengthCm) - marginsCm,
-    lengthCm: Math.max(room.floorWidthCm, room.floorLengthCm) - marginsCm,
+    widthCm: Math.min(floorWidthCm, floorLengthCm),
+    lengthCm: Math.max(floorWidthCm, floorLengthCm),
   };
+}
+
+export function getUsableFloor(room: Room, shape: Shape): Size {
+  return subtractClearance(getOrientedFloor(room), getClearanceCm(room.roomType, shape));
 }
 
 /** Returns the largest variant that fits `usableFloor`. */
@@ -44,9 +52,8 @@ export function chooseVariant(rug: MatchableRug, usableFloor: Size): MatchableVa
 
 /** The narrowest strip of floor that shows around a centered rug. */
 export function computeMarginCm(room: Room, { widthCm, lengthCm }: Size): number {
-  const shortSideCm = Math.min(room.floorWidthCm, room.floorLengthCm);
-  const longSideCm = Math.max(room.floorWidthCm, room.floorLengthCm);
-  return Math.min(shortSideCm - widthCm, longSideCm - lengthCm) / 2;
+  const floor = getOrientedFloor(room);
+  return Math.min(floor.widthCm - widthCm, floor.lengthCm - lengthCm) / 2;
 }
 
 /** The floor of least area on which one of `rugs` fits. `rugs` must not be empty. */

@@ -22,7 +22,8 @@ const hexColors = integer({ min: 0, max: 0xffffff }).map(
   (value) => `#${value.toString(16).padStart(6, '0')}`,
 );
 // Multiples of 5 cm often land exactly on the clearance.
-const generateSides = (maxCm: number) => integer({ min: 10, max: maxCm / 5 }).map((n) => n * 5);
+const generateSides = (maxCm: number) =>
+  integer({ min: 10, max: maxCm / 5 }).map((step) => step * 5);
 const variants = tuple(generateSides(400), generateSides(400)).map(
   (sides): IndexRug['variants'][number] => ['1', Math.min(...sides), Math.max(...sides), 9900],
 );
@@ -71,12 +72,12 @@ it('makes every score the sum of its parts', () =>
     expect(score).toBe(Object.values(points).reduce((sum, partPoints) => sum + partPoints));
   }));
 
-it('never breaks the clearance', () =>
+it('never chooses a variant that violates the clearance', () =>
   assertForEveryMatch(({ rug, variant }, answers) => {
     expect(keepsClearance(variant, rug.shape, answers)).toBe(true);
   }));
 
-it('never passes over a larger variant that keeps the clearance', () =>
+it('chooses the largest variant that keeps the clearance', () =>
   assertForEveryMatch(({ rug, variant }, answers) => {
     const fittingAreas = rug.variants
       .filter((size) => keepsClearance(size, rug.shape, answers))
@@ -84,6 +85,24 @@ it('never passes over a larger variant that keeps the clearance', () =>
 
     expect(variant.widthCm * variant.lengthCm).toBe(Math.max(...fittingAreas));
   }));
+
+it('returns the same scores as matching each rug separately', () => {
+  const largeCatalogs = array(rugs, { minLength: 40, maxLength: 60 }).map(buildMatchableCatalog);
+  const property = asyncProperty(largeCatalogs, answerSets, async (catalog, answers) => {
+    const separateResults = await Promise.all(
+      catalog.rugs.map((rug) => findMatches({ ...catalog, rugs: [rug] }, answers)),
+    );
+    const expectedScores = separateResults
+      .flatMap(({ matches }) => matches.map(({ score }) => score))
+      .sort((first, second) => second - first)
+      .slice(0, 20);
+
+    const { matches } = await findMatches(catalog, answers);
+
+    expect(matches.map(({ score }) => score)).toEqual(expectedScores);
+  });
+  return assert(property, { ...RUN_OPTIONS, numRuns: 100 });
+});
 
 it('finds a match on the floor that it names when nothing fits', () => {
   const property = asyncProperty(catalogs, answerSets, async (catalog, answers) => {
