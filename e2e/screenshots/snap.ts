@@ -1,7 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import type { PreviewOverrides } from '../../dev/previewOverrides';
-import { chooseSnapPhoto, goOfflineWithIndex, takeSnap } from '../support/matching';
+import {
+  chooseSnapPhoto,
+  goOfflineWithIndex,
+  stubEmptyIndex,
+  stubLongNames,
+  takeSnap,
+} from '../support/matching';
 import { failRequests, stallRequests } from '../support/network';
 import { setPreviewOverrides } from '../support/preview';
 import { pressButton } from '../support/roomPreview';
@@ -54,6 +60,11 @@ const OPEN_STEPS: Record<string, ScreenState['open']> = {
     await page.getByRole('checkbox').nth(1).click();
     await pressButton(page, 'Suggest an accent colour');
   },
+  async 'long-names'(page) {
+    await stubLongNames(page);
+    await showMatches(page);
+    await page.getByText('Closest colour match').scrollIntoViewIfNeeded();
+  },
   async 'one-color'(page) {
     await openSnap(page);
     await chooseSnapPhoto(page, Buffer.from(PLAIN_WALL_SVG), 'image/svg+xml');
@@ -69,6 +80,12 @@ const OPEN_STEPS: Record<string, ScreenState['open']> = {
     await openSnap(page);
     await takeSnap(page);
     await page.getByRole('button', { name: 'Retry' }).waitFor();
+  },
+  async empty(page) {
+    await stubEmptyIndex(page);
+    await openSnap(page);
+    await takeSnap(page);
+    await page.getByText('No rugs to match yet').waitFor();
   },
   async offline(page) {
     await openSnap(page);

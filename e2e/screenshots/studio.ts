@@ -1,15 +1,20 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
+import type { StudioDraft } from '../../src/store/studioSlice';
 import {
   chooseOption,
   enterFloor,
   goOfflineWithIndex,
-  openStudioMatches,
+  openAnsweredStudio,
+  stubEmptyIndex,
+  stubLongNames,
 } from '../support/matching';
 import { failRequests, stallRequests } from '../support/network';
 import { pressButton } from '../support/roomPreview';
 import type { ScreenState } from '../support/screenState';
 
+const KEYBOARD_HEIGHT_RATIO = 0.4;
+const SCROLL_TO_END_PX = 100_000;
 const SNAP_PALETTE = ['#977b5f', '#d0b085', '#d9d1c1', '#5c7f50', '#5a4430'];
 
 async function openPage(page: Page, path: string, text: string) {
@@ -22,8 +27,8 @@ async function answerQuestion(page: Page, question: string, optionName: string) 
   await chooseOption(page, optionName);
 }
 
-async function showMatches(page: Page, overrides?: object) {
-  await openStudioMatches(page, overrides);
+async function showMatches(page: Page, overrides?: StudioDraft) {
+  await openAnsweredStudio(page, overrides);
   await page.getByTestId('match-card').first().waitFor();
 }
 
@@ -47,31 +52,86 @@ const OPEN_STEPS: Record<string, ScreenState['open']> = {
     await enterFloor(page, 'wide', '13');
     await pressButton(page, 'Continue');
   },
+  async 'floor-hallway'(page) {
+    await openAnsweredStudio(
+      page,
+      { roomType: 'hallway', floorWidthCm: 122, floorLengthCm: 610 },
+      '/studio/floor',
+    );
+    await page.getByText('Fits up to').waitFor();
+  },
+  async 'floor-too-small'(page) {
+    await page.goto('/studio/floor');
+    await enterFloor(page, '1\'10"', '6');
+  },
+  async 'floor-keyboard'(page) {
+    const { width, height } = page.viewportSize()!;
+    await page.setViewportSize({ width, height: Math.round(height * (1 - KEYBOARD_HEIGHT_RATIO)) });
+    await page.goto('/studio/floor');
+    await enterFloor(page, '10\'6"', '13');
+  },
   traffic: (page) => answerQuestion(page, 'traffic', 'High traffic'),
   style: (page) => answerQuestion(page, 'style', 'Floral'),
   async 'style-loading'(page) {
     await stallRequests(page, '/catalog/index');
     await openPage(page, '/studio/style', 'Which style');
   },
+  async 'style-long-names'(page) {
+    await stubLongNames(page);
+    await answerQuestion(page, 'style', 'Floral');
+  },
+  async 'style-empty'(page) {
+    await stubEmptyIndex(page);
+    await openPage(page, '/studio/style', 'No rugs to match yet');
+  },
+  async 'style-retry'(page) {
+    await failRequests(page, '/catalog/index');
+    await openPage(page, '/studio/style', 'We lost the connection');
+  },
   color: (page) => answerQuestion(page, 'color', 'Teal'),
+  async 'color-snap'(page) {
+    await openAnsweredStudio(page, { color: 'snap', snapPalette: SNAP_PALETTE }, '/studio/color');
+    await page.getByText('From your photo').last().waitFor();
+  },
   matches: (page) => showMatches(page),
   async 'matches-saved'(page) {
     await showMatches(page, { color: 'snap', snapPalette: SNAP_PALETTE, style: 'tribal' });
     await pressButton(page, 'Save all');
     await page.getByText('to your wishlist').first().waitFor();
   },
+  async 'matches-long-names'(page) {
+    await stubLongNames(page);
+    await showMatches(page);
+  },
+  async 'matches-end'(page) {
+    await showMatches(page, { floorWidthCm: 900, floorLengthCm: 900, color: 'purple' });
+    const startOverButton = page.getByRole('button', { name: 'Start over' });
+    await page.getByTestId('match-card').first().hover();
+    await page.mouse.wheel(0, SCROLL_TO_END_PX);
+    await expect(startOverButton).toBeInViewport();
+  },
+  async cleared(page) {
+    await showMatches(page);
+    await page.getByRole('button', { name: 'Start over' }).dispatchEvent('click');
+    await page.getByText('Answers cleared').first().waitFor();
+  },
+  async empty(page) {
+    await stubEmptyIndex(page);
+    await openAnsweredStudio(page);
+    await page.getByText('No rugs to match yet').waitFor();
+  },
   async 'nothing-fits'(page) {
-    await openStudioMatches(page, { floorWidthCm: 90, floorLengthCm: 120 });
+    await openAnsweredStudio(page, { floorWidthCm: 90, floorLengthCm: 120 });
     await page.getByText('Nothing fits this floor').waitFor();
   },
   async loading(page) {
     await stallRequests(page, '/catalog/index');
-    await openStudioMatches(page);
+    await openAnsweredStudio(page);
     await page.getByText('Your matches').waitFor();
   },
   async retry(page) {
     await failRequests(page, '/catalog/index');
-    await openStudioMatches(page);
+    await openAnsweredStudio(page);
     await page.getByRole('button', { name: 'Retry' }).waitFor();
   },
   async offline(page) {

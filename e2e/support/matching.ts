@@ -1,7 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { failRequests } from './network';
+import { API_URL } from './environment';
+import { failRequests, stubResponse } from './network';
 import { pressButton } from './roomPreview';
+import type { CatalogIndex } from '../../src/services/api/generatedApi';
+import type { StudioDraft } from '../../src/store/studioSlice';
+
+const INDEX_PATH = '/catalog/index';
 
 export async function takeSnap(page: Page): Promise<void> {
   await pressButton(page, 'Take a photo');
@@ -22,6 +27,21 @@ export async function goOfflineWithIndex(page: Page): Promise<void> {
   await page.route('**/media/**', (route) => route.abort('internetdisconnected'));
 }
 
+export function stubEmptyIndex(page: Page): Promise<void> {
+  return stubResponse(page, INDEX_PATH, { categories: [], rugs: [] });
+}
+
+export async function stubLongNames(page: Page): Promise<void> {
+  const index: CatalogIndex = await (await page.request.get(`${API_URL}${INDEX_PATH}`)).json();
+  await stubResponse(page, INDEX_PATH, {
+    categories: index.categories.map((category) => ({
+      ...category,
+      name: `Mid-Century ${category.name} Revival`,
+    })),
+    rugs: index.rugs.map((rug) => ({ ...rug, name: `${rug.name} Shekhawati Haveli Medallion` })),
+  });
+}
+
 export function waitForStoredIndex(page: Page) {
   return page.waitForFunction(() => localStorage.getItem('catalogIndex:v1'));
 }
@@ -35,9 +55,13 @@ export async function enterFloor(page: Page, width: string, length: string): Pro
   await page.getByRole('textbox', { name: 'Length' }).fill(length);
 }
 
-/** Opens the Studio tab with every question already answered. */
-export async function openStudioMatches(page: Page, overrides: object = {}): Promise<void> {
-  const draft = {
+/** Opens `path` with every question already answered. */
+export async function openAnsweredStudio(
+  page: Page,
+  overrides: StudioDraft = {},
+  path = '/studio',
+): Promise<void> {
+  const draft: StudioDraft = {
     roomType: 'living_room',
     floorWidthCm: 305,
     floorLengthCm: 396,
@@ -51,5 +75,5 @@ export async function openStudioMatches(page: Page, overrides: object = {}): Pro
     _persist: JSON.stringify({ version: -1, rehydrated: true }),
   });
   await page.addInitScript((value) => localStorage.setItem('persist:studio', value), storedState);
-  await page.goto('/studio');
+  await page.goto(path);
 }

@@ -3,7 +3,7 @@ import { SnapCamera } from '@/components/snap/SnapCamera';
 import { SnapResults } from '@/components/snap/SnapResults';
 import { SnapSkeleton } from '@/components/snap/SnapSkeleton';
 import { SourceChooser } from '@/components/snap/SourceChooser';
-import { useRoomPhoto } from '@/hooks/studio/useRoomPhoto';
+import { useRoomPhoto } from '@/hooks/snap/useRoomPhoto';
 
 export function RoomSnapScreen() {
   const { step, showChooser, ...sources } = useRoomPhoto();

@@ -3,7 +3,7 @@ import { FloorQuestion } from '@/components/studio/FloorQuestion';
 import { RoomQuestion } from '@/components/studio/RoomQuestion';
 import { StyleQuestion } from '@/components/studio/StyleQuestion';
 import { TrafficQuestion } from '@/components/studio/TrafficQuestion';
-import { useStudioStep } from '@/hooks/studio/useStudio';
+import { useStudioStep } from '@/hooks/studio/useStudioStep';
 import type { RootStackScreenProps } from '@/navigation/types';
 
 const QUESTION_COMPONENTS = {

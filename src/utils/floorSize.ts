@@ -94,3 +94,9 @@ export function formatMinimumFloorSize(size: Size, unitSystem: UnitSystem): stri
   const roundedSize = { widthCm: roundUp(size.widthCm), lengthCm: roundUp(size.lengthCm) };
   return formatFloorSize(roundedSize, unitSystem);
 }
+
+/** Spells the unit out, because a lone prime is easy to miss in a sentence: "12 inches". */
+export function formatClearance(clearanceCm: number, unitSystem: UnitSystem): string {
+  if (unitSystem === 'metric') return formatLength(clearanceCm, unitSystem);
+  return t('studio.floor.inches', { value: Math.round(clearanceCm / CM_PER_INCH) });
+}

@@ -10,7 +10,7 @@ import { SkeletonGroup } from '@/components/common/SkeletonGroup';
 import { StackHeader } from '@/components/common/StackHeader';
 import { useIsAppActive } from '@/hooks/common/useIsAppActive';
 import { useScreenInsets } from '@/hooks/common/useScreenInsets';
-import { useLibraryPhotos } from '@/hooks/studio/useLibraryPhotos';
+import { useLibraryPhotos } from '@/hooks/snap/useLibraryPhotos';
 import { t } from '@/i18n';
 
 const COLUMN_COUNT = 3;

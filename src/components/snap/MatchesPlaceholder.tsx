@@ -11,7 +11,7 @@ import { t } from '@/i18n';
 import { spacing } from '@/theme';
 import type { MatchableCatalog } from '@/utils/catalogIndex';
 
-/** Takes the rugs' place while they are ranked, or when there are none to rank. */
+/** Rendered instead of the matches during ranking, and when the catalog is missing or empty. */
 export function MatchesPlaceholder({ query }: { query: QueryState<MatchableCatalog> }) {
   const isUnavailable = !query.currentData && query.error !== undefined;
   const isCatalogEmpty = query.currentData?.rugs.length === 0;
@@ -32,14 +32,13 @@ export function MatchesPlaceholder({ query }: { query: QueryState<MatchableCatal
         <Text color="foregroundMuted">
           {t(isUnavailable ? 'snap.matches.unavailableMessage' : 'studio.matches.noRugsMessage')}
         </Text>
-        {isUnavailable && (
-          <Button
-            icon={RotateCw}
-            label={t('common.retry')}
-            loading={query.isFetching}
-            onPress={query.refetch}
-          />
-        )}
+        <Button
+          icon={RotateCw}
+          label={t(isUnavailable ? 'common.retry' : 'studio.matches.checkAgain')}
+          loading={query.isFetching}
+          onPress={query.refetch}
+          style={styles.action}
+        />
       </Card>
     </View>
   );
@@ -47,6 +46,10 @@ export function MatchesPlaceholder({ query }: { query: QueryState<MatchableCatal
 
 const styles = StyleSheet.create({
   // The grid and its skeleton both apply the list's padding.
-  skeleton: { marginHorizontal: -cardLayout.list.paddingHorizontal },
-  card: { gap: spacing.sm },
+  skeleton: {
+    marginHorizontal: -cardLayout.list.paddingHorizontal,
+    marginTop: -cardLayout.grid.paddingTop,
+  },
+  card: { gap: spacing.xs },
+  action: { marginTop: spacing.md },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
-import type { RoomPalette } from '@/hooks/studio/useRoomPalette';
+import type { RoomPalette } from '@/hooks/snap/useRoomPalette';
 import { t } from '@/i18n';
 import type { RoomPhoto } from '@/services/roomPhotos';
 import { radii, sizes, spacing } from '@/theme';
@@ -22,7 +22,7 @@ function getHint(swatchCount: number): string {
   return t(swatchCount === 1 ? 'snap.photo.oneColorHint' : 'snap.photo.hint');
 }
 
-/** The photo above its swatches. `children` lie under the photo. */
+/** The photo above its swatches. `children` render behind the photo. */
 export function PaletteCard({ photo, palette, children }: PaletteCardProps) {
   const swatchCount = palette.swatches.length;
   return (

@@ -21,7 +21,7 @@ interface RoomPhotoViewProps extends PropsWithChildren {
   onTap(xRatio: number, yRatio: number): void;
 }
 
-/** `children` lie under the photo. Both are hidden from the picture that the app switcher saves. */
+/** `children` render behind the photo. Both are hidden from the app switcher's snapshot. */
 export function RoomPhotoView({ photo, onTap, children }: RoomPhotoViewProps) {
   const styles = useStyles();
   const isAppActive = useIsAppActive();

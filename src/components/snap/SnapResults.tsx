@@ -9,11 +9,12 @@ import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { StackHeader } from '@/components/common/StackHeader';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import { useOpenTab } from '@/hooks/common/useOpenTab';
 import { useServices } from '@/hooks/common/useServices';
+import { useRoomPalette } from '@/hooks/snap/useRoomPalette';
 import { useCatalogIndex } from '@/hooks/studio/useCatalogIndex';
 import { useColorMatches } from '@/hooks/studio/useMatches';
-import { useRoomPalette } from '@/hooks/studio/useRoomPalette';
 import { t } from '@/i18n';
 import { isConnectionError } from '@/services/api/errors';
 import type { RoomPhoto } from '@/services/roomPhotos';
@@ -41,6 +42,7 @@ function describeCloseness({ colorDistance }: ColorMatch): string {
 export function SnapResults({ photo, onRetake, onReadError }: SnapResultsProps) {
   const { PixelReader } = useServices().roomPhotos;
   const openTab = useOpenTab();
+  const isNarrow = useIsNarrowWindow();
   const [pixels, setPixels] = useState<Pixels | null>(null);
   const palette = useRoomPalette(pixels);
   const catalogQuery = useCatalogIndex();
@@ -82,7 +84,7 @@ export function SnapResults({ photo, onRetake, onReadError }: SnapResultsProps) 
               {!pixels && <PixelReader photo={photo} onRead={setPixels} onError={onReadError} />}
             </PaletteCard>
             <SectionHeader
-              title={t('snap.matches.title')}
+              title={t(isNarrow ? 'snap.matches.shortTitle' : 'snap.matches.title')}
               actionLabel={pixels ? t('snap.matches.useInStudio') : undefined}
               onActionPress={() => openTab('Studio', { palette: palette.colors })}
               style={styles.sectionHeader}

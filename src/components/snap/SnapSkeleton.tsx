@@ -22,6 +22,6 @@ export function SnapSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.page, paddingHorizontal: spacing.page, paddingBottom: spacing.page },
-  photo: { aspectRatio: 1.25 },
+  header: { gap: spacing.page, paddingHorizontal: spacing.page, paddingVertical: spacing.sm },
+  photo: { aspectRatio: 1.05 },
 });

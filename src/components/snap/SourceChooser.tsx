@@ -7,12 +7,18 @@ import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { Text } from '@/components/common/Text';
+import { RoomIllustration } from '@/components/studio/RoomIllustration';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import { useOpenTab } from '@/hooks/common/useOpenTab';
-import type { SnapFailure } from '@/hooks/studio/useRoomPhoto';
+import type { SnapFailure } from '@/hooks/snap/useRoomPhoto';
 import { t } from '@/i18n';
+import { FAMILY_SHADES } from '@/utils/color/colorFamilies';
 
 import { PrivacyBadge } from './PrivacyBadge';
-import { SnapIllustration } from './SnapIllustration';
+
+const { orange, beige, blue, green, yellow } = FAMILY_SHADES;
+const EXAMPLE_PALETTE = [orange[1], beige[1], blue[2], green[2], yellow[1]];
 
 interface SourceChooserProps {
   failure?: SnapFailure;
@@ -63,7 +69,11 @@ function SourceButtons(props: SourceChooserProps) {
 
 export function SourceChooser(props: SourceChooserProps) {
   const { failure, onOpenSettings } = props;
+  const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
   const denial = getDenial(props);
+  const hasNotice = Boolean(failure ?? denial);
+  const isIllustrated = !hasNotice || !(isNarrow || isLargeText);
 
   return (
     <Screen
@@ -86,8 +96,8 @@ export function SourceChooser(props: SourceChooserProps) {
           onActionPress={onOpenSettings}
         />
       )}
-      <SnapIllustration />
-      <Text variant="display">{t('snap.chooser.title')}</Text>
+      {isIllustrated && <RoomIllustration roomType="living_room" palette={EXAMPLE_PALETTE} />}
+      <Text variant={isNarrow ? 'title' : 'display'}>{t('snap.chooser.title')}</Text>
       <Text color="foregroundMuted">{t('snap.chooser.message')}</Text>
       <PrivacyBadge label={t('snap.chooser.privacy')} style={styles.badge} />
     </Screen>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { PressableScale } from '@/components/common/PressableScale';
-import type { RoomPalette } from '@/hooks/studio/useRoomPalette';
+import type { RoomPalette } from '@/hooks/snap/useRoomPalette';
 import { t } from '@/i18n';
 import { createStyles, radii, sizes, spacing } from '@/theme';
 import { formatColorName } from '@/utils/color/colorNames';
@@ -44,7 +44,7 @@ export function SwatchBar({ palette }: { palette: RoomPalette }) {
           onPress={removeAccent}
           style={[styles.swatch, styles.accent, { backgroundColor: accentColor }]}
         >
-          <View style={styles.mark}>
+          <View style={styles.removeIcon}>
             <Icon icon={X} size={16} />
           </View>
         </PressableScale>
@@ -63,5 +63,5 @@ const useStyles = createStyles(({ colors }) => ({
   swatch: { flexBasis: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   excluded: { borderBottomWidth: 6 },
   accent: { flexBasis: SWATCH_BAR_HEIGHT, marginLeft: spacing.xxs },
-  mark: { padding: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.glass },
+  removeIcon: { padding: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.glass },
 }));

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
 import { useUnitSystem } from '@/hooks/common/useUnitSystem';
-import { useEditAnswer } from '@/hooks/studio/useStudio';
+import { useEditAnswer } from '@/hooks/studio/useStudioStep';
 import { t } from '@/i18n';
 import type { CategoryTile } from '@/services/api/generatedApi';
 import { radii, spacing } from '@/theme';

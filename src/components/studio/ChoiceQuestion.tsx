@@ -1,18 +1,19 @@
 import { useFormik } from 'formik';
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { object, string } from 'yup';
 
 import { useIsLargeText } from '@/hooks/common/useIsLargeText';
-import type { StudioStep } from '@/hooks/studio/useStudio';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
+import type { StudioStep } from '@/hooks/studio/useStudioStep';
 import { t } from '@/i18n';
 
 import { OptionCard, type Option, type OptionLayout } from './OptionCard';
 import { QuestionLayout } from './QuestionLayout';
 
 const COLUMN_COUNTS: Record<OptionLayout, number> = { row: 1, tile: 2, swatch: 3 };
-/** Below this width, three columns would break the longest color name. */
-const MIN_THREE_COLUMN_WIDTH = 360;
+/** A third column would break the longest color name. */
+const MAX_NARROW_COLUMN_COUNT = 2;
 const HALF_GAP = 5;
 
 interface ChoiceQuestionProps<Value> extends PropsWithChildren {
@@ -26,9 +27,11 @@ interface ChoiceQuestionProps<Value> extends PropsWithChildren {
 
 function useColumnCount(layout: OptionLayout): number {
   const isLargeText = useIsLargeText();
-  const isNarrow = useWindowDimensions().width < MIN_THREE_COLUMN_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   if (isLargeText) return 1;
-  return isNarrow ? Math.min(COLUMN_COUNTS[layout], 2) : COLUMN_COUNTS[layout];
+  return isNarrow
+    ? Math.min(COLUMN_COUNTS[layout], MAX_NARROW_COLUMN_COUNT)
+    : COLUMN_COUNTS[layout];
 }
 
 /** A question with one answer among `options`. `children` go above them. */

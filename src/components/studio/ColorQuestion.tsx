@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { COLOR_FAMILIES } from '@/components/catalog/ColorSwatch';
 import { Button } from '@/components/common/Button';
-import { useStudioDraft, type StudioStep } from '@/hooks/studio/useStudio';
+import { useStudioDraft } from '@/hooks/studio/useStudioDraft';
+import type { StudioStep } from '@/hooks/studio/useStudioStep';
 import { t } from '@/i18n';
 import type { ColorChoice } from '@/store/studioSlice';
 import { FAMILY_SHADES } from '@/utils/color/colorFamilies';

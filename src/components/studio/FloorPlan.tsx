@@ -6,6 +6,7 @@ import { Text } from '@/components/common/Text';
 import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
 import { createStyles, spacing } from '@/theme';
+import { subtractClearance } from '@/utils/fitScore/clearance';
 import { formatFloorSize } from '@/utils/floorSize';
 import { formatLength, type Size } from '@/utils/sizes';
 
@@ -29,8 +30,8 @@ export function FloorPlan({ floor, clearanceCm, maxHeight }: FloorPlanProps) {
   const { widthCm, lengthCm } = floor ?? EXAMPLE_FLOOR;
   const maxWidth = Math.max(cardWidth - 2 * SIDE_LABEL_WIDTH, 0);
   const pointsPerCm = Math.min(maxWidth / widthCm, maxHeight / lengthCm);
-  const usable = { widthCm: widthCm - 2 * clearanceCm, lengthCm: lengthCm - 2 * clearanceCm };
-  const hasRoom = Math.min(usable.widthCm, usable.lengthCm) > 0;
+  const usableFloor = subtractClearance({ widthCm, lengthCm }, clearanceCm);
+  const hasUsableArea = Math.min(usableFloor.widthCm, usableFloor.lengthCm) > 0;
 
   const scaleSize = (size: Size) => ({
     width: size.widthCm * pointsPerCm,
@@ -44,8 +45,8 @@ export function FloorPlan({ floor, clearanceCm, maxHeight }: FloorPlanProps) {
 
   function describeFit(): string {
     if (!floor) return t('studio.floor.planEmpty');
-    if (!hasRoom) return t('studio.floor.planTooSmall');
-    return t('studio.floor.planFits', { size: formatFloorSize(usable, unitSystem) });
+    if (!hasUsableArea) return t('studio.floor.planTooSmall');
+    return t('studio.floor.planFits', { size: formatFloorSize(usableFloor, unitSystem) });
   }
 
   return (
@@ -53,24 +54,32 @@ export function FloorPlan({ floor, clearanceCm, maxHeight }: FloorPlanProps) {
       style={styles.card}
       onLayout={({ nativeEvent }) => setCardWidth(nativeEvent.layout.width)}
     >
+      <Text
+        variant="bodyStrong"
+        color={floor ? 'primary' : 'foregroundMuted'}
+        align="center"
+        style={styles.fit}
+      >
+        {describeFit()}
+      </Text>
       <View aria-hidden style={[styles.drawing, { minHeight: maxHeight + spacing.xl }]}>
         {renderSide(widthCm)}
         <View style={styles.floorRow}>
           <View style={[styles.floor, scaleSize({ widthCm, lengthCm })]}>
-            {hasRoom && <View style={[styles.rug, scaleSize(usable), !floor && styles.example]} />}
+            {hasUsableArea && (
+              <View style={[styles.rug, scaleSize(usableFloor), !floor && styles.example]} />
+            )}
           </View>
           <View style={styles.sideLabel}>{renderSide(lengthCm)}</View>
         </View>
       </View>
-      <Text variant="bodyStrong" color={floor ? 'primary' : 'foregroundMuted'} align="center">
-        {describeFit()}
-      </Text>
     </Card>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { gap: spacing.sm, paddingHorizontal: 0, paddingVertical: spacing.md },
+  card: { gap: spacing.sm, paddingHorizontal: 0, paddingTop: spacing.md },
+  fit: { paddingHorizontal: spacing.md },
   drawing: { alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   floorRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: SIDE_LABEL_WIDTH - 1 },
   sideLabel: { width: SIDE_LABEL_WIDTH - 1, paddingLeft: spacing.sm },

@@ -7,18 +7,22 @@ import { FormikTextField } from '@/components/common/FormikTextField';
 import { LinkButton } from '@/components/common/LinkButton';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { useIsLargeText } from '@/hooks/common/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import { useFloorForm } from '@/hooks/studio/useFloorForm';
-import { useStudioDraft, type StudioStep } from '@/hooks/studio/useStudio';
+import { useStudioDraft } from '@/hooks/studio/useStudioDraft';
+import type { StudioStep } from '@/hooks/studio/useStudioStep';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
 import { getClearanceCm } from '@/utils/fitScore/clearance';
-import { formatLength, type UnitSystem } from '@/utils/sizes';
+import { formatClearance } from '@/utils/floorSize';
+import type { UnitSystem } from '@/utils/sizes';
 
 import { FloorPlan } from './FloorPlan';
 import { QuestionLayout } from './QuestionLayout';
 
 const UNIT_SYSTEMS: UnitSystem[] = ['imperial', 'metric'];
 const PLAN_HEIGHT_RATIO = 0.3;
+const NARROW_PLAN_HEIGHT_RATIO = 0.18;
 // A numeric keypad has no quotes or letters. Android ignores this type and shows its full keyboard.
 const FIELD_PROPS = {
   keyboardType: 'numbers-and-punctuation',
@@ -33,10 +37,12 @@ export function FloorQuestion({ step }: { step: StudioStep }) {
   const { form, floor, unitSystem, changeUnitSystem, measureFloor } = useFloorForm(step.advance);
   const lengthInputRef = useRef<TextInput>(null);
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
   const { height } = useWindowDimensions();
+  const planHeight = height * (isNarrow ? NARROW_PLAN_HEIGHT_RATIO : PLAN_HEIGHT_RATIO);
   const clearanceCm = getClearanceCm(roomType, 'runner');
   const hint = t(roomType === 'hallway' ? 'studio.floor.hallwayHint' : 'studio.floor.hint', {
-    clearance: formatLength(clearanceCm, unitSystem),
+    clearance: formatClearance(clearanceCm, unitSystem),
   });
   const fieldStyle = isLargeText ? undefined : styles.field;
 
@@ -54,6 +60,7 @@ export function FloorQuestion({ step }: { step: StudioStep }) {
             submitBehavior="submit"
             onSubmitEditing={() => lengthInputRef.current?.focus()}
             containerStyle={fieldStyle}
+            style={isNarrow && styles.narrowInput}
           />
           <FormikTextField
             {...FIELD_PROPS}
@@ -63,6 +70,7 @@ export function FloorQuestion({ step }: { step: StudioStep }) {
             placeholder={t(`studio.floor.lengthExample.${unitSystem}`)}
             returnKeyType="done"
             containerStyle={fieldStyle}
+            style={isNarrow && styles.narrowInput}
           />
           <SegmentedControl
             label={t('studio.floor.units')}
@@ -76,7 +84,7 @@ export function FloorQuestion({ step }: { step: StudioStep }) {
           />
         </View>
       </FormikProvider>
-      <FloorPlan floor={floor} clearanceCm={clearanceCm} maxHeight={height * PLAN_HEIGHT_RATIO} />
+      <FloorPlan floor={floor} clearanceCm={clearanceCm} maxHeight={planHeight} />
       <LinkButton icon={Ruler} label={t('studio.floor.measure')} onPress={measureFloor} />
     </QuestionLayout>
   );
@@ -86,6 +94,7 @@ const styles = StyleSheet.create({
   fields: { gap: spacing.sm },
   fieldRow: { flexDirection: 'row', alignItems: 'flex-start' },
   field: { flex: 1 },
+  narrowInput: { paddingHorizontal: spacing.sm },
   // Level with the inputs, below their labels.
   units: { marginTop: spacing.xl },
 });

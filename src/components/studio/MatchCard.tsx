@@ -20,6 +20,7 @@ import { formatSize } from '@/utils/sizes';
 import { ScoreBreakdown } from './ScoreBreakdown';
 import { ScoreRing } from './ScoreRing';
 
+export const MATCH_IMAGE_WIDTH = '32%';
 const WIDE_TILE_ASPECT_RATIO = 1.8;
 
 export function MatchCard({ match, context }: { match: Match; context: ReasonContext }) {
@@ -80,9 +81,9 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md },
   body: { gap: spacing.md },
   bodyRow: { flexDirection: 'row' },
-  image: { width: '32%' },
+  image: { width: MATCH_IMAGE_WIDTH },
   flexible: { flex: 1 },
-  summary: { flexGrow: 1, gap: spacing.xxs },
+  summary: { flexGrow: 1, gap: spacing.xs },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,7 +9,7 @@ import { useExclusiveAction } from '@/hooks/common/useExclusiveAction';
 import { useOpenTab } from '@/hooks/common/useOpenTab';
 import { useScreenInsets } from '@/hooks/common/useScreenInsets';
 import { useToast } from '@/hooks/common/useToast';
-import { useClearAnswers } from '@/hooks/studio/useStudio';
+import { useClearAnswers } from '@/hooks/studio/useStudioDraft';
 import { useWishlistActions } from '@/hooks/wishlist/useWishlist';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';

@@ -5,7 +5,10 @@ import { View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { PressableScale } from '@/components/common/PressableScale';
 import { Text } from '@/components/common/Text';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import { createStyles, radii, spacing } from '@/theme';
+
+export const TILE_PICTURE_ASPECT_RATIO = 1.55;
 
 export interface Option<Value> {
   value: Value;
@@ -27,6 +30,7 @@ interface OptionCardProps {
 
 export function OptionCard({ option, layout, isSelected, onPress }: OptionCardProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const { label, description, picture } = option;
 
   return (
@@ -41,7 +45,12 @@ export function OptionCard({ option, layout, isSelected, onPress }: OptionCardPr
         {picture}
       </View>
       <View style={styles.text}>
-        <Text variant={layout === 'swatch' ? 'bodyStrong' : 'heading'}>{label}</Text>
+        <Text
+          variant={layout === 'swatch' ? 'bodyStrong' : 'heading'}
+          style={isNarrow && layout === 'tile' && styles.narrowLabel}
+        >
+          {label}
+        </Text>
         {description && (
           <Text variant="caption" color="foregroundMuted">
             {description}
@@ -70,9 +79,11 @@ const useStyles = createStyles(({ colors }) => ({
   selectedCard: { borderColor: colors.primary },
   picture: { overflow: 'hidden', borderRadius: 11, backgroundColor: colors.imageBackground },
   row: { width: '40%', aspectRatio: 1.4 },
-  tile: { aspectRatio: 1.55 },
+  tile: { aspectRatio: TILE_PICTURE_ASPECT_RATIO },
   swatch: { height: 52 },
   text: { flexShrink: 1, gap: spacing.xxs, paddingHorizontal: spacing.sm, paddingVertical: 6 },
+  // Keeps the longest style name on one line.
+  narrowLabel: { fontSize: 15 },
   checkMark: {
     position: 'absolute',
     top: 10,

@@ -7,7 +7,7 @@ import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { Text } from '@/components/common/Text';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
-import type { StudioStep } from '@/hooks/studio/useStudio';
+import type { StudioStep } from '@/hooks/studio/useStudioStep';
 import { t } from '@/i18n';
 import { createStyles, radii, spacing } from '@/theme';
 import { STUDIO_QUESTIONS } from '@/utils/studioQuestions';
@@ -42,7 +42,10 @@ export function QuestionLayout({ step, hint, error, onSubmit, children }: Questi
         style={styles.progress}
       >
         {STUDIO_QUESTIONS.map((question, index) => (
-          <View key={question} style={[styles.segment, index <= step.index && styles.reached]} />
+          <View
+            key={question}
+            style={[styles.segment, index <= step.index && styles.filledSegment]}
+          />
         ))}
       </View>
     </>
@@ -78,6 +81,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingBottom: spacing.sm,
   },
   segment: { flex: 1, height: 4, borderRadius: radii.pill, backgroundColor: colors.surfaceRaised },
-  reached: { backgroundColor: colors.primary },
+  filledSegment: { backgroundColor: colors.primary },
   heading: { gap: spacing.xs, paddingTop: spacing.xs },
 }));

@@ -7,7 +7,7 @@ import { createStyles, radii, spacing, useTheme } from '@/theme';
 import { MAX_POINTS, SCORE_PARTS } from '@/utils/fitScore/points';
 import type { Match } from '@/utils/fitScore/types';
 
-import { getFitColor } from './ScoreRing';
+import { getFitColor } from './fitColor';
 
 export function ScoreBreakdown({ points }: Pick<Match, 'points'>) {
   const styles = useStyles();
@@ -53,7 +53,7 @@ const useStyles = createStyles(({ colors }) => ({
     height: 4,
     flexDirection: 'row',
     borderRadius: radii.pill,
-    backgroundColor: colors.surfaceRaised,
+    backgroundColor: colors.border,
   },
   fill: { borderRadius: radii.pill },
   label: { fontSize: 12, lineHeight: 16 },

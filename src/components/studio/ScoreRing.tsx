@@ -4,18 +4,14 @@ import Svg, { Circle } from 'react-native-svg';
 import { Text } from '@/components/common/Text';
 import { useTheme } from '@/theme';
 
+import { getFitColor } from './fitColor';
+
 const DIAMETER = 46;
 const STROKE_WIDTH = 3;
 const CENTER = DIAMETER / 2;
 const RADIUS = CENTER - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const MAX_FONT_SCALE = 1.3;
-const GOOD_FIT_RATIO = 0.6;
-
-/** The color token for a fraction of the available points. */
-export function getFitColor(ratio: number) {
-  return ratio >= GOOD_FIT_RATIO ? 'success' : 'warning';
-}
 
 export function ScoreRing({ score }: { score: number }) {
   const { colors } = useTheme();
@@ -25,7 +21,7 @@ export function ScoreRing({ score }: { score: number }) {
   return (
     <View style={styles.ring}>
       <Svg width={DIAMETER} height={DIAMETER} style={StyleSheet.absoluteFill}>
-        <Circle {...circle} stroke={colors.surfaceRaised} />
+        <Circle {...circle} stroke={colors.border} />
         <Circle
           {...circle}
           stroke={colors[getFitColor(ratio)]}

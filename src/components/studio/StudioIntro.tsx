@@ -10,12 +10,11 @@ import { Icon } from '@/components/common/Icon';
 import { Screen } from '@/components/common/Screen';
 import { TabHeader } from '@/components/common/TabHeader';
 import { Text } from '@/components/common/Text';
-import { useStudioDraft } from '@/hooks/studio/useStudio';
+import { useStudioDraft } from '@/hooks/studio/useStudioDraft';
 import { t } from '@/i18n';
 import { createStyles, radii, spacing } from '@/theme';
 
-import { ColorStripes } from './ColorStripes';
-import { RoomDrawing } from './RoomDrawing';
+import { RoomIllustration } from './RoomIllustration';
 
 const TOPICS = [
   { name: 'color', icon: Palette },
@@ -39,12 +38,7 @@ export function StudioIntro() {
         />
       }
     >
-      <View aria-hidden style={styles.picture}>
-        <View style={styles.drawing}>
-          <RoomDrawing roomType={roomType ?? 'bedroom'} />
-        </View>
-        {roomColors && <ColorStripes colors={roomColors} style={styles.stripes} />}
-      </View>
+      <RoomIllustration roomType={roomType ?? 'bedroom'} palette={roomColors} />
       <View style={styles.heading}>
         <Text variant="title">
           {t(roomColors ? 'studio.intro.paletteReady' : 'studio.intro.title')}
@@ -69,9 +63,6 @@ export function StudioIntro() {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  picture: { overflow: 'hidden', borderRadius: radii.lg, backgroundColor: colors.imageBackground },
-  drawing: { aspectRatio: 1.75, padding: spacing.sm },
-  stripes: { height: spacing.xxl },
   heading: { gap: spacing.xs },
   topic: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   topicIcon: { padding: 10, borderRadius: radii.pill, backgroundColor: colors.primarySoft },

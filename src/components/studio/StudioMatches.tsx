@@ -8,11 +8,12 @@ import { TabHeader } from '@/components/common/TabHeader';
 import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { useCatalogIndex } from '@/hooks/studio/useCatalogIndex';
 import { useStudioMatches } from '@/hooks/studio/useMatches';
-import { useEditAnswer } from '@/hooks/studio/useStudio';
+import { useEditAnswer } from '@/hooks/studio/useStudioStep';
 import { t } from '@/i18n';
 import type { MatchableCatalog } from '@/utils/catalogIndex';
 import type { StudioAnswers } from '@/utils/fitScore/types';
 import { formatMinimumFloorSize } from '@/utils/floorSize';
+import { preventLineBreaks } from '@/utils/sizes';
 
 import { AnswerChips } from './AnswerChips';
 import { MatchList } from './MatchList';
@@ -53,7 +54,7 @@ function RankedMatches(props: { answers: StudioAnswers; catalog: MatchableCatalo
       </MatchesLayout>
     );
   }
-  if (result.matches.length > 0) {
+  if (!result.smallestFloor) {
     const context = { answers, categories: catalog.categories, unitSystem };
     return (
       <MatchesLayout {...props}>
@@ -63,32 +64,37 @@ function RankedMatches(props: { answers: StudioAnswers; catalog: MatchableCatalo
   }
   return (
     <MatchesLayout {...props} scrollable>
-      {result.smallestFloor ? (
-        <EmptyState
-          illustration="rolledRug"
-          title={t('studio.matches.nothingFitsTitle')}
-          message={t('studio.matches.nothingFitsMessage', {
-            size: formatMinimumFloorSize(result.smallestFloor, unitSystem),
-          })}
-          actionLabel={t('studio.matches.changeFloor')}
-          onActionPress={() => editAnswer('floor')}
-        />
-      ) : (
-        <NoRugs />
-      )}
+      <EmptyState
+        illustration="rolledRug"
+        title={t('studio.matches.nothingFitsTitle')}
+        message={t('studio.matches.nothingFitsMessage', {
+          size: preventLineBreaks(formatMinimumFloorSize(result.smallestFloor, unitSystem)),
+        })}
+        actionLabel={t('studio.matches.changeFloor')}
+        onActionPress={() => editAnswer('floor')}
+      />
     </MatchesLayout>
   );
 }
 
 export function StudioMatches({ answers }: { answers: StudioAnswers }) {
+  const catalogQuery = useCatalogIndex();
   const skeleton = (
     <MatchesLayout answers={answers}>
       <MatchListSkeleton />
     </MatchesLayout>
   );
   return (
-    <QueryBoundary query={useCatalogIndex()} skeleton={skeleton}>
-      {(catalog) => <RankedMatches answers={answers} catalog={catalog} />}
+    <QueryBoundary query={catalogQuery} skeleton={skeleton}>
+      {(catalog) =>
+        catalog.rugs.length > 0 ? (
+          <RankedMatches answers={answers} catalog={catalog} />
+        ) : (
+          <MatchesLayout answers={answers} catalog={catalog} scrollable>
+            <NoRugs query={catalogQuery} />
+          </MatchesLayout>
+        )
+      }
     </QueryBoundary>
   );
 }

@@ -2,18 +2,16 @@ import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
 import { QueryBoundary } from '@/components/common/QueryBoundary';
-import { Skeleton } from '@/components/common/Skeleton';
-import { SkeletonGroup } from '@/components/common/SkeletonGroup';
 import { useCatalogIndex } from '@/hooks/studio/useCatalogIndex';
-import { useStudioDraft, type StudioStep } from '@/hooks/studio/useStudio';
+import { useStudioDraft } from '@/hooks/studio/useStudioDraft';
+import type { StudioStep } from '@/hooks/studio/useStudioStep';
 import type { CategoryTile } from '@/services/api/generatedApi';
-import { durationsMs, radii, spacing } from '@/theme';
+import { durationsMs } from '@/theme';
 
 import { ChoiceQuestion } from './ChoiceQuestion';
 import { NoRugs } from './NoRugs';
+import { OptionGridSkeleton } from './OptionGridSkeleton';
 import { QuestionLayout } from './QuestionLayout';
-
-const SKELETON_TILE_COUNT = 6;
 
 function buildStyleOption({ id, name, heroImageUrl }: CategoryTile) {
   const picture = (
@@ -29,22 +27,19 @@ function buildStyleOption({ id, name, heroImageUrl }: CategoryTile) {
 
 export function StyleQuestion({ step }: { step: StudioStep }) {
   const { draft, saveAnswer } = useStudioDraft();
+  const catalogQuery = useCatalogIndex();
   const skeleton = (
     <QuestionLayout step={step}>
-      <SkeletonGroup style={styles.skeleton}>
-        {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
-          <Skeleton key={index} height={148} radius={radii.lg} style={styles.skeletonTile} />
-        ))}
-      </SkeletonGroup>
+      <OptionGridSkeleton />
     </QuestionLayout>
   );
 
   return (
-    <QueryBoundary query={useCatalogIndex()} skeleton={skeleton}>
+    <QueryBoundary query={catalogQuery} skeleton={skeleton}>
       {({ categories }) =>
         categories.length === 0 ? (
           <QuestionLayout step={step}>
-            <NoRugs />
+            <NoRugs query={catalogQuery} />
           </QuestionLayout>
         ) : (
           <ChoiceQuestion
@@ -59,8 +54,3 @@ export function StyleQuestion({ step }: { step: StudioStep }) {
     </QueryBoundary>
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  skeletonTile: { flexGrow: 1, flexBasis: '40%' },
-});

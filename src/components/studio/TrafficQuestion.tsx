@@ -1,4 +1,5 @@
-import { useStudioDraft, type StudioStep } from '@/hooks/studio/useStudio';
+import { useStudioDraft } from '@/hooks/studio/useStudioDraft';
+import type { StudioStep } from '@/hooks/studio/useStudioStep';
 import { t } from '@/i18n';
 import { TRAFFIC_LEVELS } from '@/utils/studioQuestions';
 

@@ -7,7 +7,7 @@ import { useFloorMeasurement } from '@/hooks/preview/useFloorMeasurement';
 import { createFloorSchema, parseFloorSide } from '@/utils/floorSize';
 import { formatLength, type Size, type UnitSystem } from '@/utils/sizes';
 
-import { useStudioDraft } from './useStudio';
+import { useStudioDraft } from './useStudioDraft';
 
 function formatSide(sideCm: number | undefined, unitSystem: UnitSystem): string {
   return sideCm ? formatLength(sideCm, unitSystem) : '';

@@ -46,6 +46,7 @@ export const snap = {
   },
   matches: {
     title: 'Rugs for this room',
+    shortTitle: 'Rugs to match',
     useInStudio: 'Use in Studio',
     closest: 'Closest colour match',
     veryClose: 'Very close match',

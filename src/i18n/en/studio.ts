@@ -24,8 +24,9 @@ export const studio = {
   },
   floor: {
     title: 'How big is the floor?',
-    hint: 'We leave %{clearance} of floor showing on every side.',
-    hallwayHint: 'We leave %{clearance} showing around a runner, and more around other rugs.',
+    hint: 'We leave %{clearance} clear on every side.',
+    hallwayHint: 'We leave %{clearance} clear around a runner, and more around other rugs.',
+    inches: '%{value} inches',
     width: 'Width',
     length: 'Length',
     units: 'Units',
@@ -83,6 +84,7 @@ export const studio = {
     changeFloor: 'Change the floor size',
     noRugsTitle: 'No rugs to match yet',
     noRugsMessage: 'The looms are busy. Look again soon.',
+    checkAgain: 'Check again',
   },
   reason: {
     sentence: '%{first} and %{second}.',

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { writeCatalogIndex } from '@/services/catalogIndexStorage';
 import type { Services } from '@/services/types';
@@ -51,6 +51,17 @@ function createDeniedLibrary() {
 
 const queryButton = (name: string) => screen.queryByRole('button', { name });
 
+function changeAppState(status: AppStateStatus) {
+  const listeners = jest
+    .mocked(AppState.addEventListener)
+    .mock.calls.map(([, listener]) => listener);
+  return act(async () => listeners.forEach((listener) => listener(status)));
+}
+
+beforeEach(() => {
+  jest.mocked(AppState.addEventListener).mockClear();
+});
+
 describe('privacy', () => {
   it('acceptance 6: offline, a snap shows swatches and matches and sends nothing', async () => {
     await writeCatalogIndex({ index: INDEX, etag: 'W/"1"' });
@@ -83,13 +94,9 @@ describe('privacy', () => {
   });
 
   it('hides the photo while the app is not active', async () => {
-    jest.mocked(AppState.addEventListener).mockClear();
     await showMatches();
 
-    await act(async () => {
-      const { calls } = jest.mocked(AppState.addEventListener).mock;
-      calls.forEach(([, handleChange]) => handleChange('inactive'));
-    });
+    await changeAppState('inactive');
 
     expect(screen.queryByLabelText('Your room')).toBeNull();
   });
@@ -156,7 +163,7 @@ describe('palette', () => {
     expect(queryButton('Red accent, remove')).toBeOnTheScreen();
   });
 
-  it('explains a photo of one color and still ranks rugs', async () => {
+  it('explains a photo of one color', async () => {
     await showMatches(createFakeRoomPhotos(buildStripedPixels([BLUE])));
 
     expect(screen.getByText(/all one colour/)).toBeOnTheScreen();
@@ -175,15 +182,37 @@ describe('palette', () => {
   });
 });
 
-it('shows the swatches without an index, and the matches after Retry', async () => {
-  mockApi.onGet('/catalog/index').networkErrorOnce().onGet('/catalog/index').reply(200, INDEX);
-  await renderSnap();
-  await takeSnap();
-  expect(screen.getAllByRole('checkbox')).toHaveLength(5);
+describe('catalog index', () => {
+  it('shows the swatches when the index cannot be downloaded', async () => {
+    mockApi.onGet('/catalog/index').networkError();
+    await renderSnap();
 
-  await pressButton('Retry');
+    await takeSnap();
 
-  expect(await screen.findByText('Closest colour match')).toBeOnTheScreen();
+    expect(screen.getAllByRole('checkbox')).toHaveLength(5);
+  });
+
+  it('shows the matches after Retry', async () => {
+    mockApi.onGet('/catalog/index').networkErrorOnce().onGet('/catalog/index').reply(200, INDEX);
+    await renderSnap();
+    await takeSnap();
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Closest colour match')).toBeOnTheScreen();
+  });
+
+  it('downloads an empty index again on request', async () => {
+    mockApi.onGet('/catalog/index').reply(200, buildCatalogIndex([]));
+    await renderSnap();
+    await takeSnap();
+    await screen.findByText('No rugs to match yet');
+    mockApi.onGet('/catalog/index').reply(200, INDEX);
+
+    await pressButton('Check again');
+
+    expect(await screen.findByText('Closest colour match')).toBeOnTheScreen();
+  });
 });
 
 describe('sources', () => {
@@ -224,6 +253,20 @@ describe('sources', () => {
     await pressButton('Photo 2');
 
     await waitFor(() => expect(roomPhotos.loadPhoto).toHaveBeenCalledWith('ph://2'));
+  });
+
+  it('lists photos that were shared in Settings on returning to the app', async () => {
+    const roomPhotos = createFakeRoomPhotos();
+    roomPhotos.openLibrary.mockResolvedValue({ type: 'browsable' });
+    await renderSnap({ roomPhotos });
+    await pressButton('Choose from your photos');
+    await screen.findByText('No photos to show');
+    await changeAppState('background');
+    roomPhotos.listLibraryPhotos.mockResolvedValue(['ph://1']);
+
+    await changeAppState('active');
+
+    expect(await screen.findByRole('button', { name: 'Photo 1' })).toBeOnTheScreen();
   });
 
   it('explains an undecodable image', async () => {

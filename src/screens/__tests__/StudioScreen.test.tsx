@@ -85,6 +85,17 @@ it('names the smallest floor when nothing fits', async () => {
   expect(await screen.findByText(/needs a floor of 120 × 150 cm/)).toBeOnTheScreen();
 });
 
+it('downloads an empty index again on request', async () => {
+  mockApi.onGet('/catalog/index').reply(200, buildCatalogIndex([]));
+  await renderStudio();
+  await screen.findByText('No rugs to match yet');
+  mockApi.onGet('/catalog/index').reply(200, INDEX);
+
+  await pressButton('Check again');
+
+  expect(await screen.findByText('Rug 1')).toBeOnTheScreen();
+});
+
 it('matches offline against the stored index', async () => {
   await writeCatalogIndex({ index: INDEX, etag: null });
   mockApi.onGet('/catalog/index').networkError();
@@ -115,10 +126,17 @@ it.each([
   expect(screen.getByRole('button', { name: chipName })).toBeOnTheScreen();
 });
 
+it('clears the answers on Start over', async () => {
+  const { store } = await renderStudio();
+
+  await pressButton('Start over');
+
+  expect(selectStudioDraft(store.getState())).toEqual({});
+});
+
 it('restores cleared answers on Undo', async () => {
   const { store } = await renderStudio();
   await pressButton('Start over');
-  expect(selectStudioDraft(store.getState())).toEqual({});
 
   await pressButton('Undo');
 

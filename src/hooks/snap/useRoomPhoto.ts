@@ -27,13 +27,13 @@ function useIsLibraryDenied() {
   return [isDenied, setIsDenied] as const;
 }
 
-/** Leads from choosing a source to one photo in memory, which it releases when it is replaced. */
+/** The steps from choosing a source to one photo in memory, released on replacement or unmount. */
 export function useRoomPhoto() {
   const { roomPhotos } = useServices();
   const cameraPermission = useCameraPermission();
   const [isLibraryDenied, setIsLibraryDenied] = useIsLibraryDenied();
   const [step, setStep] = useState<SnapStep>({ name: 'chooser' });
-  // Identifies the photo being awaited; null once the shopper has moved on.
+  // Identifies the photo being awaited; null after a step change or unmount.
   const pendingPhotoRef = useRef<Promise<RoomPhoto> | null>(null);
   const photo = step.name === 'photo' ? step.photo : null;
 
