@@ -90,6 +90,7 @@ TASK_MODULES: list[str] = [
     "kargha.reviews.tasks",
     "kargha.checkout.tasks",
     "kargha.catalog_csv.tasks",
+    "kargha.media_cleanup.tasks",
 ]
 
 TASK_SCHEDULE: dict[str, timedelta] = {
@@ -98,6 +99,7 @@ TASK_SCHEDULE: dict[str, timedelta] = {
     "checkout.sweep_webhooks": timedelta(seconds=30),
     "checkout.synchronize_payments": timedelta(minutes=1),
     "checkout.expire_pending_orders": timedelta(minutes=5),
+    "media_cleanup.delete_unreferenced_files": timedelta(hours=6),
     "orders.erase_payment_customers": timedelta(hours=1),
     "reviews.delete_abandoned_uploads": timedelta(hours=1),
     "scenes.delete_stale_files": timedelta(hours=6),

@@ -82,7 +82,7 @@ def publish_rug(rug: Rug) -> None:
 
 
 def set_rug_image(rug: Rug, image: Image.Image) -> None:
-    """Store a new top-down image. Earlier files stay: orders and cached pages link to them."""
+    """Store a new top-down image. media_cleanup deletes the earlier files after a grace period."""
     _apply_body_box(rug, image, _find_opaque_box(image))
     rug.image_key = save_image(image)
 

@@ -11,14 +11,18 @@ from imageio_ffmpeg import get_ffmpeg_exe
 
 from kargha.core.errors import InvalidInputError
 from kargha.core.settings import get_settings
-from kargha.media.store import create_file, generate_key, get_media_store
+from kargha.media.store import create_file, generate_key, get_media_store, list_complete_files
 
 MAX_CLIP_BYTES = 200 * 1024 * 1024
 REMUX_TIMEOUT_SECONDS = 60
 
 
 def get_clip_path(key: str) -> Path:
-    return get_media_store().root_directory / "clips" / f"{key}.mp4"
+    return _get_clips_directory() / f"{key}.mp4"
+
+
+def list_clip_keys() -> list[str]:
+    return [path.stem for path in list_complete_files(_get_clips_directory())]
 
 
 def build_clip_url(key: str) -> str:
@@ -44,6 +48,10 @@ def save_uploaded_clip(stream: IO[bytes], field_name: str) -> str:
 
 def delete_clip(key: str) -> None:
     get_clip_path(key).unlink(missing_ok=True)
+
+
+def _get_clips_directory() -> Path:
+    return get_media_store().root_directory / "clips"
 
 
 def _remux_clip(input_path: Path, output_path: Path) -> None:

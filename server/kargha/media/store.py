@@ -23,17 +23,21 @@ class MediaStore:
 
     def __init__(self, root_directory: Path, executor: Executor) -> None:
         self.root_directory = root_directory.resolve()
+        self._originals_directory = self.root_directory / "originals"
         self._executor = executor
 
     def get_original_path(self, key: str) -> Path:
-        return self.root_directory / "originals" / key
+        return self._originals_directory / key
+
+    def list_keys(self) -> list[str]:
+        return [path.name for path in list_complete_files(self._originals_directory)]
 
     def get_renditions_directory(self, key: str) -> Path:
         return self.root_directory / "renditions" / key
 
     def save_original(self, write_file: WriteFile, *, is_private: bool = False) -> str:
         key = generate_key(is_private=is_private)
-        self.get_or_create(self.root_directory / "originals" / key, write_file)
+        self.get_or_create(self._originals_directory / key, write_file)
         return key
 
     def get_or_create(self, path: Path, write_file: WriteFile) -> Path:
@@ -56,7 +60,7 @@ class MediaStore:
 
     def delete(self, key: str) -> None:
         """Remove an original and its renditions. Deleting a missing key does nothing."""
-        (self.root_directory / "originals" / key).unlink(missing_ok=True)
+        (self._originals_directory / key).unlink(missing_ok=True)
         shutil.rmtree(self.get_renditions_directory(key), ignore_errors=True)
 
 
@@ -75,6 +79,11 @@ def create_file(path: Path, write_file: WriteFile) -> None:
         temporary_path.replace(path)
     finally:
         temporary_path.unlink(missing_ok=True)
+
+
+def list_complete_files(directory: Path) -> list[Path]:
+    """Leave out the temporary files of `create_file`, whose names start with a dot."""
+    return list(directory.glob("[!.]*"))
 
 
 def get_media_store() -> MediaStore:
