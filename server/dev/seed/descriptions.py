@@ -10,7 +10,7 @@ from kargha.catalog.enums import Material, Shape
 WOOL, SILK, JUTE = Material.WOOL, Material.SILK, Material.JUTE
 
 # `{town}` is the first part of the rug's origin.
-MAKING_SENTENCES: dict[tuple[Material, ...], list[str]] = {
+CONSTRUCTION_SENTENCES: dict[tuple[Material, ...], list[str]] = {
     (WOOL,): [
         "A weaving family in {town} knots it from hand-spun wool, then dries it in the sun.",
         (
@@ -85,10 +85,17 @@ def build_description(
 ) -> str:
     summary = DESIGN_PROFILES[spec.design_name].summary.format(color=spec.palette_name)
     town = construction.origin.partition(",")[0]
-    making = generator.choice(MAKING_SENTENCES[construction.materials]).format(town=town)
-    is_silk = construction.materials == (SILK,)
-    room = SILK_ROOM_SENTENCE if is_silk else generator.choice(ROOM_SENTENCES_BY_SHAPE[spec.shape])
-    return f"{summary} {making} {room}"
+    construction_sentence = generator.choice(CONSTRUCTION_SENTENCES[construction.materials])
+    room_sentence = choose_room_sentence(spec.shape, construction.materials, generator)
+    return f"{summary} {construction_sentence.format(town=town)} {room_sentence}"
+
+
+def choose_room_sentence(
+    shape: Shape, materials: tuple[Material, ...], generator: random.Random
+) -> str:
+    if materials == (SILK,):
+        return SILK_ROOM_SENTENCE
+    return generator.choice(ROOM_SENTENCES_BY_SHAPE[shape])
 
 
 def build_care_notes(materials: tuple[Material, ...]) -> str:

@@ -5,10 +5,11 @@ from dataclasses import dataclass
 from dev.rug_images.model import Surface
 from dev.rug_images.palettes import JUTE_PALETTES, RICH_PALETTES, SOFT_PALETTES, UNDYED_PALETTES
 
-RICH = tuple(RICH_PALETTES)
-SOFT = tuple(SOFT_PALETTES)
-JUTE = tuple(JUTE_PALETTES)
-BOLD = (
+# Palette names.
+RICH_COLORS = tuple(RICH_PALETTES)
+SOFT_COLORS = tuple(SOFT_PALETTES)
+JUTE_COLORS = tuple(JUTE_PALETTES)
+BOLD_COLORS = (
     "crimson",
     "navy",
     "cobalt",
@@ -20,9 +21,9 @@ BOLD = (
     "walnut",
     "onyx",
 )
-CLASSICAL = RICH + SOFT
-MODERN = SOFT + BOLD
-SHAG = (
+CLASSICAL_COLORS = RICH_COLORS + SOFT_COLORS
+MODERN_COLORS = SOFT_COLORS + BOLD_COLORS
+SHAG_COLORS = (
     *UNDYED_PALETTES,
     "pearl",
     "sand",
@@ -38,8 +39,9 @@ SHAG = (
     "silver",
 )
 
-WOOL = (Surface.WOOL_PILE,)
-WOOL_OR_SILK = (Surface.WOOL_PILE, Surface.WOOL_PILE, Surface.SILK_PILE)
+# A repeated entry is chosen more often, here and among the knot densities.
+WOOL_PILES = (Surface.WOOL_PILE,)
+MIXED_PILES = (Surface.WOOL_PILE, Surface.WOOL_PILE, Surface.SILK_PILE)
 
 
 @dataclass(frozen=True)
@@ -50,18 +52,18 @@ class DesignGroup:
     wool_knot_densities: tuple[int, ...]
 
 
-ORIENTAL = DesignGroup(("oriental",), CLASSICAL, WOOL_OR_SILK, (81, 100, 100, 121))
-FLORAL = DesignGroup(("floral",), CLASSICAL, WOOL_OR_SILK, (81, 100, 100, 121))
-ORIENTAL_FLORAL = DesignGroup(("floral", "oriental"), RICH, WOOL_OR_SILK, (81, 100))
-TRANSITIONAL = DesignGroup(("transitional",), MODERN, WOOL_OR_SILK, (64, 81, 100))
-VINTAGE = DesignGroup(("vintage", "transitional"), CLASSICAL, WOOL, (64, 81))
-OVERDYED = DesignGroup(("vintage",), MODERN, WOOL, (64, 81))
-TRIBAL = DesignGroup(("tribal",), RICH, WOOL, (64, 81))
-GABBEH = DesignGroup(("tribal", "contemporary"), MODERN, WOOL, (36, 64))
-MOROCCAN = DesignGroup(("moroccan",), SHAG, WOOL, (36,))
-ABSTRACT = DesignGroup(("contemporary", "abstract"), MODERN, WOOL_OR_SILK, (81, 100))
-GEOMETRIC = DesignGroup(("geometric", "contemporary"), MODERN, WOOL, (64, 81))
-KILIM = DesignGroup(("geometric", "tribal"), MODERN, WOOL, (36, 64))
-SOLID = DesignGroup(("solid",), MODERN, WOOL, (36, 64))
-BRAIDED = DesignGroup(("natural",), JUTE, (Surface.BRAIDED_JUTE,), ())
-WOVEN = DesignGroup(("natural",), JUTE, (Surface.WOVEN_JUTE,), ())
+ORIENTAL = DesignGroup(("oriental",), CLASSICAL_COLORS, MIXED_PILES, (81, 100, 100, 121))
+FLORAL = DesignGroup(("floral",), CLASSICAL_COLORS, MIXED_PILES, (81, 100, 100, 121))
+ORIENTAL_FLORAL = DesignGroup(("floral", "oriental"), RICH_COLORS, MIXED_PILES, (81, 100))
+TRANSITIONAL = DesignGroup(("transitional",), MODERN_COLORS, MIXED_PILES, (64, 81, 100))
+VINTAGE = DesignGroup(("vintage", "transitional"), CLASSICAL_COLORS, WOOL_PILES, (64, 81))
+OVERDYED = DesignGroup(("vintage",), MODERN_COLORS, WOOL_PILES, (64, 81))
+TRIBAL = DesignGroup(("tribal",), RICH_COLORS, WOOL_PILES, (64, 81))
+GABBEH = DesignGroup(("tribal", "contemporary"), MODERN_COLORS, WOOL_PILES, (36, 64))
+MOROCCAN = DesignGroup(("moroccan",), SHAG_COLORS, WOOL_PILES, (36,))
+ABSTRACT = DesignGroup(("contemporary", "abstract"), MODERN_COLORS, MIXED_PILES, (81, 100))
+GEOMETRIC = DesignGroup(("geometric", "contemporary"), MODERN_COLORS, WOOL_PILES, (64, 81))
+KILIM = DesignGroup(("geometric", "tribal"), MODERN_COLORS, WOOL_PILES, (36, 64))
+SOLID = DesignGroup(("solid",), MODERN_COLORS, WOOL_PILES, (36, 64))
+BRAIDED = DesignGroup(("natural",), JUTE_COLORS, (Surface.BRAIDED_JUTE,), ())
+WOVEN = DesignGroup(("natural",), JUTE_COLORS, (Surface.WOVEN_JUTE,), ())

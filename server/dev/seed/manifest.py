@@ -7,6 +7,7 @@ from pathlib import Path
 from pydantic import BaseModel
 
 from dev.rug_images.render import RugImageSpec
+from kargha.catalog.colors import RugColor
 from kargha.catalog.enums import ColorFamily
 
 MANIFEST_PATH = Path(__file__).with_name("manifest.jsonl")
@@ -20,6 +21,10 @@ class ManifestEntry(BaseModel):
     color_family: ColorFamily
     # Each hex color with its share, largest first.
     color_shares: dict[str, float]
+
+    @property
+    def colors(self) -> list[RugColor]:
+        return [RugColor(hex=color, share=share) for color, share in self.color_shares.items()]
 
     @property
     def image_key(self) -> str:

@@ -1,7 +1,7 @@
 """Rug names: an Indian place, river, raga or word, followed by the design's own suffix."""
 
 from collections.abc import Iterable, Iterator
-from itertools import count
+from itertools import cycle, islice
 
 from dev.seed.design_profiles import DESIGN_PROFILES
 
@@ -27,7 +27,7 @@ def generate_names(design_names: Iterable[str]) -> Iterator[str]:
     used_names: set[str] = set()
     for index, design_name in enumerate(design_names):
         suffix = DESIGN_PROFILES[design_name].name_suffix
-        candidates = (f"{PREFIXES[position % len(PREFIXES)]} {suffix}" for position in count(index))
+        candidates = (f"{prefix} {suffix}" for prefix in islice(cycle(PREFIXES), index, None))
         name = next(candidate for candidate in candidates if candidate not in used_names)
         used_names.add(name)
         yield name

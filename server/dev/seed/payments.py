@@ -1,4 +1,4 @@
-"""Makes the mock Shopify store know the seeded orders, so that they can be paid and refunded."""
+"""Register the seeded orders with the mock Shopify, so that they can be paid and refunded."""
 
 from sqlalchemy import select
 

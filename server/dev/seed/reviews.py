@@ -59,7 +59,7 @@ def choose_review_count(rug: Rug, generator: random.Random) -> int:
 
 
 def generate_reviews(rug: Rug, users: Sequence[User], generator: random.Random) -> Iterator[Review]:
-    """Yield reviews of `rug` without end, each with a text that the rug does not have yet."""
+    """Yield reviews of `rug` indefinitely, each with a text that the rug does not have yet."""
     used_bodies: set[str] = set()
     photo_indexes = count()
     while True:
@@ -70,7 +70,7 @@ def generate_reviews(rug: Rug, users: Sequence[User], generator: random.Random) 
         used_bodies.add(body)
 
         has_photos = generator.random() < PHOTO_PROBABILITY
-        # The smallest sizes look lost in the sample rooms.
+        # The smallest sizes are hard to see in the sample rooms.
         variant = generator.choice(rug.variants[2:-1] if has_photos else rug.variants)
         photo_count = generator.randint(1, 2) if has_photos else 0
         age = MAX_REVIEW_AGE * generator.random()

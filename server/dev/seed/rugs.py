@@ -14,7 +14,7 @@ from dev.seed.design_profiles import DESIGN_PROFILES
 from dev.seed.manifest import ManifestEntry, load_manifest
 from dev.seed.names import generate_names
 from dev.seed.variants import DemoVariant, plan_variants
-from kargha.catalog.colors import RugColor, classify_color
+from kargha.catalog.colors import classify_color
 from kargha.catalog.enums import ColorFamily
 from kargha.catalog.models import Rug, RugVariant
 from kargha.catalog.sizes import compute_size_band_mask
@@ -37,7 +37,7 @@ def seed_rugs(rug_count: int) -> None:
     for index in range(rug_count):
         edition_index, entry_index = divmod(index, len(manifest))
         name = names[entry_index] + (f" No. {edition_index + 1}" if edition_index else "")
-        row, variants = build_rug(manifest[entry_index], name, random.Random(index))
+        row, variants = build_rug_row(manifest[entry_index], name, random.Random(index))
         age = PUBLICATION_PERIOD * ((index - NEWEST_RUG_INDEX) % rug_count / rug_count)
         rug_rows.append(row | {"featured_rank": index, "published_at": current_time - age})
         variant_lists.append(variants)
@@ -54,7 +54,7 @@ def seed_rugs(rug_count: int) -> None:
     db.session.execute(insert(RugVariant), variant_rows)
 
 
-def build_rug(
+def build_rug_row(
     entry: ManifestEntry, name: str, generator: random.Random
 ) -> tuple[Row, list[DemoVariant]]:
     spec = entry.spec
@@ -77,7 +77,7 @@ def build_rug(
         "image_aspect_ratio": entry.aspect_ratio,
         "body_box": entry.body_box,
         "texture_key": entry.texture_key,
-        "colors": [RugColor(hex=color, share=share) for color, share in entry.color_shares.items()],
+        "colors": entry.colors,
         "color_family": color_family,
         "is_color_family_overridden": color_family is not entry.color_family,
         "from_price_cents": variants[0].price_cents,

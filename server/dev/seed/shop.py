@@ -1,12 +1,16 @@
+"""The order in which the demo shop is seeded."""
+
 from sqlalchemy import select, text
 from sqlalchemy.orm import selectinload
 
 from dev.rooms.seed import seed_scenes
-from dev.seed.categories import seed_categories, seed_shop_settings
+from dev.seed.categories import seed_categories
+from dev.seed.customer_history import seed_customer_history
 from dev.seed.image_plan import DEMO_RUG_COUNT
 from dev.seed.logins import seed_customer_login, seed_staff_login
 from dev.seed.reviews import seed_sample_reviews
 from dev.seed.rugs import seed_rugs
+from dev.seed.shop_settings import seed_shop_settings
 from kargha.catalog.models import Rug
 from kargha.core.database import db
 
@@ -34,4 +38,4 @@ def seed_demo_catalog(rug_count: int) -> None:
         .limit(DEMO_RUG_COUNT)
     ).all()
     seed_sample_reviews(rugs)
-    seed_customer_login(rugs)
+    seed_customer_history(seed_customer_login(), rugs)

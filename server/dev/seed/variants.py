@@ -2,7 +2,7 @@
 
 import random
 from dataclasses import dataclass
-from math import ceil, pi
+from math import ceil, pi, prod
 
 from dev.seed.construction import Construction
 from kargha.catalog.enums import Shape
@@ -42,6 +42,9 @@ FINISHING_WEEKS = 6
 KNOTS_PER_WEAVER_WEEK = 60_000
 LOOM_WIDTH_PER_WEAVER_CM = 80
 MAX_WEAVER_COUNT = 4
+# A size that takes this long to knot is never in stock.
+NEVER_STOCKED_WEAVING_WEEKS = 22
+STOCK_RANGE = (1, 14)
 
 
 @dataclass(frozen=True)
@@ -57,28 +60,32 @@ def plan_variants(
     shape: Shape, construction: Construction, generator: random.Random
 ) -> list[DemoVariant]:
     """Return four to seven variants, smallest first."""
-    standard_sizes, optional_sizes = STANDARD_SIZES[shape], OPTIONAL_SIZES[shape]
-    max_optional_count = min(len(optional_sizes), MAX_VARIANT_COUNT - len(standard_sizes))
-    optional_count = round(generator.triangular(0, max_optional_count, max_optional_count))
-    sizes = standard_sizes + generator.sample(optional_sizes, optional_count)
-
     variants = []
-    for width_cm, length_cm in sorted(sizes, key=lambda size: size[0] * size[1]):
+    for width_cm, length_cm in choose_sizes(shape, generator):
         area_sq_cm = width_cm * length_cm * (pi / 4 if shape is Shape.ROUND else 1)
         knot_count = area_sq_cm / SQ_CM_PER_SQ_IN * construction.knots_per_sq_in
         lead_time_weeks = compute_lead_time_weeks(knot_count, width_cm)
         # The longer a rug takes to knot, the less likely the shop is to keep one ready.
-        is_made_to_order = generator.random() < (lead_time_weeks - FINISHING_WEEKS) / 22
+        weaving_weeks = lead_time_weeks - FINISHING_WEEKS
+        is_made_to_order = generator.random() < weaving_weeks / NEVER_STOCKED_WEAVING_WEEKS
         variants.append(
             DemoVariant(
                 width_cm=width_cm,
                 length_cm=length_cm,
                 price_cents=compute_price_cents(area_sq_cm, construction.dollars_per_sq_ft),
-                stock=0 if is_made_to_order else generator.randint(1, 14),
+                stock=0 if is_made_to_order else generator.randint(*STOCK_RANGE),
                 lead_time_weeks=lead_time_weeks,
             )
         )
     return variants
+
+
+def choose_sizes(shape: Shape, generator: random.Random) -> list[SizeCm]:
+    standard_sizes, optional_sizes = STANDARD_SIZES[shape], OPTIONAL_SIZES[shape]
+    max_optional_count = min(len(optional_sizes), MAX_VARIANT_COUNT - len(standard_sizes))
+    optional_count = round(generator.triangular(0, max_optional_count, max_optional_count))
+    sizes = standard_sizes + generator.sample(optional_sizes, optional_count)
+    return sorted(sizes, key=prod)
 
 
 def compute_price_cents(area_sq_cm: float, dollars_per_sq_ft: int) -> int:

@@ -16,9 +16,7 @@ def test_manifest_matches_image_plan():
 
 def test_manifest_families_match_current_classification():
     for entry in load_manifest():
-        colors = [{"hex": color, "share": share} for color, share in entry.color_shares.items()]
-
-        assert get_color_family(colors) == entry.color_family, entry.spec
+        assert get_color_family(entry.colors) == entry.color_family, entry.spec
 
 
 def test_every_design_has_profile():

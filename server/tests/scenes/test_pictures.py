@@ -3,7 +3,8 @@ import io
 import pytest
 from PIL import Image
 
-from dev.rooms.seed import render_sample_photo, seed_scenes
+from dev.rooms.seed import seed_scenes
+from dev.seed.sample_photos import render_sample_photo
 from kargha.catalog.enums import RoomType, Shape
 from kargha.core.database import db
 from kargha.scenes.cache import get_cache_path
@@ -224,4 +225,4 @@ def test_demo_rooms_render_a_sample_photo(shape, size_cm):
     seed_scenes()
     rug = create_renderable_rug([size_cm], shape=shape)
 
-    assert render_sample_photo(rug, rug.variants[0], 0).size == (1080, 1350)
+    assert render_sample_photo(rug.variants[0], 0).size == (1080, 1350)

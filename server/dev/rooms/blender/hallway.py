@@ -4,23 +4,14 @@ import math
 
 from bpy.types import Material
 
-from dev.rooms.blender.architecture import CEILING_HEIGHT, add_light
-from dev.rooms.blender.floors import add_plank_floor
-from dev.rooms.blender.furniture import (
-    add_books,
-    add_bowl,
-    add_frame,
-    add_painted_shape,
-    add_pleated_pendant,
-    add_table_lamp,
-)
-from dev.rooms.blender.materials import (
-    create_linen_material,
-    create_plain_material,
-    create_plaster_material,
-    create_wood_material,
-)
+from dev.rooms.blender import finishes
+from dev.rooms.blender.architecture import CEILING_HEIGHT, DoorStyle, add_glazed_door, add_wall
+from dev.rooms.blender.floors import add_herringbone_floor
+from dev.rooms.blender.furniture import add_books, add_bowl, add_pleated_pendant, add_table_lamp
+from dev.rooms.blender.lights import FILL_COLOR, SKY_COLOR, add_area_light, add_sun
+from dev.rooms.blender.materials import create_linen_material, create_plaster_material
 from dev.rooms.blender.meshes import add_box, add_lathe, add_mesh, add_tube, transform_new_objects
+from dev.rooms.blender.paintings import FULL_CIRCLE, UPPER_HALF, add_frame, add_painted_shape
 from dev.rooms.blender.plants import add_branch_vase, add_potted_tree
 from dev.rooms.blender.textiles import add_cushion, add_pillow
 from dev.rooms.blender.view import RoomView
@@ -28,7 +19,16 @@ from dev.rooms.blender.view import RoomView
 HALF_WIDTH = 1.1
 LENGTH = 9.0
 ARCH_Y = -1.7
-DOOR_HEIGHT = 2.7
+DOOR_STYLE = DoorStyle(
+    height=2.7,
+    wall_thickness=0.12,
+    stile_depth=0.03,
+    stile_width=0.1,
+    glazing_bar_width=0.03,
+    rail_depth=0.026,
+    rail_height=0.03,
+    bottom_rail_height=0.3,
+)
 # (near y, far y) of each glazed door in the left wall, from the camera to the back wall.
 DOOR_SPANS = ((-6.35, -5.35), (-4.75, -3.75), (-3.15, -2.15), (-1.35, -0.35))
 
@@ -37,29 +37,13 @@ def add_glazed_wall(wall: Material, paint: Material) -> None:
     x = -HALF_WIDTH - 0.06
     edges = [-LENGTH, *(y for span in DOOR_SPANS for y in span), 0.1]
     for start, end in zip(edges[::2], edges[1::2], strict=True):
-        add_box(
-            (0.12, end - start, CEILING_HEIGHT), (x, (start + end) / 2, CEILING_HEIGHT / 2), wall
-        )
+        add_wall((DOOR_STYLE.wall_thickness, end - start), (x, (start + end) / 2), wall)
         add_box((0.03, end - start + 0.01, 0.14), (-HALF_WIDTH, (start + end) / 2, 0.07), paint)
     for start, end in DOOR_SPANS:
-        center, width = (start + end) / 2, end - start
-        add_box(
-            (0.12, width, CEILING_HEIGHT - DOOR_HEIGHT),
-            (x, center, (CEILING_HEIGHT + DOOR_HEIGHT) / 2),
-            wall,
-        )
-        for index in range(3):
-            add_box(
-                (0.03, 0.03 if index == 1 else 0.1, DOOR_HEIGHT),
-                (x, start + width * index / 2, DOOR_HEIGHT / 2),
-                paint,
-            )
-        for index in range(6):
-            add_box(
-                (0.026, width, 0.03 if index else 0.3), (x, center, DOOR_HEIGHT * index / 5), paint
-            )
-        add_light("AREA", (x - 0.12, center, 1.5), (1, 0, 0), 17, (0.88, 0.94, 1), (width, 2.4))
-    add_box((8, 24, 0.04), (x - 4.06, 0, 0), create_plain_material("c9c6bd"))
+        add_glazed_door(x, (start, end), DOOR_STYLE, wall, column_count=2)
+        location = (x - 0.12, (start + end) / 2, 1.5)
+        add_area_light(location, (1, 0, 0), SKY_COLOR, energy=17, size=(end - start, 2.4))
+    add_box((8, 24, 0.04), (x - 4.06, 0, 0), finishes.create_paving())
 
 
 def add_arch_wall(wall: Material, paint: Material) -> None:
@@ -68,7 +52,10 @@ def add_arch_wall(wall: Material, paint: Material) -> None:
     for sign in (-1, 1):
         x = sign * (radius + pier_width / 2)
         add_box(
-            (pier_width, thickness, CEILING_HEIGHT), (x, ARCH_Y, CEILING_HEIGHT / 2), wall, 0.0001
+            (pier_width, thickness, CEILING_HEIGHT),
+            (x, ARCH_Y, CEILING_HEIGHT / 2),
+            wall,
+            bevel=0.0001,
         )
         add_box((pier_width + 0.03, thickness + 0.03, 0.14), (x, ARCH_Y, 0.07), paint)
     segment_count = 48
@@ -87,55 +74,52 @@ def add_arch_wall(wall: Material, paint: Material) -> None:
 
 
 def add_hallway_walls() -> None:
-    wall, paint = create_plaster_material("e6ddce"), create_plain_material("e4ded2", 0.45)
+    wall, paint = finishes.create_ivory_plaster(), finishes.create_trim_paint()
     width = 2 * HALF_WIDTH + 0.24
-    add_box(
-        (width, 0.2, CEILING_HEIGHT),
-        (0, 0.1, CEILING_HEIGHT / 2),
-        create_plaster_material("a9765a", 0.12),
-    )
+    add_wall((width, 0.2), (0, 0.1), create_plaster_material("a9765a", 0.12))
     add_box((width, 0.03, 0.14), (0, 0, 0.07), paint)
-    add_box((width, 0.2, CEILING_HEIGHT), (0, -LENGTH, CEILING_HEIGHT / 2), paint)
+    add_wall((width, 0.2), (0, -LENGTH), paint)
     add_box((width, LENGTH, 0.2), (0, -LENGTH / 2, CEILING_HEIGHT + 0.09), paint)
-    add_box(
-        (0.2, LENGTH, CEILING_HEIGHT), (HALF_WIDTH + 0.1, -LENGTH / 2, CEILING_HEIGHT / 2), wall
-    )
+    add_wall((0.2, LENGTH), (HALF_WIDTH + 0.1, -LENGTH / 2), wall)
     add_box((0.03, LENGTH, 0.14), (HALF_WIDTH, -LENGTH / 2, 0.07), paint)
     add_glazed_wall(wall, paint)
     add_arch_wall(wall, paint)
-    add_light("SUN", (0, 0, 5), (1, 0.42, -0.95), 5.6, (1, 0.85, 0.69), (0.5,))
-    add_light("AREA", (0, -8.4, 2.1), (0, 1, 0), 16, (0.95, 0.97, 1), (1.6, 1.6))
+    add_sun((1, 0.42, -0.95), energy=5.6)
+    add_area_light((0, -8.4, 2.1), (0, 1, 0), FILL_COLOR, energy=16, size=(1.6, 1.6))
 
 
 def add_console(wood: Material) -> None:
     """Add a console table against the plane y = 0, with its ornaments and two prints above it."""
-    add_box((1.4, 0.36, 0.028), (0, -0.2, 0.786), wood, 0.008)
+    add_box((1.4, 0.36, 0.028), (0, -0.2, 0.786), wood, bevel=0.008)
     add_box((1.3, 0.31, 0.1), (0, -0.195, 0.722), wood)
     add_box((1.28, 0.28, 0.02), (0, -0.195, 0.2), wood)
-    brass = create_plain_material("a8874f", 0.3, 1)
+    brass = finishes.create_brass()
     for sign in (-1, 1):
         add_tube([(sign * 0.32, -0.35, 0.722), (sign * 0.32, -0.375, 0.722)], 0.006, 0.013, brass)
         for y in (-0.33, -0.06):
             add_lathe([(0.013, 0), (0.022, 0.77)], (sign * 0.63, y, 0), wood)
-    add_table_lamp((-0.44, -0.23, 0.8), create_plaster_material("80644f", 0.2, 18))
-    add_branch_vase((0.46, -0.2, 0.8), "38332d", 0.24, 7)
-    add_bowl((0.05, -0.22, 0.8), 0.1, create_plain_material("e2d8c6", 0.45))
+    add_table_lamp((-0.44, -0.23, 0.8), finishes.create_brown_stoneware())
+    add_branch_vase((0.46, -0.2, 0.8), "38332d")
+    add_bowl((0.05, -0.22, 0.8), 0.1, finishes.create_cream_glaze())
     add_books((0.36, -0.2, 0.21), ["5f6250", "d9d0bf", "8a573c"], -8)
     coils = [(0.115 + 0.0012 * step + 0.005 * (step % 2), 0.011 * step) for step in range(22)]
     add_lathe([(0, 0), *coils], (-0.25, -0.2, 0.21), create_linen_material("a88c62"))
-    for x, color, arc in ((-0.36, "4a463d", (0, 182)), (0.36, "a56343", (0, 360))):
-        add_frame((x, 0, 1.86), 0.56, 0.76, wood)
-        is_circle = arc[1] == 360
-        add_painted_shape(
-            (x, -0.029, 1.88 if is_circle else 1.7), (0.17, 0.18 if is_circle else 0.32), arc, color
-        )
+    add_frame((-0.36, 0, 1.86), 0.56, 0.76, wood)
+    add_painted_shape((-0.36, -0.029, 1.7), (0.17, 0.32), UPPER_HALF, "4a463d")
+    add_frame((0.36, 0, 1.86), 0.56, 0.76, wood)
+    add_painted_shape((0.36, -0.029, 1.88), (0.17, 0.18), FULL_CIRCLE, "a56343")
 
 
 def add_bench(wood: Material) -> None:
     """Add an upholstered bench against the plane y = 0, with a print above it."""
-    add_box((1.1, 0.38, 0.04), (0, -0.23, 0.38), wood, 0.008)
+    add_box((1.1, 0.38, 0.04), (0, -0.23, 0.38), wood, bevel=0.008)
     add_cushion(
-        (1.06, 0.36, 0.06), (0, -0.23, 0.435), create_linen_material("d5cbb8"), 0.025, 0.015, 0.004
+        (1.06, 0.36, 0.06),
+        (0, -0.23, 0.435),
+        finishes.create_seat_linen(),
+        radius=0.025,
+        crown=0.015,
+        crease_depth=0.004,
     )
     for x in (-0.48, 0.48):
         for y in (-0.37, -0.09):
@@ -143,23 +127,23 @@ def add_bench(wood: Material) -> None:
     add_pillow(
         (0.46, 0.44, 0.17),
         (0.22, -0.14, 0.67),
-        create_linen_material("e6dece", "6a6052"),
-        (72, 2, -6),
+        finishes.create_striped_linen(),
+        rotation=(72, 2, -6),
     )
     add_frame((0, 0, 1.6), 0.62, 0.82, wood)
-    add_painted_shape((0, -0.029, 1.33), (0.22, 0.24), (0, 182), "6f6d55")
-    add_painted_shape((0.04, -0.030, 1.76), (0.1, 0.1), (0, 360), "b98f68")
+    add_painted_shape((0, -0.029, 1.33), (0.22, 0.24), UPPER_HALF, "6f6d55")
+    add_painted_shape((0.04, -0.030, 1.76), (0.1, 0.1), FULL_CIRCLE, "b98f68")
 
 
 def build_hallway() -> RoomView:
-    add_plank_floor(create_wood_material("ad8d6b", "775a3f", is_floor=True), is_herringbone=True)
+    add_herringbone_floor(finishes.create_parquet())
     add_hallway_walls()
-    walnut = create_wood_material("7a5436", "422a19")
+    walnut = finishes.create_walnut()
     with transform_new_objects((HALF_WIDTH, -3.45, 0), -90):
         add_console(walnut)
     with transform_new_objects((0.36, 0, 0), 0):
         add_bench(walnut)
-    add_potted_tree(-0.56, -0.6, "cfc3b0", 4)
+    add_potted_tree(-0.56, -0.6, "cfc3b0")
     add_pleated_pendant((0, -3.1, 2.75), 0.22, 0.36)
     return RoomView(
         camera_location=(-0.42, -7.95, 1.8),

@@ -4,13 +4,16 @@ import math
 import random
 from collections.abc import Callable, Iterator, Sequence
 from contextlib import contextmanager
+from itertools import product
 
 import bpy
 from bpy.types import Material, Object
 from mathutils import Vector
 
 Triple = Sequence[float]
+Profile = Sequence[tuple[float, float]]
 ORIGIN = (0, 0, 0)
+LATHE_SEGMENT_COUNT = 48
 
 
 def add_mesh(
@@ -19,6 +22,7 @@ def add_mesh(
     material: Material,
     location: Triple = ORIGIN,
     rotation: Triple = ORIGIN,
+    *,
     is_smooth: bool = True,
 ) -> Object:
     mesh = bpy.data.meshes.new("mesh")
@@ -42,16 +46,12 @@ def add_surface(
 ) -> Object:
     """Tessellate get_point(u, v) for u and v in [-1, 1]."""
     vertices = [
-        get_point(2 * i / u_count - 1, 2 * j / v_count - 1)
-        for i in range(u_count + 1)
-        for j in range(v_count + 1)
+        get_point(2 * row / u_count - 1, 2 * column / v_count - 1)
+        for row, column in product(range(u_count + 1), range(v_count + 1))
     ]
     stride = v_count + 1
-    faces = [
-        (i * stride + j, (i + 1) * stride + j, (i + 1) * stride + j + 1, i * stride + j + 1)
-        for i in range(u_count)
-        for j in range(v_count)
-    ]
+    corners = (row * stride + column for row, column in product(range(u_count), range(v_count)))
+    faces = [(corner, corner + stride, corner + stride + 1, corner + 1) for corner in corners]
     return add_mesh(vertices, faces, material, location, rotation)
 
 
@@ -59,6 +59,7 @@ def add_box(
     size: Triple,
     location: Triple,
     material: Material,
+    *,
     bevel: float = 0.003,
     rotation: Triple = ORIGIN,
 ) -> Object:
@@ -76,28 +77,19 @@ def add_box(
 
 
 def add_lathe(
-    profile: Sequence[tuple[float, float]],
-    location: Triple,
-    material: Material,
-    subdivision: int = 0,
+    profile: Profile, location: Triple, material: Material, *, subdivision: int = 0
 ) -> Object:
     """Revolve profile, a list of (radius, z), around Z."""
-    count = 48
+    count = LATHE_SEGMENT_COUNT
+    angles = [math.tau * index / count for index in range(count)]
     vertices = [
-        (radius * math.cos(math.tau * i / count), radius * math.sin(math.tau * i / count), z)
-        for radius, z in profile
-        for i in range(count)
+        (radius * math.cos(angle), radius * math.sin(angle), z)
+        for (radius, z), angle in product(profile, angles)
     ]
-    faces = [
-        (
-            row * count + i,
-            row * count + (i + 1) % count,
-            (row + 1) * count + (i + 1) % count,
-            (row + 1) * count + i,
-        )
-        for row in range(len(profile) - 1)
-        for i in range(count)
-    ]
+    faces = []
+    for row, column in product(range(len(profile) - 1), range(count)):
+        start, end = row * count + column, row * count + (column + 1) % count
+        faces.append((start, end, end + count, start + count))
     lathe = add_mesh(vertices, faces, material, location)
     lathe.data.use_auto_smooth = True
     if subdivision:
@@ -109,18 +101,16 @@ def add_tube(
     points: Sequence[Triple], start_radius: float, end_radius: float, material: Material
 ) -> Object:
     curve = bpy.data.curves.new("tube", "CURVE")
-    curve.dimensions, curve.bevel_depth, curve.bevel_resolution, curve.use_fill_caps = (
-        "3D",
-        1,
-        2,
-        True,
-    )
+    curve.dimensions = "3D"
+    curve.bevel_depth, curve.bevel_resolution = 1, 2
+    curve.use_fill_caps = True
     spline = curve.splines.new("POLY")
-    spline.points.add(len(points) - 1)
+    last_index = len(points) - 1
+    spline.points.add(last_index)
     for index, point in enumerate(points):
         spline.points[index].co = (*point, 1)
-        spline.points[index].radius = start_radius + (end_radius - start_radius) * index / (
-            len(points) - 1
+        spline.points[index].radius = (
+            start_radius + (end_radius - start_radius) * index / last_index
         )
     curve.materials.append(material)
     tube = bpy.data.objects.new("tube", curve)

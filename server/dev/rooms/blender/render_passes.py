@@ -15,6 +15,7 @@ from mathutils import Vector
 
 from dev.rooms.blender.bedroom import build_bedroom
 from dev.rooms.blender.dining_room import build_dining_room
+from dev.rooms.blender.floors import FLOOR_OBJECT_NAME
 from dev.rooms.blender.hallway import build_hallway
 from dev.rooms.blender.living_room import build_living_room
 from dev.rooms.blender.materials import create_shading_floor
@@ -35,18 +36,7 @@ PASS_SOCKETS = {
 }
 
 
-def configure_scene(scene: Scene, view: RoomView, width: int) -> None:
-    scene.render.engine = "CYCLES"
-    scene.render.resolution_x, scene.render.resolution_y = width, width * 16 // 9
-    cycles = scene.cycles
-    cycles.use_denoising = cycles.use_adaptive_sampling = cycles.caustics_reflective = (
-        cycles.caustics_refractive
-    ) = False
-    cycles.max_bounces, cycles.diffuse_bounces, cycles.glossy_bounces = 5, 4, 2
-    cycles.sample_clamp_indirect, cycles.filter_width = 4, 1.3
-    scene.world = bpy.data.worlds.new("world")
-    scene.world.color = (1.35, 1.45, 1.4)
-    scene.world.cycles.sampling_method = "NONE"
+def add_camera(scene: Scene, view: RoomView) -> None:
     # Zero pitch with a vertical lens shift keeps verticals parallel.
     camera = bpy.data.cameras.new("camera")
     camera.sensor_fit, camera.sensor_height = "VERTICAL", 36
@@ -55,6 +45,20 @@ def configure_scene(scene: Scene, view: RoomView, width: int) -> None:
     scene.camera.location = view.camera_location
     scene.camera.rotation_euler = (math.pi / 2, 0, math.radians(view.camera_yaw_degrees))
     scene.collection.objects.link(scene.camera)
+
+
+def configure_scene(scene: Scene, view: RoomView, width: int) -> None:
+    scene.render.engine = "CYCLES"
+    scene.render.resolution_x, scene.render.resolution_y = width, width * 16 // 9
+    cycles = scene.cycles
+    cycles.use_denoising = cycles.use_adaptive_sampling = False
+    cycles.caustics_reflective = cycles.caustics_refractive = False
+    cycles.max_bounces, cycles.diffuse_bounces, cycles.glossy_bounces = 5, 4, 2
+    cycles.sample_clamp_indirect, cycles.filter_width = 4, 1.3
+    scene.world = bpy.data.worlds.new("world")
+    scene.world.color = (1.35, 1.45, 1.4)
+    scene.world.cycles.sampling_method = "NONE"
+    add_camera(scene, view)
     view_layer = scene.view_layers[0]
     view_layer.cycles.denoising_store_passes = True
     aov = view_layer.aovs.add()
@@ -67,10 +71,8 @@ def render_passes(scene: Scene, sample_count: int, pass_directory: Path, prefix:
     scene.use_nodes = True
     tree = scene.node_tree
     tree.nodes.clear()
-    layers, output = (
-        tree.nodes.new("CompositorNodeRLayers"),
-        tree.nodes.new("CompositorNodeOutputFile"),
-    )
+    layers = tree.nodes.new("CompositorNodeRLayers")
+    output = tree.nodes.new("CompositorNodeOutputFile")
     output.base_path, output.format.file_format = str(pass_directory), "OPEN_EXR"
     for name, socket in PASS_SOCKETS.items():
         tree.links.new(layers.outputs[socket], output.file_slots.new(f"{prefix}-{name}"))
@@ -121,7 +123,7 @@ def main() -> None:
     configure_scene(scene, view, arguments.width)
     write_calibration(scene, view, pass_directory / "calibration.json")
     render_passes(scene, arguments.photo_samples, pass_directory, "photo")
-    bpy.data.objects.remove(bpy.data.objects["floor"])
+    bpy.data.objects.remove(bpy.data.objects[FLOOR_OBJECT_NAME])
     add_mesh(
         [(-9, -9, 0), (9, -9, 0), (9, 1, 0), (-9, 1, 0)], [(0, 1, 2, 3)], create_shading_floor()
     )

@@ -1,9 +1,10 @@
 """Cushions, pillows and draped cloth, deformed with noise instead of a cloth simulation."""
 
 import math
+from functools import partial
 
 import bmesh
-from bpy.types import Material, Object
+from bpy.types import Material
 from mathutils import Matrix, Vector, noise
 
 from dev.rooms.blender.meshes import (
@@ -16,7 +17,7 @@ from dev.rooms.blender.meshes import (
 )
 
 
-def get_crease_height(point: Vector, offset: Vector, frequency: Triple) -> float:
+def compute_crease_height(point: Vector, offset: Vector, frequency: Triple) -> float:
     """Return sparse, domain-warped ridge noise in [0, 1]."""
     warped = point + 0.07 * noise.noise_vector(point * 3 + offset)
     ridge = 1 - min(1, math.hypot(noise.noise(warped * Vector(frequency) + offset), 0.04) * 2.2)
@@ -27,11 +28,12 @@ def add_cushion(
     size: Triple,
     location: Triple,
     material: Material,
-    radius: float = 0.04,
-    crown: float = 0.03,
-    crease_depth: float = 0.008,
+    *,
+    radius: float,
+    crown: float,
+    crease_depth: float,
     rotation: Triple = ORIGIN,
-) -> Object:
+) -> None:
     """Add a rounded box with convex Z faces, creases and piping."""
     half = Vector(size) / 2
     offset = create_noise_offset()
@@ -44,9 +46,8 @@ def add_cushion(
         normal = (point - core).normalized()
         point = core + normal * radius
         point.z += unit.z * crown * (1 - abs(unit.x) ** 2.6) * (1 - abs(unit.y) ** 2.6)
-        creases = get_crease_height(point, offset, (9, 3, 4)) + 0.5 * get_crease_height(
-            point, -offset, (22, 6, 6)
-        )
+        creases = compute_crease_height(point, offset, (9, 3, 4))
+        creases += 0.5 * compute_crease_height(point, -offset, (22, 6, 6))
         return point + normal * crease_depth * (creases + 1.3 * noise.noise(point * 4 + offset))
 
     cube = bmesh.new()
@@ -62,73 +63,60 @@ def add_cushion(
     )
     steps = [index / 25 - 1 for index in range(50)]
     outline = (
-        [(s, -1) for s in steps]
-        + [(1, s) for s in steps]
-        + [(-s, 1) for s in steps]
-        + [(-1, -s) for s in steps]
+        [(step, -1) for step in steps]
+        + [(1, step) for step in steps]
+        + [(-step, 1) for step in steps]
+        + [(-1, -step) for step in steps]
         + [(-1, -1)]
     )
     for z in (-1, 1):
-        add_tube(
-            [deform_point(Vector((x, y, z))) for x, y in outline], 0.004, 0.004, material
-        ).parent = cushion
-    return cushion
+        points = [deform_point(Vector((x, y, z))) for x, y in outline]
+        piping = add_tube(points, 0.004, 0.004, material)
+        piping.parent = cushion
 
 
-def add_pillow(size: Triple, location: Triple, material: Material, rotation: Triple) -> None:
+def add_pillow(size: Triple, location: Triple, material: Material, *, rotation: Triple) -> None:
     """Add a knife-edge pillow whose seam lies in the local XY plane."""
     offset = create_noise_offset()
+
+    def get_point(side: int, u: float, v: float) -> Vector:
+        u, v = math.sin(u * math.pi / 2), math.sin(v * math.pi / 2)
+        fullness = max(0, (1 - u * u) * (1 - v * v)) ** 0.4
+        x = u * size[0] / 2 * (0.92 + 0.08 * v * v)
+        y = v * size[1] / 2 * (0.89 + 0.11 * u * u)
+        point = Vector((x, y, 0))
+        pucker = abs(u) ** 3 * noise.noise(Vector((u, v * 7, side)) + offset)
+        pucker += abs(v) ** 3 * noise.noise(Vector((u * 7, v, side)) - offset)
+        crease = compute_crease_height(point, offset, (9, 5, 5))
+        point.z = side * fullness * (size[2] / 2 * (1 - 0.18 * v) + 0.034 * pucker + 0.018 * crease)
+        point.y -= 0.03 * max(0, v) ** 2 * math.exp(-((u * 2.2) ** 2))
+        point.z += 0.035 * max(0, v) ** 2 * u * u
+        return point + 0.026 * noise.noise_vector(point * 4 + offset)
+
     for side in (-1, 1):
-
-        def get_point(u: float, v: float, side: int = side) -> Vector:
-            u, v = math.sin(u * math.pi / 2), math.sin(v * math.pi / 2)
-            fullness = max(0, (1 - u * u) * (1 - v * v)) ** 0.4
-            point = Vector(
-                (
-                    u * size[0] / 2 * (0.92 + 0.08 * v * v),
-                    v * size[1] / 2 * (0.89 + 0.11 * u * u),
-                    0,
-                )
-            )
-            pucker = abs(u) ** 3 * noise.noise(Vector((u, v * 7, side)) + offset) + abs(
-                v
-            ) ** 3 * noise.noise(Vector((u * 7, v, side)) - offset)
-            point.z = (
-                side
-                * fullness
-                * (
-                    size[2] / 2 * (1 - 0.18 * v)
-                    + 0.034 * pucker
-                    + 0.018 * get_crease_height(point, offset, (9, 5, 5))
-                )
-            )
-            point.y -= 0.03 * max(0, v) ** 2 * math.exp(-((u * 2.2) ** 2))
-            point.z += 0.035 * max(0, v) ** 2 * u * u
-            return point + 0.026 * noise.noise_vector(point * 4 + offset)
-
-        add_surface(get_point, 64, 64, material, location, rotation)
+        add_surface(partial(get_point, side), 64, 64, material, location, rotation)
 
 
 def add_drape(
+    location: Triple,
+    material: Material,
+    *,
     top_size: tuple[float, float],
     cloth_size: tuple[float, float],
     cloth_center: tuple[float, float],
-    cloth_angle: float,
-    location: Triple,
-    material: Material,
+    cloth_yaw_degrees: float,
     radius: float,
     thickness: float,
     offset: Vector,
-    pleat_height: float = 0,
-    crease_depth: float = 0.016,
+    pleat_height: float,
+    crease_depth: float,
 ) -> None:
     """Drape a cloth over a rectangle of top_size. Layers with equal offset fold in parallel."""
-    cloth_rotation = Matrix.Rotation(math.radians(cloth_angle), 3, "Z")
+    cloth_rotation = Matrix.Rotation(math.radians(cloth_yaw_degrees), 3, "Z")
 
     def get_point(u: float, v: float) -> Vector:
-        flat = cloth_rotation @ Vector((u * cloth_size[0] / 2, v * cloth_size[1] / 2, 0)) + Vector(
-            (*cloth_center, 0)
-        )
+        flat = cloth_rotation @ Vector((u * cloth_size[0] / 2, v * cloth_size[1] / 2, 0))
+        flat += Vector((*cloth_center, 0))
         flat += 0.03 * noise.noise_vector(flat * 2 + offset) * Vector((1, 1, 0))
         core = Vector(
             [max(-top_size[axis] / 2, min(top_size[axis] / 2, flat[axis])) for axis in range(2)]
@@ -138,12 +126,11 @@ def add_drape(
         angle = min(overhang / radius, math.pi / 2)
         drop = overhang - angle * radius
         normal = outward * math.sin(angle) + Vector((0, 0, math.cos(angle)))
-        height = drop * (
-            0.08 + 0.2 * noise.noise((core + outward * 0.3) * 6 + offset)
-        ) + 0.022 * noise.noise(flat * 2.6 + offset)
+        height = drop * (0.08 + 0.2 * noise.noise((core + outward * 0.3) * 6 + offset))
+        height += 0.022 * noise.noise(flat * 2.6 + offset)
         height += crease_depth * (
-            get_crease_height(flat, offset, (2, 5, 1))
-            + 0.6 * get_crease_height(flat, -offset, (11, 5, 1))
+            compute_crease_height(flat, offset, (2, 5, 1))
+            + 0.6 * compute_crease_height(flat, -offset, (11, 5, 1))
         )
         pleat_coordinate = (
             (u * 0.6, v * 4.5, 0) if cloth_size[0] > cloth_size[1] else (u * 4.5, v * 0.6, 0)
