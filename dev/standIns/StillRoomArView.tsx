@@ -3,7 +3,6 @@
 import { PerspectiveRug } from '@/components/preview/photo/PerspectiveRug';
 import { SegmentMarkers } from '@/components/preview/photo/SegmentMarkers';
 import type { ArRug, ArViewProps } from '@/services/ar';
-import type { Point, Size } from '@/utils/geometry/homography';
 import {
   computeFloorTopY,
   createPhotoCamera,
@@ -11,6 +10,7 @@ import {
   unprojectToFloor,
   type PhotoCamera,
 } from '@/utils/geometry/photoCamera';
+import type { Dimensions, Point } from '@/utils/geometry/primitives';
 import { CM_PER_METER, type WorldPoint } from '@/utils/geometry/worldSpace';
 import { Image } from 'expo-image';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
@@ -74,7 +74,7 @@ function DraggableRug({ camera, rug, onRugDragEnd, onTextureError }: DraggableRu
 
 export function StillRoomArView({ ref, rug, measurementPoints, ...handlers }: ArViewProps) {
   const viewRef = useRef<View>(null);
-  const [viewSize, setViewSize] = useState<Size>(useWindowDimensions());
+  const [viewSize, setViewSize] = useState<Dimensions>(useWindowDimensions());
   const camera = createPhotoCamera(viewSize, CAMERA_PITCH_DEGREES, CAMERA_HEIGHT_CM);
 
   useImperativeHandle(ref, () => ({

@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { expect } from '../support/fixtures';
-import { failRequests, stallRequests } from '../support/network';
+import { failRequests, stallRequests, stubResponse } from '../support/network';
 import { setPreviewOverrides } from '../support/preview';
 import { chooseRoomPhoto, openRoomPreview, pressButton, tapViewport } from '../support/roomPreview';
 import type { ScreenState } from '../support/screenState';
+import { reloadWithStaleCache } from '../support/storage';
 
 async function startCamera(page: Page, ar?: 'noFloor') {
   await openRoomPreview(page, { ar });
@@ -23,9 +24,9 @@ async function markSegment(page: Page) {
   await tapViewport(page, 0.72, 0.42);
 }
 
-async function openPhoto(page: Page) {
+async function openPhoto(page: Page, { isLandscape = false } = {}) {
   await openRoomPreview(page, { ar: 'unsupported' });
-  await chooseRoomPhoto(page);
+  await chooseRoomPhoto(page, { isLandscape });
 }
 
 async function openSampleRooms(page: Page) {
@@ -53,6 +54,16 @@ const OPEN_STEPS: Record<string, ScreenState['open']> = {
     await failRequests(page, '/rugs/');
     await openRoomPreview(page);
     await page.getByRole('button', { name: 'Retry' }).waitFor();
+  },
+  async offline(page) {
+    await startCamera(page);
+    await failRequests(page, '/rugs/');
+    await reloadWithStaleCache(page, 'getRug');
+    await page.getByText('Showing what we saved').waitFor();
+  },
+  async unavailable(page) {
+    await page.goto('/products/no-such-rug/room');
+    await page.getByText('That rug is no longer available').waitFor();
   },
   async guide(page) {
     await openRoomPreview(page);
@@ -90,6 +101,11 @@ const OPEN_STEPS: Record<string, ScreenState['open']> = {
       .first()
       .waitFor();
   },
+  async 'picker-retry'(page) {
+    await page.route('**/similar*', (route) => route.abort());
+    await openPicker(page);
+    await page.getByText('We couldn’t load these rugs.').waitFor();
+  },
   async 'picker-empty'(page) {
     await openPicker(page);
     await page.getByRole('radio', { name: 'Wishlist' }).click();
@@ -98,7 +114,16 @@ const OPEN_STEPS: Record<string, ScreenState['open']> = {
     await openRoomPreview(page, { ar: 'unsupported' });
     await page.getByText('Try it on a photo').waitFor();
   },
-  photo: openPhoto,
+  photo: (page) => openPhoto(page),
+  'photo-landscape': (page) => openPhoto(page, { isLandscape: true }),
+  async 'photo-landscape-zoomed'(page) {
+    await openPhoto(page, { isLandscape: true });
+    await pressButton(page, 'Zoom in');
+  },
+  async 'photo-replace'(page) {
+    await openPhoto(page);
+    await pressButton(page, 'Use another photo');
+  },
   async 'photo-move'(page) {
     await openPhoto(page);
     await pressButton(page, 'Move');
@@ -124,6 +149,16 @@ const OPEN_STEPS: Record<string, ScreenState['open']> = {
     await openSampleRooms(page);
     await expect(page.getByRole('button', { name: 'Save a picture' })).toBeEnabled();
   },
+  async 'rooms-empty'(page) {
+    await stubResponse(page, '/variants/*/scenes', { items: [], totalCount: 0, nextCursor: null });
+    await openSampleRooms(page);
+    await page.getByText('No sample rooms yet').waitFor();
+  },
+  async 'rooms-image-failed'(page) {
+    await page.route('**/media/scenes/**', (route) => route.abort());
+    await openSampleRooms(page);
+    await page.getByText('The picture didn’t load').waitFor();
+  },
   async 'rooms-retry'(page) {
     await failRequests(page, '/variants/');
     await openSampleRooms(page);
@@ -135,6 +170,10 @@ const OPEN_STEPS: Record<string, ScreenState['open']> = {
     await tapViewport(page, 0.1, 0.62);
     await tapViewport(page, 0.9, 0.66);
     await page.getByText('Next: length').waitFor();
+  },
+  async 'measure-floor-denied'(page) {
+    await openMeasureFloor(page, { cameraPermission: 'denied' });
+    await page.getByText('Camera access is off').waitFor();
   },
   async 'measure-floor-unsupported'(page) {
     await openMeasureFloor(page, { ar: 'unsupported' });

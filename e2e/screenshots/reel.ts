@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { RugCard } from '../../src/services/api/generatedApi';
-import { API_URL } from '../support/environment';
-import { failRequests, stallRequests } from '../support/network';
+import { failRequests, stallRequests, stubResponse } from '../support/network';
 import { fetchFirstRug } from '../support/reel';
 import type { ScreenState } from '../support/screenState';
 
@@ -46,8 +45,7 @@ export const states: ScreenState[] = [
   {
     name: 'reel-empty',
     open: async (page) => {
-      const json = { items: [], totalCount: 0, nextCursor: null };
-      await page.route(`${API_URL}/rugs/*/reel`, (route) => route.fulfill({ json }));
+      await stubResponse(page, '/rugs/*/reel', { items: [], totalCount: 0, nextCursor: null });
       await openReel(page);
       await page.getByText('No reel for this rug yet').waitFor();
     },

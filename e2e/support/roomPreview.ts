@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { API_URL } from './environment';
@@ -31,9 +32,22 @@ export function tapViewport(page: Page, xRatio: number, yRatio: number): Promise
   return page.mouse.click(width * xRatio, height * yRatio);
 }
 
-export async function chooseRoomPhoto(page: Page, photoPath = ROOM_PHOTO_PATH): Promise<void> {
+async function cropToLandscape(page: Page, photo: Buffer): Promise<Buffer> {
+  const cropPage = await page.context().newPage();
+  const style = 'width: 900px; height: 600px; object-fit: cover; object-position: 50% 45%';
+  await cropPage.setContent(
+    `<img style="${style}" src="data:image/jpeg;base64,${photo.toString('base64')}">`,
+  );
+  const croppedPhoto = await cropPage.locator('img').screenshot({ type: 'jpeg' });
+  await cropPage.close();
+  return croppedPhoto;
+}
+
+export async function chooseRoomPhoto(page: Page, { isLandscape = false } = {}): Promise<void> {
+  const photo = await readFile(ROOM_PHOTO_PATH);
+  const buffer = isLandscape ? await cropToLandscape(page, photo) : photo;
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Choose a photo');
-  await (await fileChooser).setFiles(photoPath);
+  await (await fileChooser).setFiles({ name: 'room.jpg', mimeType: 'image/jpeg', buffer });
   await page.getByTestId('perspective-rug').waitFor();
 }

@@ -26,8 +26,6 @@ export function MeasureFloorScreen() {
     goBack();
   }
 
-  const typeInsteadButton = <Button label={t('preview.measure.typeInstead')} onPress={goBack} />;
-
   return (
     <PreviewSurface>
       {support.status === 'unsupported' ? (
@@ -38,10 +36,15 @@ export function MeasureFloorScreen() {
             pace: formatLength(AVERAGE_PACE_CM, unitSystem),
           })}
         >
-          {typeInsteadButton}
+          <Button label={t('preview.measure.typeInstead')} onPress={goBack} />
         </PreviewMessage>
       ) : (
-        <ArGate support={support} alternatives={typeInsteadButton}>
+        <ArGate
+          support={support}
+          alternatives={
+            <Button label={t('preview.measure.typeInstead')} variant="ghost" onPress={goBack} />
+          }
+        >
           {(ArView) => (
             <FloorMeasuringSession
               ArView={ArView}

@@ -1,11 +1,11 @@
 import { QueryBoundary } from '@/components/common/QueryBoundary';
-import { PreviewMessage } from '@/components/preview/PreviewMessage';
 import { PreviewSurface } from '@/components/preview/PreviewSurface';
 import { RoomPreview } from '@/components/preview/RoomPreview';
 import { RoomPreviewSkeleton } from '@/components/preview/RoomPreviewSkeleton';
+import { RugUnavailable } from '@/components/preview/RugUnavailable';
 import { useRug } from '@/hooks/catalog/useRug';
-import { t } from '@/i18n';
 import type { RootStackScreenProps } from '@/navigation/types';
+import { getErrorStatus } from '@/services/api/errors';
 import { selectVariant } from '@/utils/variants';
 
 export function RoomPreviewScreen({ route }: RootStackScreenProps<'RoomPreview'>) {
@@ -14,16 +14,17 @@ export function RoomPreviewScreen({ route }: RootStackScreenProps<'RoomPreview'>
 
   return (
     <PreviewSurface>
-      <QueryBoundary query={rugQuery} skeleton={<RoomPreviewSkeleton />}>
+      <QueryBoundary
+        query={rugQuery}
+        skeleton={<RoomPreviewSkeleton />}
+        renderError={(error) => getErrorStatus(error) === 404 && <RugUnavailable />}
+      >
         {(rug) => {
           const variant = selectVariant(rug.variants, variantId);
           return variant ? (
             <RoomPreview key={rug.id} initialSelection={{ rug, variant }} />
           ) : (
-            <PreviewMessage
-              title={t('preview.unavailable.title')}
-              message={t('preview.unavailable.message')}
-            />
+            <RugUnavailable />
           );
         }}
       </QueryBoundary>

@@ -1,6 +1,6 @@
 import type { ComponentType, Ref } from 'react';
 
-import type { Point } from '@/utils/geometry/homography';
+import type { Point } from '@/utils/geometry/primitives';
 import type { WorldPoint } from '@/utils/geometry/worldSpace';
 
 export type TrackingStatus = 'initializing' | 'normal' | 'excessiveMotion' | 'insufficientFeatures';

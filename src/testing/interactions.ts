@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 /** Waits for a button, presses it, and flushes the updates that follow from resolved promises. */
 export async function pressButton(name: string | RegExp, role = 'button'): Promise<void> {
@@ -13,4 +14,10 @@ export async function doubleTapButton(name: string | RegExp): Promise<void> {
     fireEvent.press(button);
     fireEvent.press(button);
   });
+}
+
+/** Calls every AppState listener with `status`, and flushes the updates that follow. */
+export async function changeAppState(status: AppStateStatus): Promise<void> {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  await act(async () => calls.forEach(([, listener]) => listener(status)));
 }

@@ -1,12 +1,12 @@
-import { Button } from '@/components/common/Button';
 import { t } from '@/i18n';
 
 import { OverlayCard } from './OverlayCard';
+import { OverlayCardButton } from './OverlayCardButton';
 
 export function ImageErrorCard({ onRetry }: { onRetry(): void }) {
   return (
     <OverlayCard title={t('preview.imageError.title')} message={t('preview.imageError.message')}>
-      <Button label={t('common.retry')} variant="secondary" compact onPress={onRetry} />
+      <OverlayCardButton label={t('common.retry')} onPress={onRetry} />
     </OverlayCard>
   );
 }

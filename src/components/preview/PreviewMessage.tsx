@@ -4,6 +4,8 @@ import { ScrollView, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import { useScreenInsets } from '@/hooks/common/useScreenInsets';
 import { createStyles, radii, sizes, spacing } from '@/theme';
 
@@ -22,11 +24,15 @@ interface PreviewMessageProps extends PropsWithChildren {
 export function PreviewMessage({ icon, title, message, children }: PreviewMessageProps) {
   const styles = useStyles();
   const insets = useScreenInsets();
+  const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
+  // On a small phone or with large text, the actions need the icon's height.
+  const isIconVisible = !isNarrow && !isLargeText;
 
   return (
     <View style={layoutStyles.fill}>
       <ScrollView style={{ marginTop: insets.top }} contentContainerStyle={styles.content}>
-        {icon && (
+        {icon && isIconVisible && (
           <View style={styles.iconFrame}>
             <Icon icon={icon} size={30} color="primary" />
           </View>

@@ -10,7 +10,6 @@ import { useArSupport } from '@/hooks/preview/useArSupport';
 import { usePreviewCapture, type CaptureSource } from '@/hooks/preview/usePreviewCapture';
 import { usePreviewSelection, type PreviewSelection } from '@/hooks/preview/usePreviewSelection';
 import { t } from '@/i18n';
-import type { Photo } from '@/services/photos';
 import { spacing } from '@/theme';
 import { formatSize } from '@/utils/sizes';
 
@@ -19,8 +18,7 @@ import { ChangeRugButton } from './ChangeRugButton';
 import { ChipRow } from './ChipRow';
 import { layoutStyles, MAX_OVERLAY_FONT_SCALE } from './layout';
 import { ModeTabs } from './ModeTabs';
-import { PhotoChooser } from './photo/PhotoChooser';
-import { PhotoEditor } from './photo/PhotoEditor';
+import { PhotoMode } from './photo/PhotoMode';
 import { RugPickerSheet } from './picker/RugPickerSheet';
 import { PreviewPanel } from './PreviewPanel';
 import { SampleRoomMode } from './rooms/SampleRoomMode';
@@ -34,7 +32,6 @@ export function RoomPreview({ initialSelection }: { initialSelection: PreviewSel
   const { rug, variant, loadingRugId, selectRug, selectVariant } =
     usePreviewSelection(initialSelection);
   const [requestedMode, setRequestedMode] = useState<PreviewMode>('ar');
-  const [photo, setPhoto] = useState<Photo | null>(null);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const [captureSource, setCaptureSource] = useState<CaptureSource | null>(null);
   const { saveCapture, shareLastCapture } = usePreviewCapture(captureSource);
@@ -51,16 +48,7 @@ export function RoomPreview({ initialSelection }: { initialSelection: PreviewSel
   return (
     <View style={layoutStyles.fill}>
       {mode === 'ar' && <ArMode {...modeProps} support={arSupport} />}
-      {mode === 'photo' && !photo && (
-        <PhotoChooser
-          isArUnsupported={isArUnsupported}
-          onChoose={setPhoto}
-          onShowSampleRooms={() => setRequestedMode('rooms')}
-        />
-      )}
-      {mode === 'photo' && photo && (
-        <PhotoEditor {...modeProps} photo={photo} onReplacePhoto={() => setPhoto(null)} />
-      )}
+      <PhotoMode {...modeProps} isActive={mode === 'photo'} isArUnsupported={isArUnsupported} />
       {mode === 'rooms' && <SampleRoomMode {...modeProps} />}
       <PreviewPanel>
         <View style={styles.row}>

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Skeleton } from '@/components/common/Skeleton';
 import { SkeletonGroup } from '@/components/common/SkeletonGroup';
@@ -6,6 +6,7 @@ import { radii, sizes, spacing } from '@/theme';
 
 import { PreviewPanel } from './PreviewPanel';
 import { PreviewSkeleton } from './PreviewSkeleton';
+import { SHUTTER_DIAMETER } from './ShutterButton';
 
 export function RoomPreviewSkeleton() {
   return (
@@ -15,7 +16,11 @@ export function RoomPreviewSkeleton() {
         <SkeletonGroup style={styles.rows}>
           <Skeleton width="55%" height={spacing.page} />
           <Skeleton height={sizes.chip} radius={radii.pill} />
-          <Skeleton height={sizes.button} radius={radii.md} />
+          <View style={styles.actions}>
+            <Skeleton width="30%" height={sizes.touchTarget} radius={radii.md} />
+            <Skeleton width={SHUTTER_DIAMETER} height={SHUTTER_DIAMETER} radius={radii.pill} />
+            <Skeleton width="30%" height={sizes.touchTarget} radius={radii.md} />
+          </View>
         </SkeletonGroup>
       </PreviewPanel>
     </>
@@ -23,5 +28,6 @@ export function RoomPreviewSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: spacing.page, paddingTop: spacing.lg, paddingHorizontal: spacing.page },
+  rows: { gap: spacing.lg, paddingTop: spacing.lg, paddingHorizontal: spacing.page },
+  actions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -4,7 +4,7 @@ import { PressableScale } from '@/components/common/PressableScale';
 import { t } from '@/i18n';
 import { createStyles, radii } from '@/theme';
 
-const DIAMETER = 62;
+export const SHUTTER_DIAMETER = 62;
 const RING_WIDTH = 3;
 
 interface ShutterButtonProps {
@@ -25,8 +25,8 @@ export function ShutterButton({ label = t('preview.capture.label'), onPress }: S
 
 const useStyles = createStyles(({ colors }) => ({
   ring: {
-    width: DIAMETER,
-    height: DIAMETER,
+    width: SHUTTER_DIAMETER,
+    height: SHUTTER_DIAMETER,
     padding: RING_WIDTH,
     borderWidth: RING_WIDTH,
     borderRadius: radii.pill,

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import type { Point } from '@/utils/geometry/homography';
+import type { Point } from '@/utils/geometry/primitives';
 
 /** Covers its parent and reports where it is tapped, in the parent's coordinates. */
 export function TapSurface({ onTap }: { onTap(point: Point): void }) {

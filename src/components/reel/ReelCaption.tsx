@@ -12,6 +12,9 @@ import { formatPrice } from '@/utils/money';
 import { formatFromPrice } from '@/utils/rugLabels';
 import { formatSize, preventLineBreaks } from '@/utils/sizes';
 
+/** Beyond this, the caption would cover the rug. */
+const MAX_FONT_SCALE = 1.4;
+
 interface ReelCaptionProps {
   rug: RugDetail;
   item: ReelItem;
@@ -37,19 +40,24 @@ export function ReelCaption({ rug, item, index, itemCount, onViewRug }: ReelCapt
   return (
     <View style={[styles.caption, !isStacked && styles.row]}>
       <View style={[styles.text, !isStacked && styles.rowText]}>
-        <Text variant="overline">{position}</Text>
-        <Text variant="title" numberOfLines={2}>
+        <Text variant="overline" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {position}
+        </Text>
+        <Text variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={2}>
           {rug.name}
         </Text>
-        <Text variant="caption">{offer}</Text>
+        <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {offer}
+        </Text>
         {item.isVisualization && (
-          <Text variant="caption" color="foregroundMuted">
+          <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE} color="foregroundMuted">
             {t('reel.visualization')}
           </Text>
         )}
       </View>
       <Button
         compact
+        maxFontScale={MAX_FONT_SCALE}
         label={t('reel.viewRug')}
         onPress={onViewRug}
         style={!isStacked && styles.rowButton}

@@ -50,7 +50,8 @@ export function ReelMedia({
         isPlaying={isActive && isPlaying}
         isHidden={visibleClipUrl === videoUrl}
         progress={progress}
-        onError={onError}
+        // A clip plays without its picture, and reports its own failure.
+        onError={videoUrl ? undefined : onError}
       />
     </>
   );

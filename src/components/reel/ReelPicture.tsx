@@ -27,7 +27,7 @@ interface ReelPictureProps {
   isPlaying: boolean;
   isHidden: boolean;
   progress?: SharedValue<number>;
-  onError: () => void;
+  onError?: () => void;
 }
 
 /** A picture that zooms slowly in and out in place of a clip that is not ready. */

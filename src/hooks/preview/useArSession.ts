@@ -4,7 +4,7 @@ import { useDebouncedValue } from '@/hooks/common/useDebouncedValue';
 import { useToast } from '@/hooks/common/useToast';
 import { t } from '@/i18n';
 import type { ArViewHandle, CenterHitTest, TrackingStatus } from '@/services/ar';
-import type { Point } from '@/utils/geometry/homography';
+import type { Point } from '@/utils/geometry/primitives';
 import { selectFloorHit, type WorldPoint } from '@/utils/geometry/worldSpace';
 
 /** Also covers a declined ARCore install, which Viro does not report. */

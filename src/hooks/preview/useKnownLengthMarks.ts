@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { useToast } from '@/hooks/common/useToast';
 import { t } from '@/i18n';
-import { computeDistance, type Point } from '@/utils/geometry/homography';
 import { computeFloorTopY, type PhotoCamera } from '@/utils/geometry/photoCamera';
+import { computeDistance, type Point } from '@/utils/geometry/primitives';
 
 /** The two ends of a known length, in image points. A further tap moves the nearer end. */
 export function useKnownLengthMarks(camera: PhotoCamera) {

@@ -1,25 +1,22 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
-import type { Point, Size } from '@/utils/geometry/homography';
 import {
   calibrateCamera,
   computeFloorTopY,
   createPhotoCamera,
   type KnownLength,
 } from '@/utils/geometry/photoCamera';
+import { computePhotoDefaults, DEFAULT_CAMERA_HEIGHT_CM } from '@/utils/geometry/photoDefaults';
+import type { Dimensions, Point } from '@/utils/geometry/primitives';
 import { clamp } from '@/utils/numbers';
+import type { Size } from '@/utils/sizes';
 
-/** A phone held at chest height. */
-const DEFAULT_CAMERA_HEIGHT_CM = 140;
 const MIN_PITCH_DEGREES = -6;
 const MAX_PITCH_DEGREES = 65;
 const MIN_SCALE = 0.25;
 const MAX_SCALE = 4;
 const MIN_BRIGHTNESS = 0.3;
-/** People point an upright phone at the floor, and hold a sideways one nearly level. */
-const PORTRAIT_DEFAULTS = { pitchDegrees: 22, centerYRatio: 0.7, yawDegrees: 0 };
-const LANDSCAPE_DEFAULTS = { pitchDegrees: 1, centerYRatio: 0.9, yawDegrees: 90 };
 
 export interface RugPose {
   /** Where the rug's center appears, as fractions of the photo's width and height. */
@@ -36,8 +33,8 @@ export type PhotoScene = ReturnType<typeof usePhotoScene>;
  * The camera model of a photo displayed at `imageSize`, and the rug's pose in it. The pose is a
  * shared value, and `moveRug`, `rotateRug` and `scaleRug` run on either thread.
  */
-export function usePhotoScene(imageSize: Size) {
-  const defaults = imageSize.width > imageSize.height ? LANDSCAPE_DEFAULTS : PORTRAIT_DEFAULTS;
+export function usePhotoScene(imageSize: Dimensions, rugSize: Size) {
+  const defaults = computePhotoDefaults(imageSize, rugSize);
   const [pitchDegrees, setPitchDegrees] = useState(defaults.pitchDegrees);
   const [heightCm, setHeightCm] = useState(DEFAULT_CAMERA_HEIGHT_CM);
   const [brightness, setBrightness] = useState(1);
@@ -47,6 +44,13 @@ export function usePhotoScene(imageSize: Size) {
     yawDegrees: defaults.yawDegrees,
     scale: 1,
   });
+  const hasMovedRug = useSharedValue(false);
+
+  // Until the shopper moves the rug, each size gets its own default position.
+  useEffect(() => {
+    if (hasMovedRug.get()) return;
+    pose.set({ ...pose.get(), center: { x: 0.5, y: defaults.centerYRatio } });
+  }, [defaults.centerYRatio, hasMovedRug, pose]);
 
   const camera = createPhotoCamera(imageSize, pitchDegrees, heightCm);
   const floorTopRatio = computeFloorTopY(camera) / imageSize.height;
@@ -59,6 +63,7 @@ export function usePhotoScene(imageSize: Size) {
       y: clamp(current.center.y + deltaY / imageSize.height, floorTopRatio, 1),
     };
     pose.set({ ...current, center });
+    hasMovedRug.set(true);
   }
 
   function rotateRug(deltaDegrees: number) {

@@ -13,6 +13,7 @@ export const preview = {
   unavailable: {
     title: 'That rug is no longer available',
     message: 'Every rug is knotted by hand, and this one has left our looms.',
+    browse: 'Browse rugs',
   },
   capture: {
     label: 'Save a picture',
@@ -37,7 +38,7 @@ export const preview = {
     placeTitle: 'Tap to lay the rug',
     placeMessage: 'Drag to move it, twist to turn it.',
     sizeTitle: 'Trust the size',
-    sizeMessage: 'It stays true to size. Switch to compare.',
+    sizeMessage: 'Each size is shown to scale.',
     start: 'Start camera',
   },
   ar: {
@@ -79,6 +80,9 @@ export const preview = {
     take: 'Take a photo',
     choose: 'Choose a photo',
     replace: 'Use another photo',
+    keep: 'Keep my current photo',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Show whole photo',
     failed: 'We couldn’t open that photo. Please try another.',
     description: '%{name} on the floor in your photo',
     estimatedSize: 'Estimated · %{size}',
@@ -97,7 +101,7 @@ export const preview = {
       move: 'Drag the rug, or use the arrows',
       rotate: 'Twist two fingers, or use the buttons',
       scale: 'Pinch until the rug looks right beside your furniture',
-      perspective: 'Drag up or down until the grid lies flat on your floor',
+      perspective: 'Drag up or down to lay the grid on your floor',
       calibrate: 'Tap both ends of a known length on the floor',
     },
     moveLeft: 'Move left',

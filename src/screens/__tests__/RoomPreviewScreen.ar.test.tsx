@@ -1,10 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { FLOOR_SEARCH_TIMEOUT_MS, TRACKING_DEBOUNCE_MS } from '@/hooks/preview/useArSession';
 import { createFakeAr } from '@/testing/fakes/ar';
 import { createFakeCameraPermission } from '@/testing/fakes/photos';
-import { pressButton } from '@/testing/interactions';
+import { changeAppState, pressButton } from '@/testing/interactions';
 import {
   detectFloor,
   getArViewProps,
@@ -32,21 +31,26 @@ describe('camera permission', () => {
 
   it('starts the camera on return from Settings', async () => {
     const cameraPermission = createFakeCameraPermission('denied');
-    const addListener = jest.mocked(AppState.addEventListener).mockClear();
     await renderRoomPreview({ cameraPermission });
     await screen.findByText('Camera access is off');
 
     cameraPermission.getStatus.mockResolvedValue('granted');
-    await act(async () => addListener.mock.calls.forEach(([, listener]) => listener('active')));
+    await changeAppState('active');
 
     expect(screen.getByTestId('ar-view')).toBeOnTheScreen();
   });
 
-  it('prompts only after the first-use guide', async () => {
+  it('does not prompt during the first-use guide', async () => {
     const cameraPermission = createFakeCameraPermission('undetermined');
     await renderRoomPreview({ cameraPermission }, { isFirstUse: true });
     await screen.findByText('See it on your floor');
+
     expect(cameraPermission.request).not.toHaveBeenCalled();
+  });
+
+  it('starts the camera after the first-use guide', async () => {
+    const cameraPermission = createFakeCameraPermission('undetermined');
+    await renderRoomPreview({ cameraPermission }, { isFirstUse: true });
 
     await pressButton('Start camera');
 
@@ -96,10 +100,17 @@ describe('placement', () => {
     });
   });
 
+  it('removes a rug whose texture failed to load', async () => {
+    await renderWithPlacedRug();
+
+    act(() => getArViewProps().onTextureError?.());
+
+    expect(getArViewProps().rug).toBeNull();
+  });
+
   it('loads a failed texture again on Retry', async () => {
     await renderWithPlacedRug();
     act(() => getArViewProps().onTextureError?.());
-    expect(getArViewProps().rug).toBeNull();
 
     await pressButton('Retry');
 
@@ -116,13 +127,21 @@ describe('placement', () => {
 });
 
 describe('guidance', () => {
-  it('shows a lasting tracking problem and keeps the rug', async () => {
+  it('shows a lasting tracking problem', async () => {
     await renderWithPlacedRug();
 
     act(() => getArViewProps().onTrackingChange('excessiveMotion'));
     act(() => jest.advanceTimersByTime(TRACKING_DEBOUNCE_MS));
 
     expect(screen.getByText('Move your phone more slowly')).toBeOnTheScreen();
+  });
+
+  it('keeps the rug during a tracking problem', async () => {
+    await renderWithPlacedRug();
+
+    act(() => getArViewProps().onTrackingChange('excessiveMotion'));
+    act(() => jest.advanceTimersByTime(TRACKING_DEBOUNCE_MS));
+
     expect(getArViewProps().rug).not.toBeNull();
   });
 

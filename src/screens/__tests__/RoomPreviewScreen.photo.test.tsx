@@ -4,8 +4,9 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { PerspectiveRug } from '@/components/preview/photo/PerspectiveRug';
 import { createFakeAr } from '@/testing/fakes/ar';
-import { createFakePhotoPicker } from '@/testing/fakes/photos';
+import { createFakePhotoPicker, FAKE_PHOTO } from '@/testing/fakes/photos';
 import { pressButton } from '@/testing/interactions';
+import { mockApi } from '@/testing/mockApi';
 import { renderRoomPreview, tapFloor } from '@/testing/roomPreview';
 
 jest.useFakeTimers();
@@ -14,6 +15,13 @@ const ar = createFakeAr({ isSupported: false });
 
 async function renderWithPhoto() {
   await renderRoomPreview({ ar });
+  await pressButton('Take a photo');
+}
+
+async function renderWithLandscapePhoto() {
+  const photoPicker = createFakePhotoPicker();
+  photoPicker.takePhoto.mockResolvedValue({ ...FAKE_PHOTO, width: 2048, height: 1024 });
+  await renderRoomPreview({ ar, photoPicker });
   await pressButton('Take a photo');
 }
 
@@ -104,6 +112,14 @@ it('halves the rug when the known length doubles', async () => {
   expect(getRugTransform().scale).toBeCloseTo(initialScale / 2, 5);
 });
 
+it('claims a near-true size once the size is calibrated', async () => {
+  await renderWithPhoto();
+
+  await enterKnownLength('120');
+
+  expect(screen.getByText('Near true size · 160 × 230 cm')).toBeOnTheScreen();
+});
+
 it('disables the pinch once the size is calibrated', async () => {
   await renderWithPhoto();
 
@@ -126,10 +142,68 @@ it.each([
 ])('stops claiming a near-true size after a change of %s', async (tool, step) => {
   await renderWithPhoto();
   await enterKnownLength('120');
-  expect(screen.getByText('Near true size · 160 × 230 cm')).toBeOnTheScreen();
 
   await pressButton(tool);
   await pressButton(step);
 
   expect(screen.getByText('Estimated · 160 × 230 cm')).toBeOnTheScreen();
+});
+
+it('rejects a known-length mark above the floor', async () => {
+  await renderWithLandscapePhoto();
+  await pressButton('True size');
+
+  await tapFloor(60, 10);
+
+  expect(screen.getByText(/That point is above the floor/)).toBeOnTheScreen();
+});
+
+it('moves an unmoved rug away from the camera when its size grows', async () => {
+  await renderWithPhoto();
+  const initialY = getRugTransform().translateY;
+
+  await pressButton('240 × 300 cm', 'radio');
+
+  expect(getRugTransform().translateY).toBeLessThan(initialY);
+});
+
+it('keeps the position of a moved rug when its size changes', async () => {
+  await renderWithPhoto();
+  await pressButton('Move');
+  await pressButton('Move closer');
+  const movedY = getRugTransform().translateY;
+
+  await pressButton('240 × 300 cm', 'radio');
+
+  expect(getRugTransform().translateY).toBe(movedY);
+});
+
+it('doubles the rug when a landscape photo is zoomed in', async () => {
+  await renderWithLandscapePhoto();
+  const initialScale = getRugTransform().scale;
+
+  await pressButton('Zoom in');
+
+  expect(getRugTransform().scale).toBeCloseTo(initialScale * 2);
+});
+
+it('keeps the calibration while another mode is shown', async () => {
+  mockApi.onGet('/variants/11/scenes').reply(200, { items: [], totalCount: 0, nextCursor: null });
+  await renderWithPhoto();
+  await enterKnownLength('120');
+
+  await pressButton('Sample rooms', 'tab');
+  await pressButton('Photo', 'tab');
+
+  expect(screen.getByText('Near true size · 160 × 230 cm')).toBeOnTheScreen();
+});
+
+it('keeps the calibration when replacing the photo is canceled', async () => {
+  await renderWithPhoto();
+  await enterKnownLength('120');
+
+  await pressButton('Use another photo');
+  await pressButton('Keep my current photo');
+
+  expect(screen.getByText('Near true size · 160 × 230 cm')).toBeOnTheScreen();
 });

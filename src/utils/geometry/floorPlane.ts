@@ -7,8 +7,8 @@
  * only `perspective` and `rotateX`, and content with a 2D translation, rotation and uniform scale.
  */
 import { toRadians } from './angles';
-import type { Point } from './homography';
 import { computeHorizonY, type PhotoCamera } from './photoCamera';
+import type { Point } from './primitives';
 
 /** Any angle between 0 and 90 gives the same picture, because the other values depend on it. */
 export const FLOOR_TILT_DEGREES = 45;

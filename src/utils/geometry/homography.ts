@@ -1,12 +1,4 @@
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Point } from './primitives';
 
 type MatrixRow = readonly [number, number, number];
 
@@ -28,8 +20,4 @@ export function invertHomography([[a, b, c], [d, e, f], [g, h, i]]: Homography):
     [f * g - d * i, a * i - c * g, c * d - a * f],
     [d * h - e * g, b * g - a * h, a * e - b * d],
   ];
-}
-
-export function computeDistance(start: Point, end: Point): number {
-  return Math.hypot(end.x - start.x, end.y - start.y);
 }

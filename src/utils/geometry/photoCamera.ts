@@ -1,12 +1,6 @@
 import { toRadians } from './angles';
-import {
-  applyHomography,
-  computeDistance,
-  invertHomography,
-  type Homography,
-  type Point,
-  type Size,
-} from './homography';
+import { applyHomography, invertHomography, type Homography } from './homography';
+import { computeDistance, type Dimensions, type Point } from './primitives';
 
 /** A phone's main camera: 26 mm on a full-frame sensor, whose diagonal is 43.3 mm. */
 const FOCAL_LENGTH_PER_DIAGONAL = 26 / 43.3;
@@ -16,7 +10,7 @@ const HORIZON_MARGIN_RATIO = 0.08;
 /** A pinhole camera without roll, whose optical axis passes through the photo's center. */
 export interface PhotoCamera {
   /** The photo's displayed size. Image points and `focalLength` use the same unit. */
-  imageSize: Size;
+  imageSize: Dimensions;
   focalLength: number;
   /** 0 is level; positive values look down. */
   pitchDegrees: number;
@@ -31,7 +25,7 @@ export interface KnownLength {
 }
 
 export function createPhotoCamera(
-  imageSize: Size,
+  imageSize: Dimensions,
   pitchDegrees: number,
   heightCm: number,
 ): PhotoCamera {
@@ -89,10 +83,4 @@ export function calibrateCamera(
   const measuredCm = measureFloorDistanceCm(camera, start, end);
   if (measuredCm === 0 || Math.min(start.y, end.y) < computeFloorTopY(camera)) return null;
   return { ...camera, heightCm: (camera.heightCm * lengthCm) / measuredCm };
-}
-
-/** The largest size with the aspect ratio of `content` that fits inside `bounds`. */
-export function fitInside(content: Size, bounds: Size): Size {
-  const scale = Math.min(bounds.width / content.width, bounds.height / content.height);
-  return { width: content.width * scale, height: content.height * scale };
 }

@@ -3,6 +3,8 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import { Button } from '@/components/common/Button';
 import { createStyles, radii } from '@/theme';
 
+import { MAX_OVERLAY_FONT_SCALE } from '../layout';
+
 /** The button equivalent of tapping the floor at the view's center. */
 export function AimButton({ label, onPress }: { label: string; onPress(): void }) {
   const styles = useStyles();
@@ -13,8 +15,9 @@ export function AimButton({ label, onPress }: { label: string; onPress(): void }
       icon={Crosshair}
       variant="secondary"
       compact
+      maxFontScale={MAX_OVERLAY_FONT_SCALE}
       style={styles.button}
-      onPress={() => onPress()}
+      onPress={onPress}
     />
   );
 }

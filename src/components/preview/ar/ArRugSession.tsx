@@ -4,7 +4,6 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import { useImperativeHandle, useState, type ComponentType } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { useImageFailure } from '@/hooks/common/useImageFailure';
 import { useUnitSystem } from '@/hooks/common/useUnitSystem';
@@ -19,11 +18,11 @@ import { formatSize } from '@/utils/sizes';
 
 import { ImageErrorCard } from '../ImageErrorCard';
 import { layoutStyles } from '../layout';
-import { OverlayCard } from '../OverlayCard';
 import { PreviewOverlay } from '../PreviewOverlay';
 import type { PreviewModeProps } from '../types';
 import { AimButton } from './AimButton';
 import { FloorTarget } from './FloorTarget';
+import { FloorTimeoutCard } from './FloorTimeoutCard';
 import { GapResultCard } from './GapResultCard';
 import { PlacedRugControls } from './PlacedRugControls';
 
@@ -67,14 +66,10 @@ export function ArRugSession({
   function renderControls() {
     if (session.hasTimedOut) {
       return (
-        <OverlayCard title={t('preview.ar.timeoutTitle')} message={t('preview.ar.timeoutMessage')}>
-          <Button
-            label={t('preview.usePhoto')}
-            variant="secondary"
-            compact
-            onPress={() => onModeChange('photo')}
-          />
-        </OverlayCard>
+        <FloorTimeoutCard
+          actionLabel={t('preview.usePhoto')}
+          onActionPress={() => onModeChange('photo')}
+        />
       );
     }
     if (isAiming) {

@@ -2,7 +2,6 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import { useState, type ComponentType } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
 import { useScreenInsets } from '@/hooks/common/useScreenInsets';
 import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { useArSession } from '@/hooks/preview/useArSession';
@@ -13,9 +12,11 @@ import { formatLength, type Size } from '@/utils/sizes';
 
 import { layoutStyles } from '../layout';
 import { OverlayCard } from '../OverlayCard';
+import { OverlayCardButton } from '../OverlayCardButton';
 import { PreviewOverlay } from '../PreviewOverlay';
 import { AimButton } from './AimButton';
 import { FloorTarget } from './FloorTarget';
+import { FloorTimeoutCard } from './FloorTimeoutCard';
 
 interface FloorMeasuringSessionProps {
   ArView: ComponentType<ArViewProps>;
@@ -54,17 +55,10 @@ export function FloorMeasuringSession({
         hint={hint && t(`preview.ar.hints.${hint}`)}
       >
         {session.hasTimedOut && (
-          <OverlayCard
-            title={t('preview.ar.timeoutTitle')}
-            message={t('preview.ar.timeoutMessage')}
-          >
-            <Button
-              label={t('preview.measure.typeInstead')}
-              variant="secondary"
-              compact
-              onPress={onCancel}
-            />
-          </OverlayCard>
+          <FloorTimeoutCard
+            actionLabel={t('preview.measure.typeInstead')}
+            onActionPress={onCancel}
+          />
         )}
         {isAiming && (
           <AimButton
@@ -74,15 +68,10 @@ export function FloorMeasuringSession({
         )}
         {distanceCm !== null && (
           <OverlayCard isMeasurement title={formatLength(distanceCm, unitSystem)}>
-            <Button
-              label={t('preview.measure.again')}
-              variant="secondary"
-              compact
-              onPress={clearPoints}
-            />
-            <Button
+            <OverlayCardButton label={t('preview.measure.again')} onPress={clearPoints} />
+            <OverlayCardButton
               label={t(`preview.measure.accept.${side}`)}
-              compact
+              variant="primary"
               onPress={() => acceptDistance(Math.round(distanceCm))}
             />
           </OverlayCard>

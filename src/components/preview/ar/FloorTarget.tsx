@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { createStyles, radii, withAlpha } from '@/theme';
-import type { Point } from '@/utils/geometry/homography';
+import type { Point } from '@/utils/geometry/primitives';
 
 import { TapSurface } from '../TapSurface';
 

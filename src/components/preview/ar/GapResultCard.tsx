@@ -1,10 +1,10 @@
-import { Button } from '@/components/common/Button';
 import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
-import { compareGapWithRug, type GapVerdict } from '@/utils/roomPreview';
+import { compareGapWithRug, type GapVerdict } from '@/utils/floorGap';
 import { formatLength, type Size, type UnitSystem } from '@/utils/sizes';
 
 import { OverlayCard } from '../OverlayCard';
+import { OverlayCardButton } from '../OverlayCardButton';
 
 function describeVerdict(verdict: GapVerdict, unitSystem: UnitSystem): string {
   switch (verdict.kind) {
@@ -34,12 +34,7 @@ export function GapResultCard({ gapCm, rugSize, onMeasureAgain }: GapResultCardP
       title={formatLength(gapCm, unitSystem)}
       message={describeVerdict(compareGapWithRug(gapCm, rugSize), unitSystem)}
     >
-      <Button
-        label={t('preview.measure.again')}
-        variant="secondary"
-        compact
-        onPress={onMeasureAgain}
-      />
+      <OverlayCardButton label={t('preview.measure.again')} onPress={onMeasureAgain} />
     </OverlayCard>
   );
 }

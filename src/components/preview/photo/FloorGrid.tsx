@@ -2,13 +2,13 @@ import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '@/theme';
-import type { Point } from '@/utils/geometry/homography';
 import {
   computeFloorTopY,
   projectToImage,
   unprojectToFloor,
   type PhotoCamera,
 } from '@/utils/geometry/photoCamera';
+import type { Point } from '@/utils/geometry/primitives';
 
 const CELL_SIZE_CM = 50;
 const CELL_COUNT = 8;

@@ -15,10 +15,17 @@ import { PreviewMessage } from '../PreviewMessage';
 interface PhotoChooserProps {
   isArUnsupported: boolean;
   onChoose(photo: Photo): void;
+  /** Returns to the current photo, if there is one. */
+  onCancel?(): void;
   onShowSampleRooms(): void;
 }
 
-export function PhotoChooser({ isArUnsupported, onChoose, onShowSampleRooms }: PhotoChooserProps) {
+export function PhotoChooser({
+  isArUnsupported,
+  onChoose,
+  onCancel,
+  onShowSampleRooms,
+}: PhotoChooserProps) {
   const { photoPicker } = useServices();
   const { status, requestPermission, openSettings } = useCameraPermission();
   const [loadStatus, setLoadStatus] = useState<'idle' | 'loading' | 'failed'>('idle');
@@ -38,7 +45,7 @@ export function PhotoChooser({ isArUnsupported, onChoose, onShowSampleRooms }: P
     (await requestPermission()) === 'granted' ? photoPicker.takePhoto() : null;
   const pickPhoto = async () => (await photoPicker.pickPhotos(1))[0];
 
-  const libraryControls = (
+  const sharedControls = (
     <>
       <Button
         label={t('preview.photo.choose')}
@@ -48,13 +55,14 @@ export function PhotoChooser({ isArUnsupported, onChoose, onShowSampleRooms }: P
         onPress={() => loadPhoto(pickPhoto)}
       />
       {loadStatus === 'failed' && <Notice tone="error" message={t('preview.photo.failed')} />}
+      {onCancel && <Button label={t('preview.photo.keep')} variant="ghost" onPress={onCancel} />}
     </>
   );
 
   if (status === 'denied') {
     return (
       <CameraDenied onOpenSettings={openSettings}>
-        {libraryControls}
+        {sharedControls}
         <Button label={t('preview.useSampleRooms')} variant="ghost" onPress={onShowSampleRooms} />
       </CameraDenied>
     );
@@ -73,7 +81,7 @@ export function PhotoChooser({ isArUnsupported, onChoose, onShowSampleRooms }: P
         disabled={loadStatus === 'loading'}
         onPress={() => loadPhoto(takePhoto)}
       />
-      {libraryControls}
+      {sharedControls}
     </PreviewMessage>
   );
 }

@@ -2,6 +2,8 @@ import { Image } from 'expo-image';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Scaling from 'lucide-react-native/icons/scaling';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,12 +12,11 @@ import { IconButton } from '@/components/common/IconButton';
 import { useImageFailure } from '@/hooks/common/useImageFailure';
 import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { useKnownLengthMarks } from '@/hooks/preview/useKnownLengthMarks';
+import { usePhotoLayout } from '@/hooks/preview/usePhotoLayout';
 import { usePhotoScene } from '@/hooks/preview/usePhotoScene';
 import { useViewCapture } from '@/hooks/preview/useViewCapture';
 import { t } from '@/i18n';
 import type { Photo } from '@/services/photos';
-import type { Size } from '@/utils/geometry/homography';
-import { fitInside } from '@/utils/geometry/photoCamera';
 import { formatSize } from '@/utils/sizes';
 
 import { ImageErrorCard } from '../ImageErrorCard';
@@ -32,29 +33,38 @@ import type { PhotoTool } from './photoTools';
 import { SegmentMarkers } from './SegmentMarkers';
 
 const BACKDROP_BLUR_RADIUS = 40;
-/** Stands in until the first layout. */
-const INITIAL_BOUNDS = { width: 320, height: 320 };
 
-type PhotoEditorProps = PreviewModeProps & { photo: Photo; onReplacePhoto(): void };
+interface PhotoEditorProps extends PreviewModeProps {
+  photo: Photo;
+  /** While false, nothing is rendered and the shopper's adjustments are kept. */
+  isVisible: boolean;
+  onReplacePhoto(): void;
+}
 
-export function PhotoEditor({ photo, rug, variant, captureRef, onReplacePhoto }: PhotoEditorProps) {
+export function PhotoEditor(props: PhotoEditorProps) {
+  const { photo, isVisible, rug, variant, captureRef, onReplacePhoto } = props;
   const unitSystem = useUnitSystem();
-  const [bounds, setBounds] = useState<Size>(INITIAL_BOUNDS);
   const [activeTool, setActiveTool] = useState<PhotoTool | null>(null);
   const [isLengthSheetVisible, setIsLengthSheetVisible] = useState(false);
-  const imageSize = fitInside(photo, bounds);
-  const scene = usePhotoScene(imageSize);
+  const { imageSize, ...layout } = usePhotoLayout(photo);
+  const scene = usePhotoScene(imageSize, variant);
   const { marks, addMark, clearMarks } = useKnownLengthMarks(scene.camera);
   const texture = useImageFailure(rug.textureUrl);
 
   const isCalibrating = activeTool === 'calibrate';
   const isRugVisible = !isCalibrating && !texture.hasFailed;
-  const pictureRef = useViewCapture(captureRef, isRugVisible);
+  const pictureRef = useViewCapture(captureRef, isVisible && isRugVisible);
   const size = formatSize(variant, unitSystem, rug.shape);
 
   function changeTool(tool: PhotoTool | null) {
     clearMarks();
     setActiveTool(tool);
+  }
+
+  function toggleZoom() {
+    // Marks are in image points, which the zoom changes.
+    clearMarks();
+    layout.toggleZoom(scene.pose.get().center.x);
   }
 
   function applyKnownLength(lengthCm: number) {
@@ -63,16 +73,17 @@ export function PhotoEditor({ photo, rug, variant, captureRef, onReplacePhoto }:
     if (start && end && scene.calibrateScale({ start, end, lengthCm })) changeTool(null);
   }
 
+  if (!isVisible) return null;
   return (
     <View style={layoutStyles.fill}>
-      <View style={styles.stage} onLayout={({ nativeEvent }) => setBounds(nativeEvent.layout)}>
+      <View style={styles.viewport} onLayout={layout.measureBounds}>
         <Image
           source={photo.uri}
           blurRadius={BACKDROP_BLUR_RADIUS}
           accessibilityLabel=""
           style={styles.backdrop}
         />
-        <View style={imageSize}>
+        <View style={[imageSize, layout.offset]}>
           <View
             ref={pictureRef}
             collapsable={false}
@@ -121,6 +132,15 @@ export function PhotoEditor({ photo, rug, variant, captureRef, onReplacePhoto }:
           }
         >
           {texture.hasFailed && <ImageErrorCard onRetry={texture.clearFailure} />}
+          {layout.canZoom && (
+            <IconButton
+              variant="glass"
+              style={styles.zoomButton}
+              icon={layout.isZoomed ? ZoomOut : ZoomIn}
+              label={t(layout.isZoomed ? 'preview.photo.zoomOut' : 'preview.photo.zoomIn')}
+              onPress={toggleZoom}
+            />
+          )}
         </PreviewOverlay>
       </View>
       <PhotoToolbar scene={scene} activeTool={activeTool} onToolChange={changeTool}>
@@ -145,7 +165,8 @@ export function PhotoEditor({ photo, rug, variant, captureRef, onReplacePhoto }:
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  viewport: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   backdrop: { ...StyleSheet.absoluteFill, opacity: 0.35 },
+  zoomButton: { alignSelf: 'flex-end' },
   picture: { flex: 1, overflow: 'hidden' },
 });

@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 import Svg, { Circle, Polyline } from 'react-native-svg';
 
 import { useTheme } from '@/theme';
-import type { Point, Size } from '@/utils/geometry/homography';
+import type { Dimensions, Point } from '@/utils/geometry/primitives';
 
-export function SegmentMarkers({ points, imageSize }: { points: Point[]; imageSize: Size }) {
+export function SegmentMarkers({ points, imageSize }: { points: Point[]; imageSize: Dimensions }) {
   const { colors } = useTheme();
   const linePoints = points.map(({ x, y }) => `${x},${y}`).join(' ');
 

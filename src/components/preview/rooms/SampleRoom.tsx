@@ -34,6 +34,7 @@ export function SampleRoom(props: SampleRoomProps) {
   const image = useImageFailure(scene.imageUrl);
   const isLoaded = !isStale && !image.hasFailed && loadedUrl === scene.imageUrl;
   const pictureRef = useViewCapture(captureRef, isLoaded);
+  const hint = t(scene.isFitting ? 'preview.rooms.visualization' : 'preview.rooms.unsuitedSize');
 
   return (
     <View style={layoutStyles.fill}>
@@ -58,7 +59,7 @@ export function SampleRoom(props: SampleRoomProps) {
           icon: Lock,
           label: t('preview.trueSize', { size: formatSize(variant, unitSystem, rug.shape) }),
         }}
-        hint={t(scene.isFitting ? 'preview.rooms.visualization' : 'preview.rooms.unsuitedSize')}
+        hint={image.hasFailed ? null : hint}
         action={
           !isLoaded &&
           !image.hasFailed && (

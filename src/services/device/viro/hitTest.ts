@@ -1,7 +1,7 @@
 import type { ViroARHitTestResult, ViroARScene } from '@reactvision/react-viro';
 import { PixelRatio } from 'react-native';
 
-import type { Point } from '@/utils/geometry/homography';
+import type { Point } from '@/utils/geometry/primitives';
 import type { WorldPoint } from '@/utils/geometry/worldSpace';
 
 export const HIT_TEST_TIMEOUT_MS = 1000;

@@ -5,8 +5,8 @@ import {
   toPlanePoint,
   type FloorPlane,
 } from '../floorPlane';
-import type { Point } from '../homography';
 import { createPhotoCamera, projectToImage } from '../photoCamera';
+import type { Point } from '../primitives';
 
 /** `perspective` followed by `rotateX`, as CSS Transforms Level 2 defines them. */
 function applyViewTransform(plane: FloorPlane, { x, y }: Point): Point {

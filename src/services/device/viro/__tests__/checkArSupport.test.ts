@@ -15,7 +15,7 @@ async function runCheck() {
 
 beforeEach(() => mockSupportQuery.mockReset());
 
-it.each([true, false])('passes on the answer %s', async (isARSupported) => {
+it.each([true, false])('returns isARSupported: %s', async (isARSupported) => {
   mockSupportQuery.mockResolvedValue({ isARSupported });
 
   expect(await runCheck()).toBe(isARSupported);
@@ -30,7 +30,7 @@ it.each([new Error('UNSUPPORTED'), new Error('TRANSIENT'), 'AR Support Unknown.'
   },
 );
 
-it('asks again after TRANSIENT', async () => {
+it('retries after TRANSIENT', async () => {
   mockSupportQuery
     .mockRejectedValueOnce(new Error('TRANSIENT'))
     .mockResolvedValue({ isARSupported: true });

@@ -1,4 +1,4 @@
-import { compareGapWithRug } from '../roomPreview';
+import { compareGapWithRug } from '../floorGap';
 
 const RUG_SIZE = { widthCm: 160, lengthCm: 230 };
 
