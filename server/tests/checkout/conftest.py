@@ -12,3 +12,8 @@ def variant(app):
 def order(shopper, variant):
     """A pending order for the last unit of `variant`."""
     return shopper.start_checkout(variant)
+
+
+@pytest.fixture
+def webhooks(mocks):
+    return mocks.shop.sender.webhooks

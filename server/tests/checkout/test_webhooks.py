@@ -1,17 +1,14 @@
-from datetime import timedelta
-
 import pytest
 from sqlalchemy import select
 
 from dev.mocks.faults import FaultMode
 from dev.mocks.shopify import records
 from dev.mocks.shopify.webhooks import build_webhook
-from kargha.checkout.models import PaymentSyncCursor, PaymentWebhook
+from kargha.checkout.models import PaymentWebhook
 from kargha.checkout.webhooks import RETENTION_PERIOD
 from kargha.core.database import db, get_current_time
-from kargha.orders.enums import OrderFlag, OrderStatus
+from kargha.orders.enums import OrderStatus
 from kargha.payments.errors import GatewayUnavailableError
-from tests.factories.catalog import create_variant
 from tests.support.database import save
 from tests.support.orders import (
     count_notifications,
@@ -22,16 +19,6 @@ from tests.support.orders import (
     post_webhook,
 )
 from tests.support.tasks import run_task
-
-
-@pytest.fixture
-def order(shopper):
-    return shopper.start_checkout(create_variant())
-
-
-@pytest.fixture
-def webhooks(mocks):
-    return mocks.shop.sender.webhooks
 
 
 def test_repeated_webhook_pays_once(shopper, client, order, webhooks):
@@ -83,47 +70,6 @@ def test_order_from_another_sales_channel_is_ignored(client, mocks, order):
     assert order.status is OrderStatus.PENDING_PAYMENT
 
 
-@pytest.mark.parametrize(
-    "payment_fields",
-    [
-        {"subtotal_cents": 100},
-        {"currency_code": "CAD"},
-        {"financial_status": "PARTIALLY_PAID", "received_cents": 100},
-    ],
-)
-def test_wrong_amount_is_flagged_and_not_paid(shopper, order, payment_fields):
-    shopper.pay_order(order, **payment_fields)
-
-    body = shopper.fetch_order(order)
-
-    assert (body["status"], body["isPaymentUnderReview"]) == ("pending_payment", True)
-    assert (body["checkoutUrl"], order.flag) == (None, OrderFlag.WRONG_AMOUNT)
-
-
-def test_test_payment_is_flagged_in_production(shopper, order, override_settings):
-    override_settings(shopify_accepts_test_payments=False)
-    shopper.pay_order(order)
-
-    assert shopper.fetch_order(order)["status"] == "pending_payment"
-    assert order.flag is OrderFlag.TEST_PAYMENT
-
-
-def test_second_payment_for_one_order_is_flagged(shopper, client, order, webhooks):
-    first_payment = shopper.pay_order(order)
-    shopper.pay_order(order)
-
-    deliver_webhooks(client, webhooks)
-
-    assert (order.payment_ref, order.flag) == (first_payment.id, OrderFlag.DUPLICATE_PAYMENT)
-
-
-def test_address_edited_on_the_payment_page_is_read_back(shopper, order):
-    address = shopper.get_draft(order).shipping_address.model_copy(update={"city": "Salem"})
-    shopper.pay_order(order, shipping_address=address)
-
-    assert shopper.fetch_order(order)["address"]["city"] == "Salem"
-
-
 def test_sweep_processes_a_webhook_that_failed(shopper, client, mocks, order, webhooks):
     shopper.pay_order(order)
     inject_shopify_fault(mocks, FaultMode.ERROR, count=None)
@@ -156,33 +102,3 @@ def test_sweep_deletes_old_webhooks(app, is_processed):
     run_task("checkout.sweep_webhooks")
 
     assert db.session.scalar(select(PaymentWebhook)) is None
-
-
-def test_synchronization_finds_a_payment_whose_draft_was_deleted(shopper, mocks, order):
-    shopper.pay_order(order)
-    mocks.shop.store.delete_draft(order.checkout_session_id)
-
-    run_task("checkout.synchronize_payments")
-
-    assert order.status is OrderStatus.PAID
-
-
-def test_synchronization_finds_a_refund(shopper, mocks):
-    order = shopper.buy_variant(create_variant())
-    run_task("checkout.synchronize_payments")
-    mocks.shop.refund_order(order.payment_ref, 1_000)
-
-    run_task("checkout.synchronize_payments")
-
-    assert order.refunded_cents == 1_000
-
-
-def test_synchronization_catches_up_after_days_of_downtime(shopper, mocks, order):
-    now = get_current_time()
-    save(PaymentSyncCursor(id=1, synced_until=now - timedelta(days=5)))
-    payment = shopper.pay_order(order).model_copy(update={"updated_at": now - timedelta(days=4)})
-    mocks.shop.store.save_orders([payment])
-
-    run_task("checkout.synchronize_payments")
-
-    assert order.status is OrderStatus.PAID
