@@ -23,13 +23,14 @@ interface CartContentProps {
 }
 
 export function CartContent({ lines, shop, delivery }: CartContentProps) {
+  const itemCount = useCartItemCount();
   const pricing = computeCartPricing(computeSubtotalCents(lines), shop.discountTiers);
   const amounts = { ...pricing, shippingCents: shop.shippingCents };
 
   // One sentence, because a screen reader drops an announcement when the next one starts.
   useAnnouncement(
     t(pricing.discountPct > 0 ? 'cart.announcement.discounted' : 'cart.announcement.fullPrice', {
-      count: useCartItemCount(),
+      count: itemCount,
       total: formatPrice(getOrderTotalCents(amounts)),
       pct: pricing.discountPct,
     }),
@@ -44,8 +45,12 @@ export function CartContent({ lines, shop, delivery }: CartContentProps) {
           <Divider />
         </Fragment>
       ))}
-      <DeliveryAddressRow delivery={delivery} />
-      <PriceSummary amounts={amounts} />
+      {itemCount > 0 && (
+        <>
+          <DeliveryAddressRow delivery={delivery} />
+          <PriceSummary amounts={amounts} />
+        </>
+      )}
     </>
   );
 }

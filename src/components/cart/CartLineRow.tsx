@@ -20,6 +20,7 @@ export function CartLineRow({ line }: { line: StoredCartLine }) {
   if (line.isRetired) {
     const removeButton = (
       <LinkButton
+        compact
         label={t('common.remove')}
         aria-label={t('cart.line.remove', { name })}
         onPress={removeLine}
@@ -46,6 +47,7 @@ export function CartLineRow({ line }: { line: StoredCartLine }) {
         <>
           <QuantityStepper name={name} qty={qty} onChange={setQty} onRemove={removeLine} />
           <LinkButton
+            compact
             label={t('cart.line.saveForLater')}
             aria-label={t('cart.line.saveForLaterLabel', { name })}
             onPress={saveForLater}

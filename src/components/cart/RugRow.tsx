@@ -5,6 +5,7 @@ import { RugImage } from '@/components/catalog/RugImage';
 import { PressableScale } from '@/components/common/PressableScale';
 import { Text } from '@/components/common/Text';
 import { useOpenRug } from '@/hooks/catalog/useOpenRug';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { spacing } from '@/theme';
 import type { RugSummary } from '@/utils/rugSummary';
 
@@ -22,6 +23,7 @@ interface RugRowProps extends PropsWithChildren {
 /** A rug in the cart or the wishlist. Its picture and its description open Product. */
 export function RugRow({ rug, variantId, price, actions, isDimmed, children }: RugRowProps) {
   const imageWidth = useRugRowImageWidth();
+  const isLargeText = useIsLargeText();
   const openRug = useOpenRug();
   const openProduct = () => openRug(rug, variantId);
 
@@ -32,8 +34,8 @@ export function RugRow({ rug, variantId, price, actions, isDimmed, children }: R
       </PressableScale>
       <View style={styles.details}>
         <PressableScale role="link" onPress={openProduct}>
-          <View style={styles.titleRow}>
-            <Text variant="heading" style={styles.name}>
+          <View style={!isLargeText && styles.titleRow}>
+            <Text variant="heading" style={!isLargeText && styles.name}>
               {rug.name}
             </Text>
             {price && <Text variant="bodyStrong">{price}</Text>}

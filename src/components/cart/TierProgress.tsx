@@ -3,6 +3,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { Card } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
+import { useIsCompactLayout } from '@/hooks/common/useIsCompactLayout';
 import { t } from '@/i18n';
 import { createStyles, durationsMs, radii, spacing } from '@/theme';
 import { formatPrice } from '@/utils/money';
@@ -19,6 +20,7 @@ interface TierProgressProps {
 
 export function TierProgress({ pricing, tiers }: TierProgressProps) {
   const styles = useStyles();
+  const isCompactLayout = useIsCompactLayout();
   const { subtotalCents, discountPct, nextTier } = pricing;
   const highestTierCents = Math.max(...tiers.map((tier) => tier.minSubtotalCents));
   const toTrackPct = (cents: number) => Math.min(100, (cents / highestTierCents) * 100);
@@ -27,11 +29,13 @@ export function TierProgress({ pricing, tiers }: TierProgressProps) {
     width: withTiming<DimensionValue & string>(`${progressPct}%`, { duration: durationsMs.normal }),
   }));
   const title =
-    discountPct > 0 ? t('cart.tiers.saving', { pct: discountPct }) : t('cart.tiers.none');
+    discountPct > 0
+      ? t('cart.tiers.saving', { pct: discountPct })
+      : t('cart.tiers.none', { pct: Math.max(...tiers.map((tier) => tier.discountPct)) });
 
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
+      <View style={!isCompactLayout && styles.inlineHeader}>
         <Text variant="bodyStrong">{title}</Text>
         {nextTier ? (
           <Text variant="caption" color="foregroundMuted">
@@ -79,14 +83,15 @@ export function TierProgress({ pricing, tiers }: TierProgressProps) {
 
 const useStyles = createStyles(({ colors }) => ({
   card: { gap: spacing.md, paddingBottom: spacing.md },
-  header: {
+  // Not for the compact layout, where wrapping at only some tiers would move the steppers below.
+  inlineHeader: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  scale: { height: 40, marginRight: spacing.sm },
+  scale: { height: 40, marginRight: spacing.md },
   track: {
     height: TRACK_HEIGHT,
     marginTop: (MARKER_DIAMETER - TRACK_HEIGHT) / 2,

@@ -12,6 +12,8 @@ interface LinkButtonProps extends Omit<PressableScaleProps, 'children' | 'onPres
   onPress: () => void;
   icon?: LucideIcon;
   color?: ColorToken;
+  /** Draws a smaller label inside the same touch target. */
+  compact?: boolean;
 }
 
 export function LinkButton({
@@ -19,13 +21,14 @@ export function LinkButton({
   onPress,
   icon,
   color = 'link',
+  compact = false,
   style,
   ...props
 }: LinkButtonProps) {
   return (
     <PressableScale onPress={() => onPress()} style={[styles.button, style]} {...props}>
       {icon && <Icon icon={icon} size={18} color={color} />}
-      <Text variant="bodyStrong" color={color} style={styles.label}>
+      <Text variant={compact ? 'captionStrong' : 'bodyStrong'} color={color} style={styles.label}>
         {label}
       </Text>
     </PressableScale>

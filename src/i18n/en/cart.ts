@@ -23,7 +23,7 @@ export const cart = {
     action: 'Browse rugs',
   },
   tiers: {
-    none: 'Spend more, save more',
+    none: 'Save up to %{pct}%',
     saving: 'You’re saving %{pct}%',
     highest: 'Our best price',
     nextPrefix: 'Add ',
@@ -38,9 +38,9 @@ export const cart = {
       other: 'Made to order · about\u00A0%{count}\u00A0weeks',
     },
     partlyInStock: {
-      one: '%{stockQty} in stock, %{madeToOrderQty} made to order · about\u00A01\u00A0week',
+      one: '%{stockQty} in stock, %{madeToOrderQty} made to order in about\u00A01\u00A0week',
       other:
-        '%{stockQty} in stock, %{madeToOrderQty} made to order · about\u00A0%{count}\u00A0weeks',
+        '%{stockQty} in stock, %{madeToOrderQty} made to order in about\u00A0%{count}\u00A0weeks',
     },
     retired: 'No longer available',
     sizeAndUnitPrice: '%{size} · %{price} each',
@@ -84,9 +84,12 @@ export const cart = {
     failed: 'We couldn’t start the payment, and you haven’t been charged. Please try again.',
     addressRejected: 'We can’t deliver to that address as it’s written.',
     editAddress: 'Check address',
+    rejected: 'Our payment service can’t accept this order. You haven’t been charged.',
+    contact: 'Contact us',
+    paymentInProgress: 'Your last payment is still being processed.',
     browserFailed: 'We couldn’t open the payment page. Check that your phone has a web browser.',
     pendingTitle: 'Payment not finished',
-    pendingMessage: 'We’re holding order %{orderNumber} for you. It comes to %{total}.',
+    pendingMessage: 'Order %{orderNumber} comes to %{total}. We’re holding it for you.',
     resume: 'Resume payment',
   },
 };

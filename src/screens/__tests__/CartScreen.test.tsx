@@ -45,6 +45,12 @@ describe('CartScreen', () => {
     }
   });
 
+  it('names the highest discount before the first tier', async () => {
+    await renderGuestCart([buildRunnerLine()]);
+
+    expect(await screen.findByText('Save up to 30%')).toBeOnTheScreen();
+  });
+
   it('adds the shop’s shipping charge to the total', async () => {
     mockApi.onGet('/shop').reply(200, buildShop({ shippingCents: 2_500 }));
     await renderGuestCart([buildRunnerLine()]);
@@ -54,7 +60,7 @@ describe('CartScreen', () => {
 
   it.each([
     [3, 'In stock'],
-    [2, '2 in stock, 1 made to order · about 10 weeks'],
+    [2, '2 in stock, 1 made to order in about 10 weeks'],
     [0, 'Made to order · about 10 weeks'],
   ])('describes 3 units with %i available', async (availableQty, expectedText) => {
     await renderGuestCart([buildCartLine({ qty: 3, availableQty })]);
@@ -172,6 +178,13 @@ describe('CartScreen', () => {
     await renderGuestCart([buildCartLine({ isRetired: true }), buildRunnerLine()]);
 
     expect(await screen.findAllByText('$401.00')).toHaveLength(2);
+  });
+
+  it('shows no total, and so no shipping charge, when every line is retired', async () => {
+    await renderGuestCart([buildCartLine({ isRetired: true })]);
+
+    await screen.findByText('No longer available');
+    expect(screen.queryByText('Total')).toBeNull();
   });
 
   it('reports guest lines that the merge omitted', async () => {
