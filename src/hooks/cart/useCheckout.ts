@@ -5,22 +5,16 @@ import { useExclusiveAction } from '@/hooks/common/useExclusiveAction';
 import { useSubmitRequest } from '@/hooks/common/useSubmitRequest';
 import { useToast } from '@/hooks/common/useToast';
 import { t } from '@/i18n';
-import {
-  getErrorCode,
-  getErrorDetails,
-  getErrorStatus,
-  isConnectionError,
-  type RequestError,
-} from '@/services/api/errors';
+import { getErrorStatus, isConnectionError, type RequestError } from '@/services/api/errors';
 import { useCreateCheckoutMutation } from '@/services/api/generatedApi';
 import { selectCartLines } from '@/store/cartSlice';
 import { acknowledgeCartChanges } from '@/store/cartSync';
-import { pendingOrderChanged } from '@/store/checkoutSlice';
 import { useAppStore } from '@/store/hooks';
 import { selectIsSignedIn } from '@/store/sessionSlice';
 import type { SyncResult } from '@/store/syncedList/createListSync';
 import { haveSameCheckoutItems, toCheckoutItems, type StoredCartLine } from '@/utils/cartLines';
 
+import { useCheckoutRefusalHandler } from './useCheckoutRefusalHandler';
 import type { DeliveryAddress } from './useDeliveryAddress';
 import { usePayOrder } from './usePayOrder';
 
@@ -39,6 +33,7 @@ export function useCheckout({ refreshCart, fetchAddress }: CheckoutOptions) {
   const submitRequest = useSubmitRequest();
   const showToast = useToast();
   const payOrder = usePayOrder();
+  const handleRefusal = useCheckoutRefusalHandler(refreshCart);
   const [createCheckout] = useCreateCheckoutMutation();
 
   const isSignedIn = () => selectIsSignedIn(store.getState());
@@ -81,26 +76,6 @@ export function useCheckout({ refreshCart, fetchAddress }: CheckoutOptions) {
     const { data, error } = await submitRequest(() => createCheckout(request));
     if (data && navigation.isFocused()) await payOrder(data.orderId, data.checkoutUrl);
     return error;
-  }
-
-  async function handleRefusal(error: RequestError): Promise<void> {
-    const code = getErrorCode(error);
-    if (code === 'cart_changed') {
-      await submitRequest(refreshCart);
-      showToast({ message: t('cart.checkout.reviewCart') });
-    } else if (code === 'order_already_paid' || code === 'payment_in_progress') {
-      const orderId = String(getErrorDetails(error).orderId);
-      store.dispatch(pendingOrderChanged({ orderId }));
-      if (code === 'payment_in_progress') navigation.navigate('OrderDetail', { orderId });
-    } else if (code === 'address_rejected') {
-      showToast({
-        message: t('cart.checkout.addressRejected'),
-        actionLabel: t('cart.checkout.editAddress'),
-        onActionPress: () => navigation.navigate('Addresses'),
-      });
-    } else {
-      showToast({ message: t('cart.checkout.failed') });
-    }
   }
 
   const [startCheckout, isCheckingOut] = useExclusiveAction(async () => {

@@ -208,6 +208,28 @@ describe('starting a checkout', () => {
     expect(await screen.findByRole('button', { name: 'Check address' })).toBeOnTheScreen();
   });
 
+  it('leads to Contact when the payment service rejects the order', async () => {
+    refuseFirstCheckout(409, { code: 'checkout_rejected' });
+    const { waitForRoute } = await renderCart();
+    await pressButton('Checkout');
+    await screen.findByText(/can’t accept this order\. You haven’t been charged/);
+
+    await pressButton('Contact us');
+
+    await waitForRoute('Contact');
+  });
+
+  it('leads to the previous order while its payment is being processed', async () => {
+    refuseFirstCheckout(409, { code: 'payment_in_progress', details: { orderId: '7' } });
+    const { waitForRoute } = await renderCart();
+    await pressButton('Checkout');
+    await screen.findByText('Your last payment is still being processed.');
+
+    await pressButton('View order');
+
+    await waitForRoute('OrderDetail');
+  });
+
   it('says so when the phone has no browser', async () => {
     browser.open.mockRejectedValueOnce(new Error('no matching activity'));
     await renderCart();
