@@ -7,6 +7,7 @@ import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { PressableScale } from '@/components/common/PressableScale';
 import { Text } from '@/components/common/Text';
+import { useIsCompactLayout } from '@/hooks/common/useIsCompactLayout';
 import { t } from '@/i18n';
 import type { OrderStatus, OrderSummary } from '@/services/api/generatedApi';
 import { spacing, type ColorToken } from '@/theme';
@@ -14,6 +15,8 @@ import { formatPrice } from '@/utils/money';
 import { getOrderTotalCents } from '@/utils/orders';
 
 import { formatOrderDateLine } from './orderLabels';
+
+export const ORDER_CARD_IMAGE_WIDTH = 72;
 
 const STATUS_COLORS: Record<OrderStatus, ColorToken> = {
   pending_payment: 'warning',
@@ -28,6 +31,7 @@ const STATUS_COLORS: Record<OrderStatus, ColorToken> = {
 
 export function OrderCard({ order }: { order: OrderSummary }) {
   const navigation = useNavigation();
+  const isCompactLayout = useIsCompactLayout();
   const [firstLine, ...otherLines] = order.items;
   const name = firstLine.rugName;
 
@@ -52,7 +56,7 @@ export function OrderCard({ order }: { order: OrderSummary }) {
             {order.orderNumber} · {formatPrice(getOrderTotalCents(order))}
           </Text>
         </View>
-        <Icon icon={ChevronRight} size={18} color="foregroundMuted" />
+        {!isCompactLayout && <Icon icon={ChevronRight} size={18} color="foregroundMuted" />}
       </Card>
     </PressableScale>
   );
@@ -60,6 +64,6 @@ export function OrderCard({ order }: { order: OrderSummary }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  image: { width: 72 },
+  image: { width: ORDER_CARD_IMAGE_WIDTH },
   details: { flex: 1, gap: spacing.xxs },
 });

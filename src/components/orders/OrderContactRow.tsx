@@ -1,5 +1,7 @@
 import Mail from 'lucide-react-native/icons/mail';
+import { View } from 'react-native';
 
+import { Divider } from '@/components/common/Divider';
 import { ListRow } from '@/components/common/ListRow';
 import { useContactSupport } from '@/hooks/account/useContactSupport';
 import { useShop } from '@/hooks/catalog/useShop';
@@ -11,11 +13,14 @@ export function OrderContactRow({ orderNumber }: { orderNumber: string }) {
   if (!email) return null;
 
   return (
-    <ListRow
-      icon={Mail}
-      title={t('orders.contact.title')}
-      subtitle={email}
-      onPress={() => contactSupport(email, t('orders.contact.subject', { orderNumber }))}
-    />
+    <View>
+      <Divider />
+      <ListRow
+        icon={Mail}
+        title={t('orders.contact.title')}
+        subtitle={email}
+        onPress={() => contactSupport(email, t('orders.contact.subject', { orderNumber }))}
+      />
+    </View>
   );
 }

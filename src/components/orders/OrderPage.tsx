@@ -38,8 +38,12 @@ export function OrderPage({ order }: { order: OrderDetail }) {
       {isDelivered ? progress : lines}
       <Divider />
       <PriceSummary amounts={order} />
-      <Divider />
-      {order.address && <OrderAddress address={order.address} />}
+      {order.address && (
+        <>
+          <Divider />
+          <OrderAddress address={order.address} />
+        </>
+      )}
       <OrderContactRow orderNumber={orderNumber} />
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Divider } from '@/components/common/Divider';
 import { Screen } from '@/components/common/Screen';
 import { Skeleton } from '@/components/common/Skeleton';
 import { SkeletonGroup } from '@/components/common/SkeletonGroup';
@@ -20,12 +21,19 @@ export function OrderSkeleton() {
           <Skeleton width="75%" height={34} />
         </View>
         {STEP_WIDTHS.map((width) => (
-          <View key={width} style={styles.step}>
+          <View key={width} style={styles.row}>
             <Skeleton width={MARKER_DIAMETER} height={MARKER_DIAMETER} radius={radii.pill} />
             <Skeleton width={width} height={18} />
           </View>
         ))}
-        <Skeleton height={72} radius={radii.md} />
+        <Divider />
+        <View style={styles.row}>
+          <Skeleton width={56} height={70} radius={radii.md} />
+          <View style={styles.lineDetails}>
+            <Skeleton width="60%" height={20} />
+            <Skeleton width="35%" height={14} />
+          </View>
+        </View>
       </SkeletonGroup>
     </Screen>
   );
@@ -34,5 +42,6 @@ export function OrderSkeleton() {
 const styles = StyleSheet.create({
   page: { gap: spacing.xl },
   header: { gap: spacing.sm },
-  step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  lineDetails: { flex: 1, gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

@@ -6,6 +6,7 @@ import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { t } from '@/i18n';
 import type { OrderDetail } from '@/services/api/generatedApi';
 import { spacing } from '@/theme';
+import { formatDate } from '@/utils/dates';
 
 import { formatOrderDateLine } from './orderLabels';
 
@@ -16,15 +17,24 @@ function getPaymentMessage(order: OrderDetail): string | undefined {
   return reason === 'expired' || reason === 'replaced' ? t(`orders.${reason}`) : undefined;
 }
 
+function formatOverline(order: OrderDetail): string {
+  const deliveryEvent = order.events.find((event) => event.status === 'delivered');
+  return order.status === 'delivered' && deliveryEvent
+    ? t('orders.delivered', { date: formatDate(deliveryEvent.occurredAt) })
+    : formatOrderDateLine(order);
+}
+
 export function OrderStatusHeader({ order }: { order: OrderDetail }) {
-  const headline = t(`orders.headline.${order.status}`);
+  const headline = order.isPaymentUnderReview
+    ? t('orders.underReviewHeadline')
+    : t(`orders.headline.${order.status}`);
   const paymentMessage = getPaymentMessage(order);
   useAnnouncement(headline);
 
   return (
     <View style={styles.header}>
       <Text variant="overline" color="foregroundMuted">
-        {formatOrderDateLine(order)}
+        {formatOverline(order)}
       </Text>
       <Text variant="display">{headline}</Text>
       {paymentMessage && <Notice message={paymentMessage} style={styles.notice} />}

@@ -9,13 +9,14 @@ import Spool from 'lucide-react-native/icons/spool';
 import Truck from 'lucide-react-native/icons/truck';
 import Undo from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
+import { useIsCompactLayout } from '@/hooks/common/useIsCompactLayout';
 import { t } from '@/i18n';
 import type { OrderStatus } from '@/services/api/generatedApi';
-import { createStyles, durationsMs, radii, spacing } from '@/theme';
+import { createStyles, durationsMs, radii, spacing, typography } from '@/theme';
 import { formatDateTime } from '@/utils/dates';
 import { formatPrice } from '@/utils/money';
 import type { OrderProgressStep } from '@/utils/orders';
@@ -52,6 +53,10 @@ interface TimelineRowProps {
 
 export function TimelineRow({ step, nextStep }: TimelineRowProps) {
   const styles = useStyles();
+  const isCompactLayout = useIsCompactLayout();
+  const titleHeight = typography.bodyStrong.lineHeight * useWindowDimensions().fontScale;
+  // Centers the title's first line on the marker.
+  const paddingTop = Math.max(0, (MARKER_DIAMETER - titleHeight) / 2);
   const { state, event } = step;
   const { title, icon } = describeStep(step);
 
@@ -63,8 +68,8 @@ export function TimelineRow({ step, nextStep }: TimelineRowProps) {
         </View>
         {nextStep && <View style={[styles.connector, nextStep.event && styles.current]} />}
       </View>
-      <View style={[styles.content, nextStep && styles.spacedContent]}>
-        <View accessible style={styles.titleRow}>
+      <View style={[styles.content, { paddingTop }, nextStep && styles.spacedContent]}>
+        <View accessible style={!isCompactLayout && styles.titleRow}>
           <Text
             variant="bodyStrong"
             color={event ? 'foreground' : 'foregroundMuted'}
@@ -111,7 +116,7 @@ const useStyles = createStyles(({ colors }) => ({
   current: { backgroundColor: colors.primary },
   upcoming: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.foregroundMuted },
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
-  content: { flex: 1, paddingTop: 6 },
+  content: { flex: 1 },
   spacedContent: { minHeight: MARKER_DIAMETER + 22, paddingBottom: spacing.lg },
   titleRow: {
     flexDirection: 'row',

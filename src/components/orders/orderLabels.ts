@@ -9,7 +9,7 @@ export function formatEstimate(order: OrderSummary): string {
 
 /** The delivery estimate while there is one, otherwise the date of the order. */
 export function formatOrderDateLine(order: OrderSummary): string {
-  if (isAwaitingDelivery(order.status))
-    return t('orders.arrives', { range: formatEstimate(order) });
-  return t('orders.placed', { date: formatDate(order.createdAt) });
+  return isAwaitingDelivery(order.status)
+    ? t('orders.arrives', { range: formatEstimate(order) })
+    : t('orders.placed', { date: formatDate(order.createdAt) });
 }

@@ -45,6 +45,13 @@ describe('OrderDetailScreen', () => {
     expect(await screen.findByText('Arrives Mar 14 – Mar 18')).toBeOnTheScreen();
   });
 
+  it('shows the delivery date of a delivered order', async () => {
+    const events = [buildOrderEvent('delivered', { occurredAt: '2027-03-16T12:00:00Z' })];
+    await renderOrder(buildOrder(['delivered'], { events }));
+
+    expect(await screen.findByText('Delivered Mar 16, 2027')).toBeOnTheScreen();
+  });
+
   it('shows the note and the photo of an event', async () => {
     const details = { note: 'The warp is set.', photoUrl: 'https://api.kargha.test/loom.jpg' };
     await renderOrder(buildOrder(['weaving'], { events: [buildOrderEvent('weaving', details)] }));
@@ -66,6 +73,12 @@ describe('OrderDetailScreen', () => {
     await renderOrder(buildOrder(['cancelled'], { cancellationReason }));
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('does not say that it waits for a payment that is under review', async () => {
+    await renderOrder(buildOrder([], { isPaymentUnderReview: true, checkoutUrl: null }));
+
+    expect(await screen.findByText('Payment received')).toBeOnTheScreen();
   });
 
   it('copies the tracking number', async () => {

@@ -1,0 +1,16 @@
+import { EmptyState } from '@/components/common/EmptyState';
+import { useOpenTab } from '@/hooks/common/useOpenTab';
+import { t } from '@/i18n';
+
+export function EmptyOrderList() {
+  const openTab = useOpenTab();
+  return (
+    <EmptyState
+      illustration="loom"
+      title={t('orders.empty.title')}
+      message={t('orders.empty.message')}
+      actionLabel={t('orders.empty.action')}
+      onActionPress={() => openTab('Search')}
+    />
+  );
+}
