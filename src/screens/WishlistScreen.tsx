@@ -6,7 +6,7 @@ import { SavedRugList } from '@/components/wishlist/SavedRugList';
 import { WishlistHeader } from '@/components/wishlist/WishlistHeader';
 import { WishlistSkeleton } from '@/components/wishlist/WishlistSkeleton';
 import { useCompareSelection } from '@/hooks/wishlist/useCompareSelection';
-import { useWishlistQuery } from '@/hooks/wishlist/useWishlistPage';
+import { useWishlistQuery } from '@/hooks/wishlist/useWishlistQuery';
 import { t } from '@/i18n';
 import { MIN_COMPARED_RUGS } from '@/utils/comparison';
 

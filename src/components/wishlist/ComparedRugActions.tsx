@@ -23,6 +23,7 @@ export function ComparedRugActions({ rug, variant }: ComparedRug) {
         onPress={() => addToCart(rug, variant)}
       />
       <LinkButton
+        compact
         icon={Scan}
         label={t('wishlist.compare.seeInRoom')}
         aria-label={t('wishlist.compare.seeInRoomLabel', { name })}

@@ -2,7 +2,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Availability } from '@/components/cart/Availability';
 import { Text } from '@/components/common/Text';
 import { t } from '@/i18n';
 import type { RugDetail, Variant } from '@/services/api/generatedApi';
@@ -31,6 +30,18 @@ function formatRatingSummary({ ratingAvg, ratingCount }: RugDetail): string {
   return t('wishlist.compare.ratingValue', values);
 }
 
+function StockStatus({ variant }: { variant: Variant }) {
+  if (variant.stock > 0) return <Text color="success">{t('cart.line.inStock')}</Text>;
+  return (
+    <>
+      <Text color="warning">{t('wishlist.compare.madeToOrder')}</Text>
+      <Text variant="caption" color="foregroundMuted">
+        {t('wishlist.compare.leadTime', { count: variant.leadTimeWeeks })}
+      </Text>
+    </>
+  );
+}
+
 function ColorShares({ rug }: { rug: RugDetail }) {
   return (
     <>
@@ -47,9 +58,7 @@ function ColorShares({ rug }: { rug: RugDetail }) {
 export const COMPARISON_FACTS: ComparisonFact[] = [
   {
     label: t('wishlist.compare.availability'),
-    renderValue: ({ variant }) => (
-      <Availability availableQty={variant.stock} leadTimeWeeks={variant.leadTimeWeeks} />
-    ),
+    renderValue: ({ variant }) => <StockStatus variant={variant} />,
   },
   {
     label: t('wishlist.compare.material'),

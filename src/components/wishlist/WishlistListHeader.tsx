@@ -7,7 +7,7 @@ import { Notice } from '@/components/common/Notice';
 import { Text } from '@/components/common/Text';
 import { useSession } from '@/hooks/account/useSession';
 import type { CompareSelection } from '@/hooks/wishlist/useCompareSelection';
-import { useWishlistOmission } from '@/hooks/wishlist/useWishlistPage';
+import { useWishlistOmission } from '@/hooks/wishlist/useWishlistOmission';
 import { t } from '@/i18n';
 import { sizes, spacing } from '@/theme';
 import { MAX_COMPARED_RUGS, MIN_COMPARED_RUGS } from '@/utils/comparison';
@@ -64,7 +64,7 @@ export function WishlistListHeader({ savedRugs, selection }: WishlistListHeaderP
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.xs },
+  header: { gap: spacing.xs, paddingVertical: spacing.xs },
   toolbar: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

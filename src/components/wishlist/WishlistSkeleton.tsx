@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { RugRowSkeleton } from '@/components/cart/RugRowSkeleton';
+import { Divider } from '@/components/common/Divider';
 import { Skeleton } from '@/components/common/Skeleton';
 import { SkeletonGroup } from '@/components/common/SkeletonGroup';
 import { spacing } from '@/theme';
@@ -10,10 +11,12 @@ export function WishlistSkeleton() {
     <SkeletonGroup style={styles.page}>
       <Skeleton width="30%" height={18} />
       <RugRowSkeleton />
+      <Divider />
       <RugRowSkeleton />
+      <Divider />
       <RugRowSkeleton />
     </SkeletonGroup>
   );
 }
 
-const styles = StyleSheet.create({ page: { gap: spacing.xl } });
+const styles = StyleSheet.create({ page: { gap: spacing.lg } });

@@ -23,6 +23,15 @@ describe('CompareScreen', () => {
     expect(screen.getAllByText('$1,090')).toHaveLength(2);
   });
 
+  it('gives the lead time of a size that is made to order', async () => {
+    mockApi.onGet('/rugs/2').reply(200, buildRug({ id: '2', name: 'Monsoon' }));
+    await renderComparison();
+
+    fireEvent.press(await screen.findByRole('radio', { name: '8′ × 10′' }));
+
+    expect(screen.getAllByText('About 10 weeks')).toHaveLength(2);
+  });
+
   it('names the closest size of a rug that lacks the chosen one', async () => {
     const variants = [buildVariant({ id: '21', widthCm: 180, lengthCm: 180 })];
     mockApi.onGet('/rugs/2').reply(200, buildRug({ id: '2', shape: 'round', variants }));

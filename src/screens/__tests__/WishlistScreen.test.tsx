@@ -40,7 +40,7 @@ describe('WishlistScreen', () => {
   it('does not call the account’s wishlist empty when it could not be fetched', async () => {
     mockApi.onGet('/wishlist').networkError();
     const { store, navigationRef } = await renderScreen('Wishlist', WishlistScreen);
-    await pressButton('Sign in to see your saved rugs');
+    await pressButton('Sign in to your wishlist');
 
     await act(async () => store.dispatch(buildSignInAction()));
     await act(async () => navigationRef.goBack());
