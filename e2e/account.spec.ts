@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { fillAddressForm, submitAddressForm } from './support/addresses';
+import { expireSessionOnSave, fillAddressForm, submitAddressForm } from './support/addresses';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { failRequests } from './support/network';
@@ -8,10 +8,11 @@ import { signIn, submitSignIn } from './support/signIn';
 
 const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).last().click();
 
-async function openAddressForm(page: Page): Promise<void> {
-  await signIn(page);
+async function openAddressForm(page: Page): Promise<string> {
+  const email = await signIn(page);
   await page.goto('/addresses');
   await pressButton(page, 'Add an address');
+  return email;
 }
 
 test('a session survives a restart, and sign-out revokes its token', async ({ page }) => {
@@ -70,6 +71,29 @@ test('an address typed while offline is saved by Retry', async ({ page }) => {
   await pressButton(page, 'Retry');
 
   await expect(page.getByText('Portland, OR 97205')).toBeVisible();
+});
+
+test('an address typed before the session expires is saved after signing in', async ({ page }) => {
+  const email = await openAddressForm(page);
+  await fillAddressForm(page);
+  await expireSessionOnSave(page);
+
+  await submitSignIn(page, email);
+  await pressButton(page, 'Save address');
+
+  await expect(page.getByText('Portland, OR 97205')).toBeVisible();
+});
+
+test('an address typed before the session expires is hidden from another customer', async ({
+  page,
+}) => {
+  await openAddressForm(page);
+  await fillAddressForm(page);
+  await expireSessionOnSave(page);
+
+  await submitSignIn(page);
+
+  await expect(page.getByRole('textbox', { name: 'Street address' })).toHaveValue('');
 });
 
 test('leaving a form with typed text asks first', async ({ page }) => {

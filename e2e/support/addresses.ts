@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { API_URL } from './environment';
+
 const DEFAULT_FIELDS = {
   'Full name': 'Test Customer',
   'Street address': '1221 SW Salmon St',
@@ -24,4 +26,19 @@ export async function submitAddressForm(page: Page, fields: AddressFields = {}):
   const saveButton = page.getByRole('button', { name: 'Save address' });
   await saveButton.click();
   await expect(saveButton).toBeHidden();
+}
+
+/** Presses Save address, revokes the token before that request is sent, and waits for sign-in. */
+export async function expireSessionOnSave(page: Page): Promise<void> {
+  await page.route(
+    `${API_URL}/addresses`,
+    async (route) => {
+      const { authorization } = await route.request().allHeaders();
+      await page.request.delete(`${API_URL}/auth/session`, { headers: { authorization } });
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await page.getByRole('button', { name: 'Save address' }).click();
+  await page.getByRole('button', { name: 'Send code' }).waitFor();
 }

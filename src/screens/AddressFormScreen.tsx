@@ -1,6 +1,7 @@
 import { AddressEditor } from '@/components/account/AddressEditor';
-import { CardListSkeleton } from '@/components/account/CardListSkeleton';
 import { RequireSignIn } from '@/components/account/RequireSignIn';
+import { FieldSkeleton } from '@/components/account/skeletons/FieldSkeleton';
+import { PageSkeleton } from '@/components/account/skeletons/PageSkeleton';
 import { EmptyState } from '@/components/common/EmptyState';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
@@ -11,14 +12,20 @@ import { useGoBack } from '@/hooks/common/useGoBack';
 import { t } from '@/i18n';
 import type { RootStackScreenProps } from '@/navigation/types';
 
-const FIELD_HEIGHTS = Array<number>(7).fill(76);
+const FIELD_COUNT = 8;
 
 export function AddressFormScreen({ route }: RootStackScreenProps<'AddressForm'>) {
   const addressId = route.params?.addressId;
   const rulesQuery = useAddressRules();
   const addressesQuery = useAddresses();
   const title = addressId ? t('addresses.form.editTitle') : t('addresses.form.createTitle');
-  const skeleton = <CardListSkeleton title={title} heights={FIELD_HEIGHTS} />;
+  const skeleton = (
+    <PageSkeleton hasBottomBar title={title}>
+      {Array.from({ length: FIELD_COUNT }, (_, index) => (
+        <FieldSkeleton key={index} />
+      ))}
+    </PageSkeleton>
+  );
 
   return (
     <RequireSignIn title={title}>
@@ -28,7 +35,14 @@ export function AddressFormScreen({ route }: RootStackScreenProps<'AddressForm'>
             {({ items }) => {
               const address = items.find(({ id }) => id === addressId);
               if (addressId && !address) return <MissingAddress title={title} />;
-              return <AddressEditor title={title} rules={rules} address={address} />;
+              return (
+                <AddressEditor
+                  title={title}
+                  rules={rules}
+                  address={address}
+                  isFirstAddress={items.length === 0}
+                />
+              );
             }}
           </QueryBoundary>
         )}

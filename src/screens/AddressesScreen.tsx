@@ -1,6 +1,7 @@
 import { AddressList } from '@/components/account/AddressList';
-import { CardListSkeleton } from '@/components/account/CardListSkeleton';
 import { RequireSignIn } from '@/components/account/RequireSignIn';
+import { AddressCardSkeleton } from '@/components/account/skeletons/AddressCardSkeleton';
+import { PageSkeleton } from '@/components/account/skeletons/PageSkeleton';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { useAddresses } from '@/hooks/account/useAddresses';
 import { t } from '@/i18n';
@@ -12,7 +13,12 @@ export function AddressesScreen() {
     <RequireSignIn title={title}>
       <QueryBoundary
         query={addressesQuery}
-        skeleton={<CardListSkeleton title={title} heights={[168, 168]} />}
+        skeleton={
+          <PageSkeleton hasBottomBar title={title}>
+            <AddressCardSkeleton />
+            <AddressCardSkeleton />
+          </PageSkeleton>
+        }
       >
         {({ items }) => <AddressList addresses={items} />}
       </QueryBoundary>

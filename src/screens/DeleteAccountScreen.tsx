@@ -1,6 +1,8 @@
-import { CardListSkeleton } from '@/components/account/CardListSkeleton';
 import { DeletionRequest } from '@/components/account/DeletionRequest';
 import { RequireSignIn } from '@/components/account/RequireSignIn';
+import { PageSkeleton } from '@/components/account/skeletons/PageSkeleton';
+import { ParagraphSkeleton } from '@/components/account/skeletons/ParagraphSkeleton';
+import { RowGroupSkeleton } from '@/components/account/skeletons/RowGroupSkeleton';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { useDeletionSummary } from '@/hooks/account/useAccountDeletion';
 import { t } from '@/i18n';
@@ -12,7 +14,12 @@ export function DeleteAccountScreen() {
     <RequireSignIn title={title}>
       <QueryBoundary
         query={summaryQuery}
-        skeleton={<CardListSkeleton title={title} heights={[180, 156]} />}
+        skeleton={
+          <PageSkeleton hasBottomBar title={title}>
+            <ParagraphSkeleton />
+            <RowGroupSkeleton rowCount={2} />
+          </PageSkeleton>
+        }
       >
         {(summary) => <DeletionRequest summary={summary} />}
       </QueryBoundary>

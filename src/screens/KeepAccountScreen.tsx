@@ -15,7 +15,7 @@ export function KeepAccountScreen({ route }: RootStackScreenProps<'KeepAccount'>
   const { signOut, isSigningOut } = useSignOut();
   const date = formatDate(route.params.deletionScheduledAt);
 
-  async function closeAfter(submitChoice: () => Promise<boolean | undefined>): Promise<void> {
+  async function submitAndClose(submitChoice: () => Promise<boolean | undefined>): Promise<void> {
     if (await submitChoice()) goBack();
   }
 
@@ -27,14 +27,14 @@ export function KeepAccountScreen({ route }: RootStackScreenProps<'KeepAccount'>
             label={t('deletion.keep')}
             loading={isCancelling}
             disabled={isSigningOut}
-            onPress={() => closeAfter(cancelDeletion)}
+            onPress={() => submitAndClose(cancelDeletion)}
           />
           <Button
             variant="ghost"
             label={t('deletion.continue')}
             loading={isSigningOut}
             disabled={isCancelling}
-            onPress={() => closeAfter(signOut)}
+            onPress={() => submitAndClose(signOut)}
           />
         </>
       }

@@ -1,6 +1,8 @@
-import { CardListSkeleton } from '@/components/account/CardListSkeleton';
 import { NotificationSwitches } from '@/components/account/NotificationSwitches';
 import { RequireSignIn } from '@/components/account/RequireSignIn';
+import { LineSkeleton } from '@/components/account/skeletons/LineSkeleton';
+import { PageSkeleton } from '@/components/account/skeletons/PageSkeleton';
+import { RowGroupSkeleton } from '@/components/account/skeletons/RowGroupSkeleton';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
@@ -15,7 +17,12 @@ export function NotificationSettingsScreen() {
     <RequireSignIn title={title}>
       <QueryBoundary
         query={accountQuery}
-        skeleton={<CardListSkeleton title={title} heights={[22, 136]} />}
+        skeleton={
+          <PageSkeleton title={title}>
+            <LineSkeleton width="90%" />
+            <RowGroupSkeleton rowCount={2} />
+          </PageSkeleton>
+        }
       >
         {(account) => (
           <Screen header={<StackHeader title={title} />}>

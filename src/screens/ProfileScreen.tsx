@@ -1,6 +1,8 @@
-import { CardListSkeleton } from '@/components/account/CardListSkeleton';
 import { ProfileForm } from '@/components/account/ProfileForm';
 import { RequireSignIn } from '@/components/account/RequireSignIn';
+import { FieldSkeleton } from '@/components/account/skeletons/FieldSkeleton';
+import { PageSkeleton } from '@/components/account/skeletons/PageSkeleton';
+import { RowGroupSkeleton } from '@/components/account/skeletons/RowGroupSkeleton';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { useAccount } from '@/hooks/account/useAccount';
 import { t } from '@/i18n';
@@ -12,7 +14,12 @@ export function ProfileScreen() {
     <RequireSignIn title={title}>
       <QueryBoundary
         query={accountQuery}
-        skeleton={<CardListSkeleton title={title} heights={[100, 118]} />}
+        skeleton={
+          <PageSkeleton hasBottomBar title={title}>
+            <FieldSkeleton hasHint />
+            <RowGroupSkeleton rowCount={2} />
+          </PageSkeleton>
+        }
       >
         {(account) => <ProfileForm account={account} />}
       </QueryBoundary>

@@ -35,9 +35,11 @@ export const sessionSlice = createSlice({
     selectIsSignedIn: (state) => state.token !== null,
     selectUser: (state) => (state.token === null ? null : state.user),
     selectExpiredUser: (state) => (state.token === null ? state.user : null),
+    /** The same before and after the token expires. */
+    selectLastUserId: (state) => state.user?.id,
   },
 });
 
 export const { signedIn, sessionRestored, customerDataCleared } = sessionSlice.actions;
-export const { selectToken, selectIsSignedIn, selectUser, selectExpiredUser } =
+export const { selectToken, selectIsSignedIn, selectUser, selectExpiredUser, selectLastUserId } =
   sessionSlice.selectors;

@@ -11,10 +11,11 @@ interface AddressEditorProps {
   title: string;
   rules: AddressRules;
   address?: SavedAddress;
+  isFirstAddress: boolean;
 }
 
-export function AddressEditor({ title, rules, address }: AddressEditorProps) {
-  const form = useAddressForm(rules, address);
+export function AddressEditor({ title, rules, address, isFirstAddress }: AddressEditorProps) {
+  const form = useAddressForm({ rules, address, isFirstAddress });
   return (
     <FormikProvider value={form}>
       <FormScreen title={title} submitLabel={t('addresses.form.submit')}>

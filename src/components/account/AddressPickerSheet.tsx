@@ -11,15 +11,15 @@ import { Icon } from '@/components/common/Icon';
 import { Notice } from '@/components/common/Notice';
 import { PressableScale } from '@/components/common/PressableScale';
 import { Sheet } from '@/components/common/Sheet';
-import { Skeleton } from '@/components/common/Skeleton';
 import { SkeletonGroup } from '@/components/common/SkeletonGroup';
 import { useAddresses } from '@/hooks/account/useAddresses';
 import { t } from '@/i18n';
 import { getErrorMessage } from '@/services/api/errors';
 import type { SavedAddress } from '@/services/api/generatedApi';
-import { createStyles, radii, spacing } from '@/theme';
+import { createStyles, spacing } from '@/theme';
 
 import { AddressSummary } from './AddressSummary';
+import { AddressSummarySkeleton } from './skeletons/AddressSummarySkeleton';
 
 interface AddressPickerSheetProps {
   isVisible: boolean;
@@ -74,7 +74,9 @@ export function AddressPickerSheet({
       )}
       {!addresses && !error && (
         <SkeletonGroup>
-          <Skeleton height={126} radius={radii.lg} />
+          <Card>
+            <AddressSummarySkeleton />
+          </Card>
         </SkeletonGroup>
       )}
       <View role="radiogroup" aria-label={t('addresses.pickerTitle')} style={styles.options}>

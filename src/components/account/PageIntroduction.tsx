@@ -3,11 +3,12 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { spacing } from '@/theme';
 
 import { IconBadge } from './IconBadge';
 
-/** On a shorter window the badge would push the field below it under the keyboard. */
+/** On a shorter window, or with large text, the badge would push a field under the keyboard. */
 const MIN_HEIGHT_FOR_BADGE = 740;
 
 interface PageIntroductionProps extends PropsWithChildren {
@@ -17,9 +18,10 @@ interface PageIntroductionProps extends PropsWithChildren {
 
 export function PageIntroduction({ icon, title, children }: PageIntroductionProps) {
   const { height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.introduction}>
-      {height >= MIN_HEIGHT_FOR_BADGE && <IconBadge icon={icon} />}
+      {height >= MIN_HEIGHT_FOR_BADGE && !isLargeText && <IconBadge icon={icon} />}
       <Text variant="display">{title}</Text>
       {children}
     </View>

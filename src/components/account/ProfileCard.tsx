@@ -7,6 +7,7 @@ import { Icon } from '@/components/common/Icon';
 import { PressableScale } from '@/components/common/PressableScale';
 import { Text } from '@/components/common/Text';
 import { useIsLargeText } from '@/hooks/common/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import { t } from '@/i18n';
 import { createStyles, radii, spacing } from '@/theme';
 
@@ -20,6 +21,7 @@ export function ProfileCard({ email, displayName }: ProfileCardProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
   const [initial] = displayName || email;
   const name =
     displayName === '' ? t('account.addName') : (displayName ?? t('account.profile.title'));
@@ -30,7 +32,7 @@ export function ProfileCard({ email, displayName }: ProfileCardProps) {
       onPress={() => navigation.navigate('Profile')}
     >
       <Card style={styles.card}>
-        {!isLargeText && (
+        {!isLargeText && !isNarrowWindow && (
           <View style={styles.avatar}>
             <Text variant="title" role="none" color="primary">
               {initial.toUpperCase()}
@@ -38,10 +40,10 @@ export function ProfileCard({ email, displayName }: ProfileCardProps) {
           </View>
         )}
         <View style={styles.details}>
-          <Text variant="title" role="none" numberOfLines={2}>
+          <Text variant={isLargeText ? 'heading' : 'title'} role="none" numberOfLines={3}>
             {name}
           </Text>
-          <Text color="foregroundMuted" numberOfLines={1} ellipsizeMode="middle">
+          <Text variant="caption" color="foregroundMuted">
             {email}
           </Text>
         </View>

@@ -5,6 +5,7 @@ import { FormikTextField } from '@/components/common/FormikTextField';
 import { FormScreen } from '@/components/common/FormScreen';
 import { ListRow } from '@/components/common/ListRow';
 import { useUpdateAccount } from '@/hooks/account/useAccount';
+import { useRetainedInput } from '@/hooks/account/useRetainedInput';
 import { useExclusiveForm } from '@/hooks/common/useExclusiveForm';
 import { useToast } from '@/hooks/common/useToast';
 import { t } from '@/i18n';
@@ -35,6 +36,7 @@ export function ProfileForm({ account }: { account: Account }) {
       setStatus('saved');
     },
   });
+  useRetainedInput(form.dirty ? form.values : null, form.setValues);
 
   return (
     <FormikProvider value={form}>

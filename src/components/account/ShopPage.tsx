@@ -6,7 +6,9 @@ import { StackHeader } from '@/components/common/StackHeader';
 import { useShop } from '@/hooks/catalog/useShop';
 import type { Shop } from '@/services/api/generatedApi';
 
-import { CardListSkeleton } from './CardListSkeleton';
+import { PageSkeleton } from './skeletons/PageSkeleton';
+import { ParagraphSkeleton } from './skeletons/ParagraphSkeleton';
+import { RowGroupSkeleton } from './skeletons/RowGroupSkeleton';
 
 interface ShopPageProps {
   title: string;
@@ -19,7 +21,12 @@ export function ShopPage({ title, children }: ShopPageProps) {
   return (
     <QueryBoundary
       query={shopQuery}
-      skeleton={<CardListSkeleton title={title} heights={[200, 120]} />}
+      skeleton={
+        <PageSkeleton title={title}>
+          <RowGroupSkeleton rowCount={3} />
+          <ParagraphSkeleton />
+        </PageSkeleton>
+      }
     >
       {(shop) => <Screen header={<StackHeader title={title} />}>{children(shop)}</Screen>}
     </QueryBoundary>

@@ -9,6 +9,7 @@ import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { Text } from '@/components/common/Text';
 import type { SignInFlow } from '@/hooks/account/useSignIn';
+import { useAndroidBack } from '@/hooks/common/useAndroidBack';
 import { useCountdown } from '@/hooks/common/useCountdown';
 import { useToast } from '@/hooks/common/useToast';
 import { t } from '@/i18n';
@@ -26,6 +27,7 @@ export function SignInCodeStep({ flow }: { flow: SignInFlow }) {
   const { problem } = flow;
   const isCodeRefused = problem?.kind === 'invalidCode';
   const code = isCodeRefused ? '' : typedCode;
+  useAndroidBack(flow.changeEmail);
 
   function changeCode(nextCode: string): void {
     setTypedCode(nextCode);
@@ -53,11 +55,10 @@ export function SignInCodeStep({ flow }: { flow: SignInFlow }) {
       }
     >
       <PageIntroduction icon={MailOpen} title={t('signIn.codeTitle')}>
-        <Text color="foregroundMuted">
-          {t('signIn.codeMessage')}
-          {'\n'}
+        <View accessible>
+          <Text color="foregroundMuted">{t('signIn.codeMessage')}</Text>
           <Text variant="bodyStrong">{flow.email}</Text>
-        </Text>
+        </View>
       </PageIntroduction>
       <CodeInput value={code} isInvalid={isCodeRefused} onChange={changeCode} />
       {problem ? (

@@ -74,7 +74,12 @@ function OptionList({ label, options, value, onChange }: SelectFieldProps) {
 
   return (
     <>
-      <TextField label={t('forms.search')} autoCorrect={false} onChangeText={setQuery} />
+      <TextField
+        label={t('forms.search')}
+        placeholder={t('forms.searchPlaceholder')}
+        autoCorrect={false}
+        onChangeText={setQuery}
+      />
       <View role="radiogroup" aria-label={label} style={styles.options}>
         {matches.map(({ code, name }) => (
           <PressableScale
@@ -120,6 +125,7 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
+    paddingVertical: spacing.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },

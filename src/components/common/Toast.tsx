@@ -59,8 +59,8 @@ export function Toast({ toast, bottomBarHeight }: ToastProps) {
 const useStyles = createStyles(({ colors, shadows }) => ({
   toast: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    left: spacing.page,
+    right: spacing.page,
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',

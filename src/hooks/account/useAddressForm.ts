@@ -8,6 +8,7 @@ import {
   getErrorCode,
   getErrorMessage,
   getFieldErrors,
+  isRefusal,
   type RequestError,
 } from '@/services/api/errors';
 import {
@@ -26,8 +27,17 @@ import {
   type AddressFieldValues,
 } from '@/utils/addressForm';
 
+import { useRetainedInput } from './useRetainedInput';
+
+interface AddressFormOptions {
+  rules: AddressRules;
+  address?: SavedAddress;
+  /** The server makes a customer's first address the default. */
+  isFirstAddress: boolean;
+}
+
 /** Edits `address`, or creates one. Formik's `status` is "saved" once the list holds the result. */
-export function useAddressForm(rules: AddressRules, address?: SavedAddress) {
+export function useAddressForm({ rules, address, isFirstAddress }: AddressFormOptions) {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const submitRequest = useSubmitRequest();
@@ -44,10 +54,13 @@ export function useAddressForm(rules: AddressRules, address?: SavedAddress) {
       ? t('addresses.limitReached', { max: rules.maxAddressCount })
       : getErrorMessage(error);
 
-  return useExclusiveForm<AddressFieldValues>({
+  const form = useExclusiveForm<AddressFieldValues>({
     initialValues: address
       ? toFormValues(address)
-      : createEmptyValues(getCountryRules(rules, DEVICE_REGION_CODE)),
+      : {
+          ...createEmptyValues(getCountryRules(rules, DEVICE_REGION_CODE)),
+          isDefault: isFirstAddress,
+        },
     validationSchema: lazy(({ country }: AddressFieldValues) =>
       createAddressSchema(rules, country),
     ),
@@ -61,9 +74,13 @@ export function useAddressForm(rules: AddressRules, address?: SavedAddress) {
         setStatus('saved');
         return;
       }
+      if (!isRefusal(error)) return;
       const { phone, ...otherErrors } = getFieldErrors(error);
       setErrors({ ...otherErrors, ...(phone && { phone: t('addresses.errors.phone') }) });
       if (!phone) showToast({ message: describeRefusal(error) });
     },
   });
+  useRetainedInput(form.dirty ? form.values : null, form.setValues);
+
+  return form;
 }

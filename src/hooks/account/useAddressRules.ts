@@ -5,7 +5,7 @@ export function useAddressRules() {
   return useGetAddressRulesQuery(undefined, { refetchOnMountOrArgChange: false });
 }
 
-/** The code stands in for the name until the rules have loaded. */
+/** Returns `countryCode` itself until the rules have loaded. */
 export function useCountryName(countryCode: string): string {
   const countries = useAddressRules().data?.countries;
   return countries?.find(({ code }) => code === countryCode)?.name ?? countryCode;

@@ -1,17 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { addListener } from '@reduxjs/toolkit';
-import { useEffect } from 'react';
 
-import { sessionExpired } from '@/services/api/sessionExpired';
-import { useAppStore } from '@/store/hooks';
+import { useSessionExpiry } from './useSessionExpiry';
 
 export function useSignInOnExpiry(): void {
-  const store = useAppStore();
   const navigation = useNavigation();
-
-  useEffect(() => {
-    const effect = () => navigation.navigate('SignIn');
-    const removeListener = store.dispatch(addListener({ actionCreator: sessionExpired, effect }));
-    return () => removeListener();
-  }, [store, navigation]);
+  useSessionExpiry(() => navigation.navigate('SignIn'));
 }

@@ -1,14 +1,7 @@
-import {
-  getErrorMessage,
-  getErrorStatus,
-  isConnectionError,
-  type RequestError,
-} from '@/services/api/errors';
+import { getErrorMessage, isRefusal, type RequestError } from '@/services/api/errors';
 
 import { useSubmitRequest } from './useSubmitRequest';
 import { useToast } from './useToast';
-
-const UNAUTHORIZED = 401;
 
 /** Like `useSubmitRequest`, for a request with no field to blame: a refusal becomes a toast. */
 export function useSubmitAction() {
@@ -20,10 +13,7 @@ export function useSubmitAction() {
     sendRequest: () => PromiseLike<{ data?: unknown; error?: RequestError }>,
   ): Promise<boolean> {
     const { error } = await submitRequest(sendRequest);
-    // Retry has already explained a connection error, and the sign-in screen explains a 401.
-    if (error && !isConnectionError(error) && getErrorStatus(error) !== UNAUTHORIZED) {
-      showToast({ message: getErrorMessage(error) });
-    }
+    if (error && isRefusal(error)) showToast({ message: getErrorMessage(error) });
     return !error;
   };
 }

@@ -7,7 +7,7 @@ export const account = {
   orders: 'Orders',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
-  signOutMessage: 'Your cart, wishlist and orders stay in your account and leave this phone.',
+  signOutMessage: 'Your cart, wishlist and orders will be back when you sign in again.',
   signedOut: 'You’re signed out',
   sections: {
     shopping: 'Your shopping',

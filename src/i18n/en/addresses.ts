@@ -2,7 +2,7 @@ export const addresses = {
   title: 'Addresses',
   pickerTitle: 'Deliver to',
   emptyTitle: 'No addresses yet',
-  emptyMessage: 'Save where your rugs should go for a quicker checkout.',
+  emptyMessage: 'Tell us where your rugs should go, and checkout will be quicker.',
   add: 'Add an address',
   default: 'Default',
   edit: 'Edit',
@@ -33,7 +33,7 @@ export const addresses = {
     submit: 'Save address',
   },
   errors: {
-    recipientName: 'Enter the name of the person receiving it',
+    recipientName: 'Enter the recipient’s name',
     line1: 'Enter the street and number',
     city: 'Enter the city',
     region: 'Choose one from the list',

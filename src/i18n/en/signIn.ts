@@ -7,7 +7,7 @@ export const signIn = {
   emailInvalid: 'Enter an email address like you@example.com',
   sendCode: 'Send code',
   privacyLink: 'How we use your data',
-  expired: 'Your session ended. Sign in again to carry on; your cart is as you left it.',
+  expired: 'Your session ended. Sign in again to carry on where you left off.',
   codeTitle: 'Check your email',
   codeMessage: 'Enter the code we sent to',
   codeLabel: 'Six-digit code',
@@ -22,4 +22,5 @@ export const signIn = {
   success: 'Signed in as %{email}',
   requiredTitle: 'Sign in to continue',
   requiredMessage: 'This page belongs to your account. All you need is your email.',
+  inputRetained: 'Your session ended. Sign in again and you’ll find everything as you left it.',
 };

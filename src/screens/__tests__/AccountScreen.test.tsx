@@ -28,13 +28,19 @@ it('offers a guest sign-in and no private page', async () => {
   expect(screen.queryByText('Addresses')).toBeNull();
 });
 
-it('lets a guest change the units and the theme', async () => {
+it('lets a guest change the units', async () => {
   const { store } = await renderScreen('Account', AccountScreen);
 
   fireEvent.press(screen.getByRole('radio', { name: 'Centimetres' }));
-  fireEvent.press(screen.getByRole('radio', { name: 'Light' }));
 
   expect(selectUnitSystem(store.getState())).toBe('metric');
+});
+
+it('lets a guest change the theme', async () => {
+  const { store } = await renderScreen('Account', AccountScreen);
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Light' }));
+
   expect(selectThemePreference(store.getState())).toBe('light');
 });
 

@@ -52,7 +52,7 @@ it('removes once for a double tap', async () => {
   expect(listRequests('delete', '/addresses/2')).toHaveLength(1);
 });
 
-it('names the limit in place of the add button', async () => {
+it('names the limit instead of the add button', async () => {
   await renderTwoAddresses();
 
   expect(await screen.findByText(/up to 2 addresses/)).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildSignInAction } from '@/testing/accountBuilders';
 import { doubleTapButton, pressButton } from '@/testing/interactions';
@@ -21,8 +21,8 @@ it('warns that an undelivered order can no longer be followed', async () => {
 it('sends nothing unless the customer confirms', async () => {
   await renderSummary(0);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Request Data Deletion' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Keep my account' }));
+  await pressButton('Request Data Deletion');
+  await pressButton('Keep my account');
 
   expect(listRequests('post', '/account/deletion')).toHaveLength(0);
 });

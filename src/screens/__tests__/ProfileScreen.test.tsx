@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { sessionExpired } from '@/services/api/sessionExpired';
 import { buildAccount, buildSignInAction } from '@/testing/accountBuilders';
 import { doubleTapButton, pressButton } from '@/testing/interactions';
 import { listRequests, mockApi } from '@/testing/mockApi';
@@ -14,9 +15,10 @@ const [{ maxLength: SERVER_MAX_LENGTH = 0 }] =
 async function enterName(name: string) {
   mockApi.onGet('/account').reply(200, buildAccount());
   mockApi.onPatch('/account').reply(200, buildAccount());
-  await renderScreen('Profile', ProfileScreen, { actions: [buildSignInAction()] });
+  const view = await renderScreen('Profile', ProfileScreen, { actions: [buildSignInAction()] });
   const nameInput = await screen.findByLabelText('Name');
   await act(async () => fireEvent.changeText(nameInput, name));
+  return view;
 }
 
 it('saves the trimmed name', async () => {
@@ -43,4 +45,13 @@ it('saves once for a double tap', async () => {
 
   await screen.findByText('Profile saved');
   expect(listRequests('patch', '/account')).toHaveLength(1);
+});
+
+it('restores the typed name after an expired session', async () => {
+  const { store } = await enterName('New Name');
+  await act(async () => store.dispatch(sessionExpired()));
+
+  await act(async () => store.dispatch(buildSignInAction('token-2')));
+
+  expect(await screen.findByDisplayValue('New Name')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { sessionExpired } from '@/services/api/sessionExpired';
 import { selectToken } from '@/store/sessionSlice';
@@ -110,6 +111,17 @@ it('offers a new code after 30 seconds', async () => {
 
 it('fills in the email of an expired session', async () => {
   await renderScreen('SignIn', SignInScreen, { actions: [buildSignInAction(), sessionExpired()] });
+
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('customer@example.com');
+});
+
+it("returns from the code to the email on Android's back button", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openCodeStep();
+  const [, handleBackPress] = addListener.mock.lastCall!;
+
+  await act(async () => (handleBackPress as () => unknown)());
 
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('customer@example.com');
 });

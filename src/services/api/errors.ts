@@ -41,6 +41,11 @@ export function isConnectionError(error: unknown): boolean {
   return status === 'NETWORK_ERROR' || status === 'TIMEOUT' || isServerError(error);
 }
 
+/** False when another screen explains the failure: Retry a connection error, and sign-in a 401. */
+export function isRefusal(error: RequestError): boolean {
+  return !isConnectionError(error) && getErrorStatus(error) !== 401;
+}
+
 /** Returns a sentence to show to the shopper. */
 export function getErrorMessage(error: unknown): string {
   if (isServerError(error)) return t('common.errors.serverMessage');
