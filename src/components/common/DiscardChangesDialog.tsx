@@ -5,8 +5,18 @@ import { t } from '@/i18n';
 
 import { ConfirmDialog } from './ConfirmDialog';
 
+interface DiscardChangesDialogProps {
+  hasUnsavedChanges: boolean;
+  title?: string;
+  message?: string;
+}
+
 /** Asks before the screen closes with unsaved input, whether by button, swipe or Android's Back. */
-export function DiscardChangesDialog({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
+export function DiscardChangesDialog({
+  hasUnsavedChanges,
+  title = t('forms.discardTitle'),
+  message = t('forms.discardMessage'),
+}: DiscardChangesDialogProps) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
@@ -15,8 +25,8 @@ export function DiscardChangesDialog({ hasUnsavedChanges }: { hasUnsavedChanges:
     <ConfirmDialog
       destructive
       visible={blockedAction !== null}
-      title={t('forms.discardTitle')}
-      message={t('forms.discardMessage')}
+      title={title}
+      message={message}
       confirmLabel={t('forms.discard')}
       cancelLabel={t('forms.keepEditing')}
       onConfirm={() => {

@@ -10,14 +10,14 @@ import { createStyles, radii, spacing } from '@/theme';
 interface AttachmentTileProps {
   attachment: ReviewAttachment;
   /** Counted from 1. */
-  number: number;
+  photoNumber: number;
   /** Absent while the review is being sent. */
   onRemove?: () => void;
 }
 
-export function AttachmentTile({ attachment, number, onRemove }: AttachmentTileProps) {
+export function AttachmentTile({ attachment, photoNumber, onRemove }: AttachmentTileProps) {
   const styles = useStyles();
-  const label = t('reviews.form.attachedPhoto', { number });
+  const label = t('reviews.form.attachedPhoto', { number: photoNumber });
   const percent = Math.round(100 * (attachment.key ? 1 : (attachment.progress ?? 0)));
   return (
     <View style={styles.tile}>
@@ -32,7 +32,7 @@ export function AttachmentTile({ attachment, number, onRemove }: AttachmentTileP
           compact
           variant="glass"
           icon={X}
-          label={t('reviews.form.removePhoto', { number })}
+          label={t('reviews.form.removePhoto', { number: photoNumber })}
           onPress={onRemove}
           style={styles.removeButton}
         />

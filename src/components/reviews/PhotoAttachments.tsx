@@ -35,11 +35,22 @@ export function PhotoAttachments({ photos, disabled }: PhotoAttachmentsProps) {
             <AttachmentTile
               key={attachment.photo.uri}
               attachment={attachment}
-              number={index + 1}
+              photoNumber={index + 1}
               onRemove={disabled ? undefined : () => removePhoto(attachment.photo)}
             />
           ))}
         </View>
+      )}
+      {picker.problem === 'unreadable' && (
+        <Notice tone="error" message={t('reviews.form.photoUnreadable')} />
+      )}
+      {picker.problem === 'cameraDenied' && (
+        <Notice
+          tone="warning"
+          message={t('reviews.form.cameraDenied')}
+          actionLabel={t('reviews.form.openSettings')}
+          onActionPress={picker.openSettings}
+        />
       )}
       {remainingCount > 0 && !disabled && (
         <ButtonPair
@@ -62,17 +73,6 @@ export function PhotoAttachments({ photos, disabled }: PhotoAttachmentsProps) {
       <Text variant="caption" color="foregroundMuted">
         {t(hintKey, { max: MAX_PHOTO_COUNT })}
       </Text>
-      {picker.problem === 'unreadable' && (
-        <Notice tone="error" message={t('reviews.form.photoUnreadable')} />
-      )}
-      {picker.problem === 'cameraDenied' && (
-        <Notice
-          tone="warning"
-          message={t('reviews.form.cameraDenied')}
-          actionLabel={t('reviews.form.openSettings')}
-          onActionPress={picker.openSettings}
-        />
-      )}
     </View>
   );
 }

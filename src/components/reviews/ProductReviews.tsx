@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Divider } from '@/components/common/Divider';
 import { Notice } from '@/components/common/Notice';
+import { SkeletonGroup } from '@/components/common/SkeletonGroup';
 import { Text } from '@/components/common/Text';
 import { useRecentReviews, useReviewableLines } from '@/hooks/reviews/useReviews';
 import { t } from '@/i18n';
@@ -14,9 +15,10 @@ import { formatReviewCount } from '@/utils/rugLabels';
 
 import { CustomerPhotos } from './CustomerPhotos';
 import { RatingSummary } from './RatingSummary';
+import { RatingSummarySkeleton } from './RatingSummarySkeleton';
 import { ReviewAction } from './ReviewAction';
 import { ReviewItem } from './ReviewItem';
-import { ReviewsSkeleton } from './ReviewsSkeleton';
+import { ReviewItemsSkeleton } from './ReviewItemsSkeleton';
 
 interface ProductReviewsProps {
   rug: Pick<RugCard, 'id' | 'ratingCount'>;
@@ -55,7 +57,14 @@ function RecentReviews({ rug }: ProductReviewsProps) {
       />
     );
   }
-  if (!page) return <ReviewsSkeleton hasSummary reviewCount={2} />;
+  if (!page) {
+    return (
+      <SkeletonGroup style={styles.section}>
+        <RatingSummarySkeleton />
+        <ReviewItemsSkeleton reviewCount={2} />
+      </SkeletonGroup>
+    );
+  }
 
   return (
     <>

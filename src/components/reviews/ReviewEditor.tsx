@@ -2,12 +2,14 @@ import { FormikProvider } from 'formik';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/Button';
+import { DiscardChangesDialog } from '@/components/common/DiscardChangesDialog';
 import { FormikTextField } from '@/components/common/FormikTextField';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { Text } from '@/components/common/Text';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useReviewForm } from '@/hooks/reviews/useReviewForm';
 import type { ReviewAttachment } from '@/hooks/reviews/useReviewPhotos';
 import { t } from '@/i18n';
@@ -15,8 +17,12 @@ import type { OwnReview, ReviewableLine } from '@/services/api/generatedApi';
 import { formatBodyHint } from '@/utils/reviewForm';
 
 import { PhotoAttachments } from './PhotoAttachments';
+import { RefusedPhotoNotice } from './RefusedPhotoNotice';
 import { ReviewedRug } from './ReviewedRug';
 import { StarInput } from './StarInput';
+
+/** A taller field would push the caret under the keyboard; this one scrolls instead. */
+const MAX_BODY_INPUT_HEIGHT = 180;
 
 interface ReviewEditorProps {
   line: ReviewableLine;
@@ -32,6 +38,8 @@ function formatUploadStatus(attachments: ReviewAttachment[]): string | undefined
 export function ReviewEditor({ line, onSubmitted }: ReviewEditorProps) {
   const { formik, photos, submitError } = useReviewForm(line.orderLineId, onSubmitted);
   const { values, isSubmitting, submitForm } = formik;
+  const isLargeText = useIsLargeText();
+  const photoCount = photos.attachments.length;
   const uploadStatus = formatUploadStatus(photos.attachments);
   useAnnouncement(uploadStatus);
 
@@ -41,6 +49,7 @@ export function ReviewEditor({ line, onSubmitted }: ReviewEditorProps) {
         header={<StackHeader title={t('reviews.form.title')} />}
         bottomBar={
           <>
+            <RefusedPhotoNotice attachments={photos.attachments} onRemove={photos.removePhoto} />
             {submitError && <Notice tone="error" message={submitError} />}
             <Button
               label={uploadStatus ?? t('reviews.form.submit')}
@@ -59,18 +68,24 @@ export function ReviewEditor({ line, onSubmitted }: ReviewEditorProps) {
           placeholder={t('reviews.form.bodyPlaceholder')}
           hint={formatBodyHint(values.body)}
           readOnly={isSubmitting}
-          style={styles.bodyInput}
+          style={[styles.bodyInput, isLargeText && styles.largeTextBodyInput]}
         />
         <PhotoAttachments photos={photos} disabled={isSubmitting} />
         <Text variant="caption" color="foregroundMuted">
           {t('reviews.form.publicNotice')}
         </Text>
+        {/* The draft omits photos: the system may delete a picker's files at any time. */}
+        <DiscardChangesDialog
+          hasUnsavedChanges={photoCount > 0}
+          title={t('reviews.form.discardPhotosTitle', { count: photoCount })}
+          message={t('reviews.form.discardPhotosMessage')}
+        />
       </Screen>
     </FormikProvider>
   );
 }
 
 const styles = StyleSheet.create({
-  // A taller field would push the caret under the keyboard; this one scrolls instead.
-  bodyInput: { maxHeight: 180 },
+  bodyInput: { maxHeight: MAX_BODY_INPUT_HEIGHT },
+  largeTextBodyInput: { minHeight: MAX_BODY_INPUT_HEIGHT },
 });

@@ -1,23 +1,37 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Screen } from '@/components/common/Screen';
+import { FieldSkeleton } from '@/components/account/skeletons/FieldSkeleton';
+import { LineSkeleton } from '@/components/account/skeletons/LineSkeleton';
+import { PageSkeleton } from '@/components/account/skeletons/PageSkeleton';
+import { ButtonPairSkeleton } from '@/components/common/ButtonPairSkeleton';
 import { Skeleton } from '@/components/common/Skeleton';
-import { SkeletonGroup } from '@/components/common/SkeletonGroup';
-import { StackHeader } from '@/components/common/StackHeader';
 import { t } from '@/i18n';
-import { radii, sizes, spacing } from '@/theme';
+import { radii, spacing } from '@/theme';
 
 export function ReviewEditorSkeleton() {
   return (
-    <Screen header={<StackHeader title={t('reviews.form.title')} />}>
-      <SkeletonGroup style={styles.group}>
-        <Skeleton height={80} radius={radii.md} />
-        <Skeleton width={220} height={sizes.touchTarget} radius={radii.md} />
-        <Skeleton height={132} radius={radii.md} />
-        <Skeleton height={sizes.touchTarget} radius={radii.md} />
-      </SkeletonGroup>
-    </Screen>
+    <PageSkeleton hasBottomBar title={t('reviews.form.title')}>
+      <View style={styles.rug}>
+        <Skeleton width={64} height={80} radius={radii.md} />
+        <View>
+          <LineSkeleton variant="title" width={160} />
+          <LineSkeleton width={80} />
+        </View>
+      </View>
+      <View style={styles.stars}>
+        <FieldSkeleton inputHeight={40} />
+      </View>
+      <FieldSkeleton hasHint inputHeight={132} />
+      <View style={styles.photos}>
+        <LineSkeleton variant="caption" width="60%" />
+        <ButtonPairSkeleton />
+      </View>
+    </PageSkeleton>
   );
 }
 
-const styles = StyleSheet.create({ group: { gap: spacing.xxl } });
+const styles = StyleSheet.create({
+  rug: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  stars: { width: 208 },
+  photos: { gap: spacing.sm },
+});

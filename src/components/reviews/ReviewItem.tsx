@@ -20,13 +20,15 @@ const COLLAPSED_LINE_COUNT = 5;
 /** A longer text fills more than `COLLAPSED_LINE_COUNT` lines on the widest phone. */
 const MAX_UNCOLLAPSED_LENGTH = 400;
 
+const preventLineBreaks = (text: string) => text.replaceAll(' ', '\u00A0');
+
 export function ReviewItem({ review }: { review: PublicReview }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const isCollapsed = review.body.length > MAX_UNCOLLAPSED_LENGTH && !isExpanded;
   const byline = [
     review.authorName || t('reviews.anonymousAuthor'),
-    formatSize(review, useUnitSystem(), review.shape),
-    formatDate(review.createdAt),
+    preventLineBreaks(formatSize(review, useUnitSystem(), review.shape)),
+    preventLineBreaks(formatDate(review.createdAt)),
   ].join(' · ');
 
   return (

@@ -9,13 +9,7 @@ import { useAppDispatch, useAppStore } from '@/store/hooks';
 import { reviewDraftChanged, reviewSubmitted, selectReviewDraft } from '@/store/reviewDraftsSlice';
 import { reviewSchema, trimReviewBody, type ReviewFormValues } from '@/utils/reviewForm';
 
-import { PHOTO_ERROR_FIELD, useReviewPhotos, type ReviewAttachment } from './useReviewPhotos';
-
-function formatRefusal(attachments: ReviewAttachment[]): string | undefined {
-  const index = attachments.findIndex(({ refusalReason }) => refusalReason !== undefined);
-  const reason = attachments[index]?.refusalReason;
-  return reason && t('reviews.form.photoRefused', { number: index + 1, reason });
-}
+import { PHOTO_ERROR_FIELD, useReviewPhotos } from './useReviewPhotos';
 
 /** The stars and the text are saved on the device as they change, until the review is sent. */
 export function useReviewForm(orderLineId: string, onSubmitted: (review: OwnReview) => void) {
@@ -65,5 +59,5 @@ export function useReviewForm(orderLineId: string, onSubmitted: (review: OwnRevi
     dispatch(reviewDraftChanged({ orderLineId, ...formik.values }));
   }, [dispatch, orderLineId, formik.values]);
 
-  return { formik, photos, submitError: formatRefusal(photos.attachments) ?? submitError };
+  return { formik, photos, submitError };
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useRetainedInput } from '@/hooks/account/useRetainedInput';
 import { useServices } from '@/hooks/common/useServices';
 import { useSubmitRequest } from '@/hooks/common/useSubmitRequest';
 import { getFieldErrors, type RequestError } from '@/services/api/errors';
@@ -27,6 +28,17 @@ export function useReviewPhotos() {
   const submitRequest = useSubmitRequest();
   const [uploadForm] = useUploadReviewPhotoFormMutation();
   const [attachments, setAttachments] = useState<ReviewAttachment[]>([]);
+
+  function addPhotos(photos: Photo[]) {
+    setAttachments((current) =>
+      [...current, ...photos.map((photo) => ({ photo }))].slice(0, MAX_PHOTO_COUNT),
+    );
+  }
+
+  useRetainedInput(
+    attachments.length > 0 ? attachments.map(({ photo }) => photo) : null,
+    addPhotos,
+  );
 
   function updateAttachment(photo: Photo, changes: Omit<ReviewAttachment, 'photo'>) {
     setAttachments((current) =>
@@ -69,10 +81,7 @@ export function useReviewPhotos() {
   return {
     attachments,
     uploadPhotos,
-    addPhotos: (photos: Photo[]) =>
-      setAttachments((current) =>
-        [...current, ...photos.map((photo) => ({ photo }))].slice(0, MAX_PHOTO_COUNT),
-      ),
+    addPhotos,
     removePhoto: (photo: Photo) =>
       setAttachments((current) => current.filter((attachment) => attachment.photo !== photo)),
     /** Makes the next attempt upload every photo again. */

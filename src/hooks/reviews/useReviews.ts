@@ -4,7 +4,6 @@ import {
   useListReviewsQuery,
   type RugCard,
 } from '@/services/api/generatedApi';
-import { useListReviewPagesInfiniteQuery, type ReviewFilter } from '@/services/api/reviewsApi';
 
 const RECENT_REVIEW_COUNT = 3;
 const PHOTO_REVIEW_COUNT = 12;
@@ -20,10 +19,6 @@ export function useRecentReviews(rug: Pick<RugCard, 'id' | 'ratingCount'>) {
 
 export function usePhotoReviews(rugId: string) {
   return useListReviewsQuery({ rugId, hasPhotos: true, limit: PHOTO_REVIEW_COUNT });
-}
-
-export function useReviewPages(rugId: string, filter: ReviewFilter) {
-  return useListReviewPagesInfiniteQuery({ rugId, ...filter });
 }
 
 /** The customer's delivered lines of one rug or one order. A guest's query never runs. */

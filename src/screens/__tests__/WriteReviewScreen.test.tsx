@@ -1,6 +1,8 @@
+import { StackActions } from '@react-navigation/native';
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { sessionExpired } from '@/services/api/sessionExpired';
 import type { Services } from '@/services/types';
 import { reviewDraftChanged, selectReviewDraft } from '@/store/reviewDraftsSlice';
 import { customerDataCleared } from '@/store/sessionSlice';
@@ -22,6 +24,7 @@ const LINE = buildReviewableLine();
 const { orderLineId, rugId } = LINE;
 const BODY = 'The pile is dense and the colours are deep.';
 const SIGN_IN = buildSignInAction();
+const CLOSE_SCREEN = StackActions.replace('Orders');
 const SAVE_DRAFT = reviewDraftChanged({ orderLineId, stars: 4, body: BODY });
 
 function renderWriteReview(actions: UnknownAction[], services: Partial<Services> = {}) {
@@ -41,8 +44,9 @@ async function renderDraftWithPhotos(photoCount: number) {
       uri: `file:///${index}.jpg`,
     })),
   );
-  await renderWriteReview([SIGN_IN, SAVE_DRAFT], { photoPicker });
+  const view = await renderWriteReview([SIGN_IN, SAVE_DRAFT], { photoPicker });
   await pressButton('Choose photos');
+  return view;
 }
 
 function buildRefusal(fields: Record<string, string>) {
@@ -117,6 +121,60 @@ it('deletes the draft at sign-out', async () => {
   expect(selectReviewDraft(store.getState(), orderLineId)).toBeUndefined();
 });
 
+it('asks before closing with photos attached', async () => {
+  const { navigationRef } = await renderDraftWithPhotos(2);
+
+  act(() => navigationRef.dispatch(CLOSE_SCREEN));
+
+  expect(screen.getByText('Discard your photos?')).toBeOnTheScreen();
+});
+
+it('keeps the photos on Keep editing', async () => {
+  const { navigationRef } = await renderDraftWithPhotos(2);
+  act(() => navigationRef.dispatch(CLOSE_SCREEN));
+
+  await pressButton('Keep editing');
+
+  expect(screen.getAllByRole('button', { name: /^Remove photo/ })).toHaveLength(2);
+});
+
+it('closes on Discard', async () => {
+  const { navigationRef } = await renderDraftWithPhotos(1);
+  act(() => navigationRef.dispatch(CLOSE_SCREEN));
+
+  await pressButton('Discard');
+
+  expect(navigationRef.getCurrentRoute()?.name).toBe('Orders');
+});
+
+it('closes without asking when no photo is attached', async () => {
+  const { navigationRef } = await renderDraftWithPhotos(0);
+
+  act(() => navigationRef.dispatch(CLOSE_SCREEN));
+
+  expect(navigationRef.getCurrentRoute()?.name).toBe('Orders');
+});
+
+it('closes without asking once the photos are sent', async () => {
+  mockApi.onPost('/reviews/photos').reply(200, { photoKeys: ['key'] });
+  const { navigationRef } = await renderDraftWithPhotos(1);
+  await pressButton('Send Review');
+  await screen.findByText('Thank you');
+
+  act(() => navigationRef.dispatch(CLOSE_SCREEN));
+
+  expect(navigationRef.getCurrentRoute()?.name).toBe('Orders');
+});
+
+it('restores the photos after an expired session', async () => {
+  const { store } = await renderDraftWithPhotos(2);
+  await act(async () => store.dispatch(sessionExpired()));
+
+  await act(async () => store.dispatch(buildSignInAction('token-2')));
+
+  expect(await screen.findAllByRole('button', { name: /^Remove photo/ })).toHaveLength(2);
+});
+
 it('repeats only the failed upload on Retry', async () => {
   mockApi.onPost('/reviews/photos').replyOnce(200, { photoKeys: ['first'] });
   mockApi.onPost('/reviews/photos').networkErrorOnce();
@@ -142,7 +200,7 @@ it('keeps the rest of the review when a photo is refused', async () => {
   await pressButton('Send Review');
   await screen.findByText(/^Photo 2: The photo is larger than 25 MB\./);
 
-  await pressButton('Remove photo 2');
+  await pressButton('Remove this photo');
   await pressButton('Send Review');
   await screen.findByText('Thank you');
 
@@ -183,6 +241,14 @@ it('shows the progress of an upload', async () => {
   ).toBeOnTheScreen();
   finishUpload();
   await screen.findByText('Thank you');
+});
+
+it('removes a photo from its tile', async () => {
+  await renderDraftWithPhotos(2);
+
+  await pressButton('Remove photo 2');
+
+  expect(screen.getAllByRole('button', { name: /^Remove photo/ })).toHaveLength(1);
 });
 
 it('names the limit instead of accepting a fifth photo', async () => {
