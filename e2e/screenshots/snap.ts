@@ -22,6 +22,12 @@ async function openSnap(page: Page, overrides: PreviewOverrides = {}, text = 'Ro
   await page.getByText(text).waitFor();
 }
 
+async function openCamera(page: Page) {
+  await openSnap(page);
+  await pressButton(page, 'Take a photo');
+  await page.getByRole('button', { name: 'Take the photo', disabled: false }).waitFor();
+}
+
 async function showMatches(page: Page) {
   await openSnap(page);
   await takeSnap(page);
@@ -34,19 +40,31 @@ const OPEN_STEPS: Record<string, ScreenState['open']> = {
   'library-denied': (page) => openSnap(page, { photoLibrary: 'denied' }, 'Photo access is off'),
   'both-denied': (page) =>
     openSnap(page, { cameraPermission: 'denied', photoLibrary: 'denied' }, 'access are off'),
-  async camera(page) {
+  camera: openCamera,
+  async 'camera-failed'(page) {
+    await openCamera(page);
+    await page.evaluate(() => {
+      HTMLImageElement.prototype.decode = () => Promise.reject(new Error('decode failed'));
+    });
+    await pressButton(page, 'Take the photo');
+    await page.getByText('The camera didn’t work').waitFor();
+  },
+  async 'photo-loading'(page) {
     await openSnap(page);
-    await pressButton(page, 'Take a photo');
-    await page.getByRole('button', { name: 'Take the photo', disabled: false }).waitFor();
+    await page.evaluate(() => {
+      HTMLImageElement.prototype.decode = () => new Promise(() => undefined);
+    });
+    await chooseSnapPhoto(page, Buffer.from(PLAIN_WALL_SVG), 'image/svg+xml');
+    await page.getByRole('button', { name: 'Take a photo' }).waitFor({ state: 'hidden' });
   },
   async library(page) {
     await openSnap(page, { photoLibrary: 'browsable' });
-    await pressButton(page, 'Choose from your photos');
+    await pressButton(page, 'Choose a photo');
     await page.getByRole('button', { name: 'Photo 1' }).waitFor();
   },
   async 'library-empty'(page) {
     await openSnap(page, { photoLibrary: 'empty' });
-    await pressButton(page, 'Choose from your photos');
+    await pressButton(page, 'Choose a photo');
     await page.getByText('No photos to show').waitFor();
   },
   async undecodable(page) {

@@ -91,7 +91,7 @@ const OPEN_STEPS: Record<string, ScreenState['open']> = {
   color: (page) => answerQuestion(page, 'color', 'Teal'),
   async 'color-snap'(page) {
     await openAnsweredStudio(page, { color: 'snap', snapPalette: SNAP_PALETTE }, '/studio/color');
-    await page.getByText('From your photo').last().waitFor();
+    await page.getByRole('radio', { name: 'Your room' }).waitFor();
   },
   matches: (page) => showMatches(page),
   async 'matches-saved'(page) {

@@ -16,7 +16,7 @@ export async function takeSnap(page: Page): Promise<void> {
 
 export async function chooseSnapPhoto(page: Page, buffer: Buffer, mimeType: string) {
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose from your photos');
+  await pressButton(page, 'Choose a photo');
   await (await fileChooser).setFiles({ name: 'room', mimeType, buffer });
 }
 

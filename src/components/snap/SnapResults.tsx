@@ -9,6 +9,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { StackHeader } from '@/components/common/StackHeader';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import { useOpenTab } from '@/hooks/common/useOpenTab';
 import { useServices } from '@/hooks/common/useServices';
@@ -43,6 +44,7 @@ export function SnapResults({ photo, onRetake, onReadError }: SnapResultsProps) 
   const { PixelReader } = useServices().roomPhotos;
   const openTab = useOpenTab();
   const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
   const [pixels, setPixels] = useState<Pixels | null>(null);
   const palette = useRoomPalette(pixels);
   const catalogQuery = useCatalogIndex();
@@ -84,7 +86,7 @@ export function SnapResults({ photo, onRetake, onReadError }: SnapResultsProps) 
               {!pixels && <PixelReader photo={photo} onRead={setPixels} onError={onReadError} />}
             </PaletteCard>
             <SectionHeader
-              title={t(isNarrow ? 'snap.matches.shortTitle' : 'snap.matches.title')}
+              title={t(isNarrow || isLargeText ? 'snap.matches.shortTitle' : 'snap.matches.title')}
               actionLabel={pixels ? t('snap.matches.useInStudio') : undefined}
               onActionPress={() => openTab('Studio', { palette: palette.colors })}
               style={styles.sectionHeader}

@@ -46,10 +46,10 @@ export function MatchCard({ match, context }: { match: Match; context: ReasonCon
         >
           <RugImage rug={rug} tileAspectRatio={isLargeText ? WIDE_TILE_ASPECT_RATIO : undefined} />
         </PressableScale>
-        <View style={!isLargeText && styles.flexible}>
+        <View style={!isLargeText && styles.textColumn}>
           <PressableScale aria-label={label} onPress={openProduct} style={styles.summary}>
-            <View style={styles.row}>
-              <View style={styles.flexible}>
+            <View style={styles.titleRow}>
+              <View style={styles.textColumn}>
                 <Text variant="heading">{rug.name}</Text>
                 <Text variant="caption" color="foregroundMuted">
                   {size} · {price}
@@ -59,7 +59,7 @@ export function MatchCard({ match, context }: { match: Match; context: ReasonCon
             </View>
             <Text style={styles.reason}>{reason}</Text>
           </PressableScale>
-          <View style={styles.row}>
+          <View style={styles.actionRow}>
             <LinkButton
               icon={Scan}
               label={t('studio.matches.seeInRoom')}
@@ -82,9 +82,10 @@ const styles = StyleSheet.create({
   body: { gap: spacing.md },
   bodyRow: { flexDirection: 'row' },
   image: { width: MATCH_IMAGE_WIDTH },
-  flexible: { flex: 1 },
+  textColumn: { flex: 1 },
   summary: { flexGrow: 1, gap: spacing.xs },
-  row: {
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  actionRow: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

@@ -7,9 +7,10 @@ import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { Text } from '@/components/common/Text';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import type { StudioStep } from '@/hooks/studio/useStudioStep';
 import { t } from '@/i18n';
-import { createStyles, radii, spacing } from '@/theme';
+import { createStyles, MAX_HEADER_FONT_SCALE, radii, spacing } from '@/theme';
 import { STUDIO_QUESTIONS } from '@/utils/studioQuestions';
 
 interface QuestionLayoutProps extends PropsWithChildren {
@@ -22,6 +23,7 @@ interface QuestionLayoutProps extends PropsWithChildren {
 
 export function QuestionLayout({ step, hint, error, onSubmit, children }: QuestionLayoutProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const position = { step: step.index + 1, stepCount: STUDIO_QUESTIONS.length };
   useAnnouncement(error);
 
@@ -30,7 +32,13 @@ export function QuestionLayout({ step, hint, error, onSubmit, children }: Questi
       <StackHeader
         title={t('studio.title')}
         right={
-          <Text aria-hidden variant="caption" color="foregroundMuted" style={styles.position}>
+          <Text
+            aria-hidden
+            variant="caption"
+            color="foregroundMuted"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            style={styles.position}
+          >
             {t('studio.step', position)}
           </Text>
         }
@@ -64,7 +72,7 @@ export function QuestionLayout({ step, hint, error, onSubmit, children }: Questi
   return (
     <Screen header={header} bottomBar={bottomBar}>
       <View style={styles.heading}>
-        <Text variant="display">{t(`studio.${step.question}.title`)}</Text>
+        <Text variant={isNarrow ? 'title' : 'display'}>{t(`studio.${step.question}.title`)}</Text>
         <Text color="foregroundMuted">{hint ?? t(`studio.${step.question}.hint`)}</Text>
       </View>
       {children}

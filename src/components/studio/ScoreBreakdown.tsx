@@ -48,7 +48,7 @@ export function ScoreBreakdown({ points }: Pick<Match, 'points'>) {
 const useStyles = createStyles(({ colors }) => ({
   parts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   part: { flexGrow: 1, gap: spacing.xs },
-  widePart: { minWidth: '45%' },
+  widePart: { flexBasis: '45%' },
   track: {
     height: 4,
     flexDirection: 'row',

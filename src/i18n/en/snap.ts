@@ -6,7 +6,7 @@ export const snap = {
     message: 'Take one photo, in daylight if you can. We’ll find the rugs that belong there.',
     privacy: 'The photo is never uploaded or saved',
     takePhoto: 'Take a photo',
-    choosePhoto: 'Choose from your photos',
+    choosePhoto: 'Choose a photo',
     openSettings: 'Open Settings',
     openStudio: 'Choose colours in the Studio',
   },

@@ -56,9 +56,9 @@ export const studio = {
   color: {
     title: 'Which colours?',
     hint: 'Choose one, or take them from your room.',
-    snap: 'From your photo',
+    snap: 'Your room',
     takeSnap: 'Snap your room',
-    retakeSnap: 'Snap your room again',
+    retakeSnap: 'Take another photo',
   },
   matches: {
     title: 'Your matches',
@@ -79,8 +79,7 @@ export const studio = {
     startOver: 'Start over',
     answersCleared: 'Answers cleared',
     nothingFitsTitle: 'Nothing fits this floor',
-    nothingFitsMessage:
-      'Our smallest rug needs a floor of %{size}, to leave some floor showing around it.',
+    nothingFitsMessage: 'Our smallest rug needs a floor of %{size}, margin included.',
     changeFloor: 'Change the floor size',
     noRugsTitle: 'No rugs to match yet',
     noRugsMessage: 'The looms are busy. Look again soon.',
@@ -94,7 +93,7 @@ export const studio = {
     sharedColor: 'picks up some of your colours',
     contrastingColor: 'contrasts with your colours',
     margin: 'leaves %{margin} of floor clear',
-    chosenStyle: 'has the %{style} style you like',
+    chosenStyle: 'matches your %{style} style',
     relatedStyle: 'is close to the %{style} style',
     durability: {
       low: 'has %{material} that suits a quiet room',

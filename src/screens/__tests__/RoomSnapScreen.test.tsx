@@ -125,7 +125,7 @@ describe('privacy', () => {
       new Promise((resolve) => (finishLoading = () => resolve(roomPhotos.photo))),
     );
     const { unmount } = await renderSnap({ roomPhotos });
-    await pressButton('Choose from your photos');
+    await pressButton('Choose a photo');
     unmount();
 
     await act(async () => finishLoading());
@@ -220,7 +220,7 @@ describe('sources', () => {
     await renderSnap({ cameraPermission: createFakeCameraPermission('denied') });
 
     expect(queryButton('Take a photo')).toBeNull();
-    expect(queryButton('Choose from your photos')).toBeOnTheScreen();
+    expect(queryButton('Choose a photo')).toBeOnTheScreen();
   });
 
   it('offers only the camera once the library prompt is refused', async () => {
@@ -228,9 +228,9 @@ describe('sources', () => {
     roomPhotos.openLibrary.mockResolvedValue({ type: 'denied' });
     await renderSnap({ roomPhotos });
 
-    await pressButton('Choose from your photos');
+    await pressButton('Choose a photo');
 
-    expect(queryButton('Choose from your photos')).toBeNull();
+    expect(queryButton('Choose a photo')).toBeNull();
     expect(queryButton('Take a photo')).toBeOnTheScreen();
   });
 
@@ -248,7 +248,7 @@ describe('sources', () => {
     roomPhotos.openLibrary.mockResolvedValue({ type: 'browsable' });
     roomPhotos.listLibraryPhotos.mockResolvedValue(['ph://1', 'ph://2']);
     await renderSnap({ roomPhotos });
-    await pressButton('Choose from your photos');
+    await pressButton('Choose a photo');
 
     await pressButton('Photo 2');
 
@@ -259,7 +259,7 @@ describe('sources', () => {
     const roomPhotos = createFakeRoomPhotos();
     roomPhotos.openLibrary.mockResolvedValue({ type: 'browsable' });
     await renderSnap({ roomPhotos });
-    await pressButton('Choose from your photos');
+    await pressButton('Choose a photo');
     await screen.findByText('No photos to show');
     await changeAppState('background');
     roomPhotos.listLibraryPhotos.mockResolvedValue(['ph://1']);
@@ -274,7 +274,7 @@ describe('sources', () => {
     roomPhotos.loadPhoto.mockRejectedValue(new Error('unsupported format'));
     await renderSnap({ roomPhotos });
 
-    await pressButton('Choose from your photos');
+    await pressButton('Choose a photo');
 
     expect(await screen.findByText('We couldn’t read that photo')).toBeOnTheScreen();
   });

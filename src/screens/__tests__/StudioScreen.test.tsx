@@ -117,7 +117,7 @@ it('offers Retry when there is no index', async () => {
 });
 
 it.each([
-  [[RED], 'From your photo, change'],
+  [[RED], 'Your room, change'],
   [['red'], 'Blue, change'],
 ])('takes the palette %j as the color answer only if it is valid', async (palette, chipName) => {
   await renderStudio(ANSWERS, { palette });

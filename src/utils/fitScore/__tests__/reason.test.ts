@@ -9,7 +9,7 @@ it.each<[Partial<IndexRug>, Partial<StudioAnswers>, string]>([
   [
     {},
     { colorFamily: 'blue', floorWidthCm: 900 },
-    'Brings in the blue you chose and has the Oriental style you like.',
+    'Brings in the blue you chose and matches your Oriental style.',
   ],
   [
     { materials: ['jute'], styleCategoryIds: ['floral'] },
