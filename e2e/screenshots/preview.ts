@@ -27,6 +27,8 @@ async function markSegment(page: Page) {
 async function openPhoto(page: Page, { isLandscape = false } = {}) {
   await openRoomPreview(page, { ar: 'unsupported' });
   await chooseRoomPhoto(page, { isLandscape });
+  // The fixture's camera is higher than a hand-held phone, so uncalibrated rugs look too large.
+  await page.getByRole('radio', { name: '4′ × 6′' }).click();
 }
 
 async function openSampleRooms(page: Page) {

@@ -5,6 +5,14 @@ import { t } from '@/i18n';
 import { computeFloorTopY, type PhotoCamera } from '@/utils/geometry/photoCamera';
 import { computeDistance, type Point } from '@/utils/geometry/primitives';
 
+function replaceNearestMark(marks: Point[], point: Point): Point[] {
+  const [farthestMark] = [...marks].sort(
+    (first, second) => computeDistance(second, point) - computeDistance(first, point),
+  );
+  const isDistinct = farthestMark && computeDistance(farthestMark, point) > 0;
+  return isDistinct ? [farthestMark, point] : [point];
+}
+
 /** The two ends of a known length, in image points. A further tap moves the nearer end. */
 export function useKnownLengthMarks(camera: PhotoCamera) {
   const showToast = useToast();
@@ -15,11 +23,7 @@ export function useKnownLengthMarks(camera: PhotoCamera) {
       showToast({ message: t('preview.photo.knownLength.offFloor') });
       return;
     }
-    const [farthestMark] = [...marks].sort(
-      (first, second) => computeDistance(second, point) - computeDistance(first, point),
-    );
-    const isDistinct = farthestMark && computeDistance(farthestMark, point) > 0;
-    setMarks(isDistinct ? [farthestMark, point] : [point]);
+    setMarks((current) => replaceNearestMark(current, point));
   }
 
   return { marks, addMark, clearMarks: () => setMarks([]) };

@@ -207,3 +207,16 @@ it('keeps the calibration when replacing the photo is canceled', async () => {
 
   expect(screen.getByText('Near true size · 160 × 230 cm')).toBeOnTheScreen();
 });
+
+it('keeps two known-length marks that arrive before the next render', async () => {
+  await renderWithPhoto();
+  await pressButton('True size');
+  const tap = getByGestureTestId('floor-tap');
+
+  await act(async () => {
+    fireGestureHandler(tap, [{ x: 60, y: 250 }]);
+    fireGestureHandler(tap, [{ x: 180, y: 250 }]);
+  });
+
+  expect(screen.getByRole('button', { name: 'Enter length' })).toBeEnabled();
+});
