@@ -1,4 +1,4 @@
-const CENTS_PER_DOLLAR = 100;
+export const CENTS_PER_DOLLAR = 100;
 
 const createFormatter = (fractionDigits: number) =>
   new Intl.NumberFormat('en-US', {

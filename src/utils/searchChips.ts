@@ -3,6 +3,7 @@ import type { ColorFamily, TermKind } from '@/services/api/generatedApi';
 
 import { formatPriceRange, formatTerm, formatValue, type LabelContext } from './searchLabels';
 import {
+  ANY_PRICE,
   hasPriceLimit,
   LIST_FILTERS,
   setPriceRange,
@@ -47,7 +48,7 @@ function listFilterChips(search: InterpretedRequest, context: LabelContext) {
     }));
   });
   if (hasPriceLimit(filters)) {
-    const requestWithoutChip = setPriceRange(search, { minPriceCents: null, maxPriceCents: null });
+    const requestWithoutChip = setPriceRange(search, ANY_PRICE);
     chips.push({ kind: 'price', label: formatPriceRange(filters), requestWithoutChip });
   }
   if (filters.inStock) {

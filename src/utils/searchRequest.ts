@@ -41,14 +41,15 @@ export interface InterpretedRequest {
   parsedQuery?: QueryInterpretation;
 }
 
+export const ANY_PRICE: PriceRange = { minPriceCents: null, maxPriceCents: null };
+
 const NO_FILTERS: SearchFilters = {
   color: [],
   sizeBand: [],
   shape: [],
   material: [],
   categoryId: [],
-  minPriceCents: null,
-  maxPriceCents: null,
+  ...ANY_PRICE,
   inStock: false,
 };
 
@@ -69,7 +70,7 @@ export function hasPriceLimit({ minPriceCents, maxPriceCents }: PriceRange): boo
   return minPriceCents !== null || maxPriceCents !== null;
 }
 
-export function hasFilters({ filters }: SearchRequest): boolean {
+function hasFilters({ filters }: SearchRequest): boolean {
   const hasValues = LIST_FILTERS.some((filter) => filters[filter].length > 0);
   return hasValues || hasPriceLimit(filters) || filters.inStock;
 }
@@ -131,4 +132,16 @@ export function getPriceRange({ request, parsedQuery }: InterpretedRequest): Pri
 export function setPriceRange(search: InterpretedRequest, range: PriceRange): SearchRequest {
   const [term] = listTerms(search, 'price');
   return updateFilters(search.request, range, term);
+}
+
+/** Whether the filter sheet shows any option as selected, be it chosen there or typed. */
+export function hasSelections(search: InterpretedRequest): boolean {
+  const hasValues = LIST_FILTERS.some((filter) => getSelectedValues(search, filter).length > 0);
+  return hasValues || hasPriceLimit(getPriceRange(search)) || isInStockSelected(search);
+}
+
+/** Clears the chosen filters, and also the text if it selects an option. */
+export function clearSelections(search: InterpretedRequest): SearchRequest {
+  const request = { ...search.request, filters: NO_FILTERS };
+  return hasSelections({ ...search, request }) ? { ...request, query: '' } : request;
 }

@@ -9,13 +9,11 @@ import { useSearchLabelContext } from '@/hooks/search/useSearchLabelContext';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
 import { listActiveChips } from '@/utils/searchChips';
-import type { InterpretedRequest, SearchRequest } from '@/utils/searchRequest';
 
 import { CHIP_KINDS_BY_SECTION, FILTER_SECTIONS, type FilterSection } from './filterSections';
+import type { SearchEditorProps } from './types';
 
-interface FilterBarProps {
-  search: InterpretedRequest;
-  onChange: (request: SearchRequest) => void;
+interface FilterBarProps extends SearchEditorProps {
   onOpenSection: (section: FilterSection) => void;
 }
 
@@ -27,10 +25,11 @@ export function FilterBar({ search, onChange, onOpenSection }: FilterBarProps) {
     chips.some(({ kind }) => CHIP_KINDS_BY_SECTION[section].includes(kind));
   const unusedSections = FILTER_SECTIONS.filter((section) => !isInUse(section));
 
-  // A new chip appears at the start, which may have been scrolled out of view.
+  // A new or changed chip is at the start, which may have been scrolled out of view.
+  const chipLabels = chips.map(({ label }) => label).join();
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ x: 0, animated: false });
-  }, [chips.length]);
+  }, [chipLabels]);
 
   return (
     <ScrollView

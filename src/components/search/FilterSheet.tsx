@@ -4,28 +4,21 @@ import { Button } from '@/components/common/Button';
 import { LinkButton } from '@/components/common/LinkButton';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { t } from '@/i18n';
 import type { Facets } from '@/services/api/generatedApi';
 import { spacing } from '@/theme';
 import { formatRugCount } from '@/utils/rugLabels';
-import {
-  clearFilters,
-  getPriceRange,
-  hasFilters,
-  setPriceRange,
-  type InterpretedRequest,
-  type SearchRequest,
-} from '@/utils/searchRequest';
+import { clearSelections, hasSelections } from '@/utils/searchRequest';
 
 import { FILTER_SECTIONS, type FilterSection } from './filterSections';
 import { InStockOption } from './InStockOption';
 import { ListFilterOptions } from './ListFilterOptions';
 import { PriceOptions } from './PriceOptions';
+import type { SearchEditorProps } from './types';
 
-interface OptionsProps {
-  search: InterpretedRequest;
+interface OptionsProps extends SearchEditorProps {
   facets?: Facets;
-  onChange: (request: SearchRequest) => void;
 }
 
 interface FilterSheetProps extends OptionsProps {
@@ -38,21 +31,21 @@ interface FilterSheetProps extends OptionsProps {
 
 /** Each choice applies at once, so that the counts and the button show what it gives. */
 export function FilterSheet({ visible, section, totalCount, onClose, ...props }: FilterSheetProps) {
-  const { request } = props.search;
+  const isStacked = useIsLargeText();
   const submitLabel =
     totalCount === undefined
       ? t('search.showResults')
       : t('search.showRugs', { rugCount: formatRugCount(totalCount) });
 
   const footer = (
-    <View style={styles.footer}>
-      {hasFilters(request) && (
-        <LinkButton
-          label={t('search.clearAll')}
-          onPress={() => props.onChange(clearFilters(request))}
-        />
-      )}
-      <Button label={submitLabel} onPress={onClose} style={styles.submitButton} />
+    <View style={isStacked ? styles.stackedFooter : styles.footer}>
+      <LinkButton
+        label={t('search.clearAll')}
+        disabled={!hasSelections(props.search)}
+        onPress={() => props.onChange(clearSelections(props.search))}
+        style={styles.clearButton}
+      />
+      <Button label={submitLabel} onPress={onClose} style={!isStacked && styles.submitButton} />
     </View>
   );
 
@@ -77,28 +70,16 @@ export function FilterSheet({ visible, section, totalCount, onClose, ...props }:
   );
 }
 
-function SectionOptions({ section, ...props }: OptionsProps & { section: FilterSection }) {
-  const { search, onChange } = props;
-  if (section === 'price') {
-    return (
-      <PriceOptions
-        range={getPriceRange(search)}
-        onChange={(range) => onChange(setPriceRange(search, range))}
-      />
-    );
-  }
-  if (section === 'inStock') return <InStockOption search={search} onChange={onChange} />;
-  return <ListFilterOptions filter={section} {...props} />;
+function SectionOptions({ section, facets, ...props }: OptionsProps & { section: FilterSection }) {
+  if (section === 'price') return <PriceOptions {...props} />;
+  if (section === 'inStock') return <InStockOption {...props} />;
+  return <ListFilterOptions filter={section} facets={facets} {...props} />;
 }
 
 const styles = StyleSheet.create({
   heading: { marginVertical: spacing.sm },
-  footer: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.xl,
-  },
-  submitButton: { flexGrow: 1 },
+  footer: { flexDirection: 'row', gap: spacing.xl },
+  stackedFooter: { flexDirection: 'column-reverse' },
+  clearButton: { alignSelf: 'center' },
+  submitButton: { flex: 1 },
 });

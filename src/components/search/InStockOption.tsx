@@ -1,30 +1,21 @@
+import { useOptionCount } from '@/hooks/search/useOptionCount';
 import { t } from '@/i18n';
-import { useSearchRugsQuery } from '@/services/api/generatedApi';
-import {
-  isInStockSelected,
-  toApiArguments,
-  toggleInStock,
-  type InterpretedRequest,
-  type SearchRequest,
-} from '@/utils/searchRequest';
+import { isInStockSelected, toggleInStock } from '@/utils/searchRequest';
 
 import { OptionRow } from './OptionRow';
+import type { SearchEditorProps } from './types';
 
-interface InStockOptionProps {
-  search: InterpretedRequest;
-  onChange: (request: SearchRequest) => void;
-}
-
-/** Stock is not among the facets, because it is costly to count, so this asks only when shown. */
-export function InStockOption({ search, onChange }: InStockOptionProps) {
-  const { data } = useSearchRugsQuery({ ...toApiArguments(search.request), inStock: true });
+export function InStockOption({ search, onChange }: SearchEditorProps) {
+  const isSelected = isInStockSelected(search);
+  const toggledRequest = toggleInStock(search);
+  const count = useOptionCount(search, isSelected ? search.request : toggledRequest);
   return (
     <OptionRow
       label={t('search.inStock')}
       hint={t('search.inStockHint')}
-      count={data?.totalCount}
-      selected={isInStockSelected(search)}
-      onPress={() => onChange(toggleInStock(search))}
+      count={count}
+      selected={isSelected}
+      onPress={() => onChange(toggledRequest)}
     />
   );
 }

@@ -8,13 +8,12 @@ import {
   getSelectedValues,
   TERM_KIND_BY_FILTER,
   toggleValue,
-  type InterpretedRequest,
   type ListFilter,
-  type SearchRequest,
 } from '@/utils/searchRequest';
 
 import { OptionRow, type OptionProps } from './OptionRow';
 import { SwatchOption } from './SwatchOption';
+import type { SearchEditorProps } from './types';
 
 const SIZE_BANDS: SizeBand[] = ['small', 'medium', 'large', 'oversize'];
 const SHAPES: Shape[] = ['rectangle', 'runner', 'round', 'square'];
@@ -28,11 +27,9 @@ const FACET_BY_FILTER = {
   categoryId: 'categoryIds',
 } as const;
 
-interface ListFilterOptionsProps {
+interface ListFilterOptionsProps extends SearchEditorProps {
   filter: ListFilter;
-  search: InterpretedRequest;
   facets?: Facets;
-  onChange: (request: SearchRequest) => void;
 }
 
 export function ListFilterOptions({ filter, search, facets, onChange }: ListFilterOptionsProps) {

@@ -9,18 +9,16 @@ import { t } from '@/i18n';
 import type { Facets } from '@/services/api/generatedApi';
 import { spacing } from '@/theme';
 import { formatRugCount } from '@/utils/rugLabels';
-import type { InterpretedRequest, SearchRequest } from '@/utils/searchRequest';
 
 import { FilterBar } from './FilterBar';
 import type { FilterSection } from './filterSections';
 import { FilterSheet } from './FilterSheet';
 import { SortButton } from './SortButton';
+import type { SearchEditorProps } from './types';
 
-interface SearchControlsProps {
-  search: InterpretedRequest;
+interface SearchControlsProps extends SearchEditorProps {
   facets?: Facets;
   totalCount?: number;
-  onChange: (request: SearchRequest) => void;
 }
 
 /** The chips, result count and sort button above the results, with the sheets that they open. */

@@ -40,6 +40,7 @@ export const search = {
   need: { durable: 'Hard-wearing', soft: 'Soft underfoot' },
   negated: 'No %{label}',
   price: {
+    any: 'Any price',
     under: 'Under %{max}',
     over: 'Over %{min}',
     range: '%{min} – %{max}',

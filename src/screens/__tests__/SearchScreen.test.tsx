@@ -1,13 +1,13 @@
 import { CommonActions } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import * as rugImageModule from '@/components/catalog/RugImage';
 import type { TabParamList } from '@/navigation/types';
 import type { SearchResults, SearchRugsApiArg } from '@/services/api/generatedApi';
 import { buildHome, buildRugCard } from '@/testing/catalogBuilders';
 import { pressButton } from '@/testing/interactions';
-import { mockApi } from '@/testing/mockApi';
+import { listRequests, mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
 import {
   buildListItem,
@@ -29,7 +29,7 @@ function mockSearch(getResults: GetResults = () => buildSearchResults()) {
   mockApi.onGet('/search').reply(async ({ params }) => [200, await getResults(params)]);
 }
 
-function renderSearch(params?: TabParamList['Search']) {
+function renderPendingSearch(params?: TabParamList['Search']) {
   mockApi.onGet('/categories').reply(200, { items: categories });
   mockApi
     .onGet('/search/suggestions')
@@ -37,19 +37,32 @@ function renderSearch(params?: TabParamList['Search']) {
   return renderScreen('Search', SearchScreen, { params });
 }
 
+/**
+ * Waits for the response to the current request to render. A test that moves on sooner leaves
+ * FlashList to mount, and to set its layout state, outside both act() and waitFor().
+ */
+const waitForResults = () => screen.findByText(/^\d+ rugs?$/, { includeHiddenElements: true });
+
+async function renderSearch(params?: TabParamList['Search']) {
+  const result = await renderPendingSearch(params);
+  await waitForResults();
+  return result;
+}
+
 const getField = () => screen.getByLabelText('Search rugs');
 const reachListEnd = () => fireEvent(screen.UNSAFE_getByType(FlashList), 'endReached');
 
-function submitQuery(query: string) {
+async function submitQuery(query: string) {
   fireEvent.changeText(getField(), query);
   fireEvent(getField(), 'submitEditing');
+  await waitForResults();
 }
 
-function expectLastRequest(expectedParams: SearchRugsApiArg) {
-  return waitFor(() => {
-    const request = mockApi.history.get.findLast(({ url }) => url === '/search');
-    expect(request?.params).toMatchObject(expectedParams);
-  });
+async function expectLastRequest(expectedParams: SearchRugsApiArg) {
+  await waitForResults();
+  // A request with `limit` only counts the rugs of an option.
+  const request = listRequests('get', '/search').findLast(({ params }) => !params.limit);
+  expect(request?.params).toMatchObject(expectedParams);
 }
 
 describe('results', () => {
@@ -68,9 +81,8 @@ describe('results', () => {
     let resolveSlowResponse: (results: SearchResults) => void;
     const slowResponse = new Promise<SearchResults>((resolve) => (resolveSlowResponse = resolve));
     mockSearch(({ q }) => (q === 'slow' ? slowResponse : buildNamedResults('Later')));
-    await renderSearch({ query: 'slow' });
-    submitQuery('fast');
-    await screen.findByText('Later');
+    await renderPendingSearch({ query: 'slow' });
+    await submitQuery('fast');
 
     await act(async () => resolveSlowResponse(buildNamedResults('Earlier')));
 
@@ -81,7 +93,7 @@ describe('results', () => {
   it('shows Retry after a network error, and Retry repeats the request', async () => {
     mockApi.onGet('/search').networkErrorOnce();
     mockSearch();
-    await renderSearch();
+    await renderPendingSearch();
 
     await pressButton('Retry');
 
@@ -109,7 +121,6 @@ describe('results', () => {
     mockApi.onGet('/search').networkErrorOnce();
     mockSearch(() => buildNamedResults('Second'));
     await renderSearch();
-    await screen.findByText('First');
     reachListEnd();
 
     await pressButton('Retry');
@@ -144,6 +155,7 @@ describe('filters', () => {
     mockSearch();
     const { navigationRef } = await renderSearch({ categoryId: 'oriental' });
     await pressButton('Remove Oriental');
+    await waitForResults();
 
     act(() => navigationRef.dispatch(CommonActions.navigate('Search', { categoryId: 'oriental' })));
 
@@ -167,6 +179,39 @@ describe('filters', () => {
     await pressButton('Availability');
 
     expect(await screen.findByRole('checkbox', { name: /31 rugs$/ })).not.toBeChecked();
+  });
+
+  it('counts the rugs in each price range', async () => {
+    mockSearch(({ minPriceCents }) =>
+      buildSearchResults({ totalCount: minPriceCents === 50_000 ? 12 : 64 }),
+    );
+    await renderSearch();
+
+    await pressButton('Price');
+
+    expect(await screen.findByRole('radio', { name: '$500 – $1,000, 12 rugs' })).toBeEnabled();
+  });
+
+  it('disables an option that has rugs only without a typed term', async () => {
+    mockSearch(({ inStock }) => {
+      const terms = [buildTerm({ status: inStock ? 'dropped' : 'applied' })];
+      return buildSearchResults({ parsedQuery: buildParsedQuery({ terms }) });
+    });
+    await renderSearch({ query: 'blue' });
+
+    await pressButton('Availability');
+
+    expect(await screen.findByRole('checkbox', { name: /, 0 rugs$/ })).toBeDisabled();
+  });
+
+  it('filters by the chosen price range', async () => {
+    mockSearch();
+    await renderSearch();
+    await pressButton('Price');
+
+    await pressButton(/^\$250 – \$500/, 'radio');
+
+    await expectLastRequest({ minPriceCents: 25_000, maxPriceCents: 50_000 });
   });
 
   it('explains a price range whose bounds are reversed', async () => {
@@ -198,7 +243,6 @@ describe('typing', () => {
       renderImage.mock.calls.filter(([{ rug }]) => rug.imageUrl.includes('/1/')).length;
     mockSearch();
     await renderSearch();
-    await screen.findByText('Amer Medallion');
     const initialRenderCount = countCardRenders();
 
     for (const text of ['g', 'gr', 'gre']) fireEvent.changeText(getField(), text);
@@ -232,7 +276,7 @@ describe('typing', () => {
   it('lists each recent search once, latest first', async () => {
     mockSearch();
     await renderSearch();
-    ['silk', 'jute', ' Silk '].forEach(submitQuery);
+    for (const query of ['silk', 'jute', ' Silk ']) await submitQuery(query);
 
     fireEvent.changeText(getField(), '');
 
@@ -243,7 +287,7 @@ describe('typing', () => {
   it('restores a removed recent search on Undo', async () => {
     mockSearch();
     await renderSearch();
-    submitQuery('silk');
+    await submitQuery('silk');
     fireEvent.changeText(getField(), '');
     await pressButton('Remove silk from recent searches');
     expect(screen.queryByText('silk')).toBeNull();

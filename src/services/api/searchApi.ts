@@ -1,7 +1,11 @@
-import { api, type RugListPage, type SearchRugsApiArg } from './generatedApi';
+import { api, type RugListPage, type SearchResults, type SearchRugsApiArg } from './generatedApi';
 
 const searchApi = api.injectEndpoints({
   endpoints: (build) => ({
+    /** A search for its count alone. Its own endpoint keeps it out of the persisted cache. */
+    countRugs: build.query<SearchResults, SearchRugsApiArg>({
+      query: (params) => ({ url: '/search', params: { ...params, limit: 1 } }),
+    }),
     /** The pages after the first. They are cached apart from it, because only it is persisted. */
     searchMoreRugs: build.infiniteQuery<RugListPage, SearchRugsApiArg, string | null>({
       infiniteQueryOptions: {
@@ -16,4 +20,4 @@ const searchApi = api.injectEndpoints({
   }),
 });
 
-export const { useSearchMoreRugsInfiniteQuery } = searchApi;
+export const { useCountRugsQuery, useSearchMoreRugsInfiniteQuery } = searchApi;

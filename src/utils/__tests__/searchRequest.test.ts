@@ -3,6 +3,7 @@ import { buildParsedQuery, buildTerm } from '@/testing/searchBuilders';
 
 import {
   clearFilters,
+  clearSelections,
   createRequest,
   getSelectedValues,
   setPriceRange,
@@ -52,8 +53,26 @@ it('clears chosen filters before it clears the text', () => {
   const request = clearFilters(createRequest({ query: 'silk', categoryId: 'floral' }));
 
   expect(request).toEqual(createRequest({ query: 'silk' }));
-  expect(clearFilters(request)).toEqual(createRequest());
 });
+
+it('clears the text when no filter is chosen', () => {
+  expect(clearFilters(createRequest({ query: 'silk' }))).toEqual(createRequest());
+});
+
+it.each([
+  { query: 'blue', kind: 'color' as const, expectedQuery: '' },
+  { query: 'Bhadohi', kind: 'keyword' as const, expectedQuery: 'Bhadohi' },
+])(
+  'leaves "$expectedQuery" of "$query" when every selection is cleared',
+  ({ query, kind, expectedQuery }) => {
+    const search = {
+      ...buildSearch(query, { kind }),
+      request: createRequest({ query, categoryId: 'floral' }),
+    };
+
+    expect(clearSelections(search)).toEqual(createRequest({ query: expectedQuery }));
+  },
+);
 
 it('truncates a linked query to the length that the API accepts', () => {
   expect(createRequest({ query: 'a'.repeat(300) }).query).toHaveLength(200);
