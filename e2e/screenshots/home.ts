@@ -21,6 +21,20 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: 'home-discounts',
+    open: async (page) => {
+      await openHome(page, 'Save up to');
+      await scrollToTop(page.getByText('Bigger orders, bigger savings'));
+    },
+  },
+  {
+    name: 'home-story',
+    open: async (page) => {
+      await openHome(page, 'Save up to');
+      await scrollToTop(page.getByText('Our story'));
+    },
+  },
+  {
     name: 'home-recently-viewed',
     open: async (page) => {
       await openHome(page);

@@ -25,7 +25,11 @@ export function DiscountBanner() {
       <Text color="foregroundMuted">{t('home.discountMessage')}</Text>
       <View style={[styles.tiers, !isLargeText && styles.tierRow]}>
         {tiers.map(({ discountPct, minSubtotalCents }) => (
-          <View key={minSubtotalCents} accessible style={styles.tier}>
+          <View
+            key={minSubtotalCents}
+            accessible
+            style={[styles.tier, !isLargeText && styles.rowTier]}
+          >
             <Text variant="heading" color="primary">
               {t('home.tierDiscount', { discountPct })}
             </Text>
@@ -49,8 +53,8 @@ const useStyles = createStyles(({ colors }) => ({
   },
   tiers: { gap: spacing.sm, marginTop: spacing.md },
   tierRow: { flexDirection: 'row' },
+  rowTier: { flex: 1 },
   tier: {
-    flexGrow: 1,
     alignItems: 'center',
     paddingVertical: spacing.md,
     borderRadius: radii.md,

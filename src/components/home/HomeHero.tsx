@@ -16,7 +16,9 @@ import { useHeroHeight } from './useHeroHeight';
 
 const getShade = (alpha: number) => withAlpha(themes.dark.colors.background, alpha);
 const HEADER_GRADIENT = [getShade(0.82), getShade(0.58), getShade(0)] as const;
-const TEXT_GRADIENT = [getShade(0), getShade(0.7), getShade(0.92)] as const;
+/** The fade has a fixed height, so that text of any size starts on the same shade. */
+const FADE_GRADIENT = [getShade(0), getShade(0.64)] as const;
+const TEXT_GRADIENT = [getShade(0.64), getShade(0.92)] as const;
 
 export function HomeHero({ hero }: { hero: HomeHeroData }) {
   const navigation = useNavigation();
@@ -37,7 +39,8 @@ export function HomeHero({ hero }: { hero: HomeHeroData }) {
           style={StyleSheet.absoluteFill}
         />
         <LinearGradient colors={HEADER_GRADIENT} style={styles.headerShade} />
-        <LinearGradient colors={TEXT_GRADIENT} locations={[0, 0.4, 1]} style={styles.text}>
+        <LinearGradient colors={FADE_GRADIENT} style={styles.fade} />
+        <LinearGradient colors={TEXT_GRADIENT} style={styles.text}>
           <Text variant="overline">{t('home.heroOverline')}</Text>
           <Text variant="display">{t('home.heroTitle')}</Text>
           <PressableScale
@@ -59,12 +62,13 @@ export function HomeHero({ hero }: { hero: HomeHeroData }) {
 const styles = StyleSheet.create({
   hero: {
     justifyContent: 'flex-end',
-    // With the text's own padding, this keeps large text below the floating header.
+    // With the fade, this keeps large text below the floating header.
     paddingTop: sizes.header * 2,
     backgroundColor: themes.dark.colors.imageBackground,
   },
   headerShade: { position: 'absolute', top: 0, left: 0, right: 0, height: '35%' },
-  text: { gap: spacing.xs, paddingTop: 72, paddingHorizontal: spacing.page },
+  fade: { height: 72 },
+  text: { gap: spacing.xs, paddingHorizontal: spacing.page },
   rugLink: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -1,11 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
 
+import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 import { useScreenInsets } from '@/hooks/common/useScreenInsets';
 import { useScrollThreshold } from '@/hooks/common/useScrollThreshold';
 import type { Home, HomeHero as HomeHeroData } from '@/services/api/generatedApi';
-import { spacing, useTheme } from '@/theme';
+import { spacing } from '@/theme';
 
 import { HomeHeader } from './HomeHeader';
 import { HomeHero } from './HomeHero';
@@ -17,22 +18,15 @@ const SOLID_HEADER_OFFSET = 48;
 interface HomePageProps {
   home: Home;
   hero: HomeHeroData;
-  onRefresh: () => PromiseLike<unknown>;
+  onRefresh: () => unknown;
 }
 
 export function HomePage({ home, hero, onRefresh }: HomePageProps) {
-  const { colors } = useTheme();
   const insets = useScreenInsets();
   const { isPastThreshold, scrollProps } = useScrollThreshold(SOLID_HEADER_OFFSET);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(onRefresh);
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
-
-  async function refreshPage() {
-    setIsRefreshing(true);
-    await onRefresh();
-    setIsRefreshing(false);
-  }
 
   return (
     <>
@@ -41,14 +35,7 @@ export function HomePage({ home, hero, onRefresh }: HomePageProps) {
         ref={scrollViewRef}
         {...scrollProps}
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xxl }}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refreshPage}
-            progressViewOffset={insets.top}
-            tintColor={colors.foregroundMuted}
-          />
-        }
+        refreshControl={<RefreshControl {...refreshProps} progressViewOffset={insets.top} />}
       >
         <HomeHero hero={hero} />
         <HomeSections home={home} />

@@ -28,7 +28,7 @@ export const HomeSections = memo(function HomeSections({ home }: { home: Home })
         <CarouselSection
           title={t('home.categoriesTitle')}
           actionLabel={t('common.seeAll')}
-          onActionPress={() => openTab('Search', {})}
+          onActionPress={() => openTab('Search', { query: '' })}
         >
           <CategoryTiles categories={home.categories} />
         </CarouselSection>

@@ -25,7 +25,7 @@ export function SellerStory({ rugCount }: { rugCount: number }) {
       <Button
         variant="secondary"
         label={t('home.browseAll', { rugCount: formatRugCount(rugCount) })}
-        onPress={() => openTab('Search', {})}
+        onPress={() => openTab('Search', { query: '' })}
         style={styles.button}
       />
     </View>

@@ -1,5 +1,5 @@
 export const home = {
-  heroOverline: 'Hand-knotted in India since 1979',
+  heroOverline: 'Hand-knotted in India since\u00a01979',
   heroTitle: 'From their loom\nto your floor',
   heroLink: 'View %{name}, the rug in this picture',
   heroVisualization: '%{name} · Visualisation',
@@ -21,12 +21,12 @@ export const home = {
   discountMessage: 'Taken off your whole cart. No code needed.',
   tierDiscount: '%{discountPct}% off',
   tierMinimum: 'from %{amount}',
-  emptyTitle: 'The looms are being strung',
+  emptyTitle: 'The looms are being\u00a0strung',
   emptyMessage: 'There are no rugs in the shop yet. Please look in again soon.',
   refresh: 'Refresh',
   story: {
     overline: 'Our story',
-    title: 'The same weaving families since 1979',
+    title: 'The same weaving families since\u00a01979',
     message:
       'Kargha is Hindi for loom. Every rug is knotted by hand, one knot at a time, by artisan families in India. We sell their work direct, with no middlemen between their loom and your floor.',
   },

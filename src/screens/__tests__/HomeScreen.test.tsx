@@ -38,6 +38,17 @@ it('opens Search filtered to a tapped category', async () => {
   });
 });
 
+it.each(['See all', /^Browse all/])('replaces the previous search on %s', async (label) => {
+  const { navigationRef } = await renderScreen('Home', HomeScreen);
+
+  await pressButton(label);
+
+  expect(navigationRef.getCurrentRoute()?.params).toMatchObject({
+    screen: 'Search',
+    params: { query: '' },
+  });
+});
+
 it('shows the aggregate rating', async () => {
   await renderScreen('Home', HomeScreen);
 
@@ -80,6 +91,17 @@ it('explains a shop without rugs', async () => {
   await renderScreen('Home', HomeScreen);
 
   expect(await screen.findByText('The looms are being strung')).toBeOnTheScreen();
+});
+
+it('shows the skeleton while a shop without rugs refreshes', async () => {
+  mockApi.onGet('/home').reply(200, buildHome({ hero: null, rugCount: 0 }));
+  await renderScreen('Home', HomeScreen);
+  await screen.findByText('The looms are being strung');
+  mockApi.onGet('/home').reply(() => new Promise(() => undefined));
+
+  await pressButton('Refresh');
+
+  expect(await screen.findByRole('progressbar')).toBeOnTheScreen();
 });
 
 it('shows the cached page on a cold start, before any response arrives', async () => {
