@@ -62,6 +62,15 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: 'product-similar-failed',
+    open: async (page) => {
+      await failRequests(page, `/rugs/${(await fetchRug(page)).id}/similar`);
+      await openProduct(page);
+      await page.getByRole('button', { name: /^Read all/ }).waitFor();
+      await scrollToTop(page.getByText('We couldn’t load similar rugs.'));
+    },
+  },
+  {
     name: 'product-added',
     open: async (page) => {
       await openProduct(page, 'round');

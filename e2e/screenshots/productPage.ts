@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { fetchRug } from '../support/catalog';
 import { API_URL } from '../support/environment';
-import { fetchFirstRug } from '../support/reel';
 import type { ScreenState } from '../support/screenState';
 
 async function openProductPage(page: Page) {
-  const rug = await fetchFirstRug(page, 'rectangle');
+  const rug = await fetchRug(page);
   await page.goto(`${API_URL}/products/${rug.slug}`);
 }
 

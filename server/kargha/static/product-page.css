@@ -25,6 +25,7 @@ h3,
 
 h1 {
   font-size: clamp(2rem, 5vw, 2.75rem);
+  text-wrap: balance;
 }
 
 h2 {

@@ -16,6 +16,9 @@ import { formatFromPrice, formatMaterials, formatReviewCount } from '@/utils/rug
 
 import { RugImage } from './RugImage';
 
+/** At a larger scale, a ten-letter word is wider than the card and breaks in the middle. */
+const MAX_NAME_FONT_SCALE = 1.75;
+
 export type RugCardData = Omit<ApiRugCard, 'slug' | 'colorFamily'>;
 
 interface RugCardProps {
@@ -41,7 +44,7 @@ export const RugCard = memo(function RugCard({
   variantId,
 }: RugCardProps) {
   const openRug = useOpenRug();
-  const lineCount = useIsLargeText() ? 2 : 1;
+  const extraLineCount = useIsLargeText() ? 1 : 0;
 
   return (
     <View testID="rug-card">
@@ -50,10 +53,14 @@ export const RugCard = memo(function RugCard({
         onPress={() => openRug(rug, variantId)}
       >
         <RugImage rug={rug} style={styles.image} />
-        <Text variant="heading" numberOfLines={2}>
+        <Text
+          variant="heading"
+          numberOfLines={2 + extraLineCount}
+          maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+        >
           {rug.name}
         </Text>
-        <Text variant="caption" color="foregroundMuted" numberOfLines={lineCount}>
+        <Text variant="caption" color="foregroundMuted" numberOfLines={1 + extraLineCount}>
           {subtitle}
         </Text>
         <View style={styles.footer}>

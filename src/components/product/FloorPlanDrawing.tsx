@@ -1,11 +1,16 @@
 import { View } from 'react-native';
 import Svg, { G, Image, Rect } from 'react-native-svg';
 
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import type { RugDetail } from '@/services/api/generatedApi';
 import { createStyles, radii, useTheme } from '@/theme';
 import { buildFloorPlan } from '@/utils/floorPlan';
 import type { Arrangement } from '@/utils/sizeGuide';
 import type { Size } from '@/utils/sizes';
+
+const ASPECT_RATIO = 1.35;
+/** Leaves room for the verdict on the first screen of a small phone. */
+const NARROW_ASPECT_RATIO = 1.7;
 
 interface FloorPlanDrawingProps {
   rug: RugDetail;
@@ -18,6 +23,7 @@ interface FloorPlanDrawingProps {
 export function FloorPlanDrawing({ rug, size, arrangement, label }: FloorPlanDrawingProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const aspectRatio = useIsNarrowWindow() ? NARROW_ASPECT_RATIO : ASPECT_RATIO;
   const { rug: rugRectangle, furniture, bounds } = buildFloorPlan(size, arrangement);
   const centerX = rugRectangle.x + rugRectangle.width / 2;
   const centerY = rugRectangle.y + rugRectangle.height / 2;
@@ -33,7 +39,7 @@ export function FloorPlanDrawing({ rug, size, arrangement, label }: FloorPlanDra
   };
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.floor}>
+    <View accessible role="img" aria-label={label} style={[styles.floor, { aspectRatio }]}>
       <Svg
         width="100%"
         height="100%"
@@ -69,7 +75,6 @@ export function FloorPlanDrawing({ rug, size, arrangement, label }: FloorPlanDra
 
 const useStyles = createStyles(({ colors }) => ({
   floor: {
-    aspectRatio: 1.35,
     overflow: 'hidden',
     borderRadius: radii.lg,
     borderWidth: 1,

@@ -15,7 +15,7 @@ import { Text } from '@/components/common/Text';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useScreenInsets } from '@/hooks/common/useScreenInsets';
 import { t } from '@/i18n';
-import { createStyles, durationsMs, spacing } from '@/theme';
+import { createStyles, durationsMs, MAX_HEADER_FONT_SCALE, spacing } from '@/theme';
 
 import { useZoomGesture } from './useZoomGesture';
 
@@ -63,7 +63,13 @@ function ViewerContent(props: ImageViewerProps) {
     <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <View style={styles.toolbar}>
         <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-        <Text variant="heading" align="center" numberOfLines={1} style={styles.label}>
+        <Text
+          variant="heading"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={styles.label}
+        >
           {title}
         </Text>
         <IconButton

@@ -5,6 +5,7 @@ import { Button } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
 import { useAddToCart } from '@/hooks/cart/useAddToCart';
 import { useDiscountedPrice } from '@/hooks/cart/useDiscountedPrice';
+import { useIsInCart } from '@/hooks/cart/useIsInCart';
 import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
@@ -17,6 +18,7 @@ export function PurchaseBar({ rug, variant }: { rug: RugDetail; variant: Variant
   const addToCart = useAddToCart();
   const unitSystem = useUnitSystem();
   const isStacked = useIsLargeText();
+  const isInCart = useIsInCart(variant.id);
   const { discountPct, discountedPriceCents } = useDiscountedPrice(variant.priceCents);
   const discountedPrice = formatPrice(discountedPriceCents);
 
@@ -31,7 +33,10 @@ export function PurchaseBar({ rug, variant }: { rug: RugDetail; variant: Variant
         </View>
         {discountPct > 0 && (
           <Text variant="caption" color="success">
-            {t('product.discountedPrice', { price: discountedPrice, discountPct })}
+            {t(isInCart ? 'product.discountedExtraPrice' : 'product.discountedPrice', {
+              price: discountedPrice,
+              discountPct,
+            })}
           </Text>
         )}
       </View>

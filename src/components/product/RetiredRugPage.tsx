@@ -16,7 +16,7 @@ export function RetiredRugPage({ rug }: { rug: RugDetail }) {
       rug={rug}
       bottomBar={
         <BottomBar>
-          <Button label={t('product.retired.browse')} onPress={browseStyle} />
+          <Button label={t('product.browse')} onPress={browseStyle} />
         </BottomBar>
       }
     >

@@ -12,8 +12,8 @@ export function RugNotFound() {
         illustration="rolledRug"
         title={t('product.notFound.title')}
         message={t('product.notFound.message')}
-        actionLabel={t('product.retired.browse')}
-        onActionPress={() => openTab('Search')}
+        actionLabel={t('product.browse')}
+        onActionPress={() => openTab('Search', { query: '' })}
       />
     </Screen>
   );

@@ -4,6 +4,7 @@ export const product = {
   watchReel: 'Watch Reel',
   addToCart: 'Add to Cart',
   discountedPrice: '%{price} in cart, %{discountPct}% off',
+  discountedExtraPrice: 'Add another for %{price}',
   size: 'Size',
   inStock: 'In stock',
   inStockShipping: 'In stock · ships in %{dayRange} days',
@@ -11,6 +12,7 @@ export const product = {
     one: 'Made to order · ready in about a week',
     other: 'Made to order · ready in about %{count} weeks',
   },
+  browse: 'Browse rugs',
   similarTitle: 'Similar rugs',
   similarFailed: 'We couldn’t load similar rugs.',
   gallery: {
@@ -41,10 +43,9 @@ export const product = {
   retired: {
     label: 'Retired design',
     message: 'This rug is no longer being woven. These are the closest to it in the shop today.',
-    browse: 'Browse rugs',
   },
   notFound: {
-    title: 'We couldn’t find that rug',
+    title: 'We couldn’t find that\u00a0rug',
     message: 'The link may be incomplete, or the rug may have left the shop.',
   },
   sizeGuide: {

@@ -71,6 +71,14 @@ describe('sizes', () => {
     expect(selectCartLines(store.getState())).toMatchObject([{ variantId: '13', qty: 1 }]);
   });
 
+  it('prices a further rug once the selected size is in the cart', async () => {
+    await renderProduct('13');
+
+    await pressButton('Add to Cart');
+
+    expect(await screen.findByText('Add another for $763')).toBeOnTheScreen();
+  });
+
   it('opens Room Preview at the selected size', async () => {
     const { navigationRef } = await renderProduct('13');
 

@@ -14,7 +14,7 @@
         <span>
           <span class="star" role="img" aria-label="Rated">★</span>
           <strong>{{ "%.1f" % rug.rating_avg }}</strong>
-          <span class="muted">{{ rug.rating_count }} review{{ "s" if rug.rating_count > 1 }}</span>
+          <span class="muted">· {{ rug.rating_count }} review{{ "s" if rug.rating_count > 1 }}</span>
         </span>
         {% endif %}
       </p>
