@@ -16,25 +16,10 @@ export function AddressList({ addresses }: { addresses: SavedAddress[] }) {
   const navigation = useNavigation();
   const maxCount = useAddressRules().data?.maxAddressCount ?? Infinity;
   const addAddress = () => navigation.navigate('AddressForm');
-  const header = <StackHeader title={t('addresses.title')} />;
-
-  if (addresses.length === 0) {
-    return (
-      <Screen header={header}>
-        <EmptyState
-          illustration="rolledRug"
-          title={t('addresses.emptyTitle')}
-          message={t('addresses.emptyMessage')}
-          actionLabel={t('addresses.add')}
-          onActionPress={addAddress}
-        />
-      </Screen>
-    );
-  }
 
   return (
     <Screen
-      header={header}
+      header={<StackHeader title={t('addresses.title')} />}
       bottomBar={
         addresses.length < maxCount ? (
           <Button icon={Plus} label={t('addresses.add')} onPress={addAddress} />
@@ -43,6 +28,13 @@ export function AddressList({ addresses }: { addresses: SavedAddress[] }) {
         )
       }
     >
+      {addresses.length === 0 && (
+        <EmptyState
+          illustration="rolledRug"
+          title={t('addresses.emptyTitle')}
+          message={t('addresses.emptyMessage')}
+        />
+      )}
       {addresses.map((address) => (
         <AddressCard key={address.id} address={address} />
       ))}

@@ -40,7 +40,7 @@ export function ProfileCard({ email, displayName }: ProfileCardProps) {
           </View>
         )}
         <View style={styles.details}>
-          <Text variant={isLargeText ? 'heading' : 'title'} role="none" numberOfLines={3}>
+          <Text variant={isLargeText ? 'heading' : 'title'} role="none">
             {name}
           </Text>
           <Text variant="caption" color="foregroundMuted">

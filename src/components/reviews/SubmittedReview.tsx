@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -8,6 +9,7 @@ import { IconBadge } from '@/components/account/IconBadge';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Divider } from '@/components/common/Divider';
+import { LinkButton } from '@/components/common/LinkButton';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { Stars } from '@/components/common/Stars';
@@ -30,6 +32,7 @@ const STATUS_ICONS: Record<ReviewStatus, LucideIcon> = {
 };
 
 export function SubmittedReview({ line, review }: { line: ReviewableLine; review: OwnReview }) {
+  const navigation = useNavigation();
   const goBack = useGoBack();
   useAnnouncement(t(`reviews.status.${review.status}.label`));
 
@@ -46,6 +49,12 @@ export function SubmittedReview({ line, review }: { line: ReviewableLine; review
         <Text color="foregroundMuted" align="center">
           {t(`reviews.status.${review.status}.message`)}
         </Text>
+        {review.status === 'rejected' && (
+          <LinkButton
+            label={t('help.contact.title')}
+            onPress={() => navigation.navigate('Contact')}
+          />
+        )}
       </View>
       <Card style={styles.card}>
         <ReviewedRug line={line} />

@@ -57,7 +57,7 @@ export const reviews = {
     cameraDenied: 'To take a photo, allow Kargha to use the camera.',
     openSettings: 'Open Settings',
     uploading: 'Sending photo %{number} of %{total}',
-    publicNotice: 'Your review appears with your first name and initial, once we have read it.',
+    publicNotice: 'Your review appears with your first name and last initial.',
     discardPhotosTitle: { one: 'Discard your photo?', other: 'Discard your photos?' },
     discardPhotosMessage: 'We keep your rating and text as a draft, but not photos.',
     submit: 'Send Review',
@@ -77,12 +77,12 @@ export const reviews = {
     published: {
       label: 'Review published',
       title: 'Your review is published',
-      message: 'Other shoppers can read it on the rug’s page.',
+      message: 'Other shoppers can now read it.',
     },
     rejected: {
       label: 'Review not published',
       title: 'Your review wasn’t published',
-      message: 'Only you can see it. Contact us from your order if you would like to know why.',
+      message: 'Only you can see it. We’re glad to tell you why.',
     },
   },
 };

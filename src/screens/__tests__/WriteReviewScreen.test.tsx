@@ -277,6 +277,16 @@ it('shows an existing review instead of the form', async () => {
   expect(await screen.findByText('Your review is published')).toBeOnTheScreen();
 });
 
+it('links a rejected review to Contact', async () => {
+  const review = buildOwnReview({ status: 'rejected' });
+  mockApi.onGet('/reviews/lines').reply(200, buildLinePage([{ ...LINE, review }]));
+  const { navigationRef } = await renderWriteReview([SIGN_IN]);
+
+  await pressButton('Contact us');
+
+  expect(navigationRef.getCurrentRoute()?.name).toBe('Contact');
+});
+
 it('shows no form for a line that is not delivered', async () => {
   mockApi.onGet('/reviews/lines').reply(200, buildLinePage([]));
 
