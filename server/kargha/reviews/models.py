@@ -39,6 +39,16 @@ class Review(Base):
             "id",
             postgresql_where=text("status = 'published'"),
         ),
+        # Serves the sorts by stars. With `photo_keys`, the rating summary reads only the index.
+        Index(
+            "ix_reviews_published_stars",
+            "rug_id",
+            "stars",
+            "created_at",
+            "id",
+            postgresql_include=["photo_keys"],
+            postgresql_where=text("status = 'published'"),
+        ),
         Index(None, "status", "id"),
     )
 

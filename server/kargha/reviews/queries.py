@@ -2,8 +2,9 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import Any
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.orm import joinedload
 
 from kargha.core.database import db
@@ -14,7 +15,8 @@ from kargha.reviews.schemas import ReviewableLineQuery, ReviewListQuery, ReviewS
 
 IS_PUBLISHED = Review.status == ReviewStatus.PUBLISHED
 HAS_PHOTOS = func.cardinality(Review.photo_keys) > 0
-STAR_ORDERINGS = {
+NEWEST_ORDERING: list[ColumnElement[Any]] = [Review.created_at.desc(), Review.id.desc()]
+STAR_ORDERINGS: dict[ReviewSort, list[ColumnElement[Any]]] = {
     ReviewSort.NEWEST: [],
     ReviewSort.HIGHEST: [Review.stars.desc()],
     ReviewSort.LOWEST: [Review.stars.asc()],
@@ -42,17 +44,19 @@ def count_published_reviews(rug_id: int) -> list[ReviewGroup]:
 
 
 def list_published_reviews(rug_id: int, query: ReviewListQuery) -> Sequence[Review]:
-    statement = (
+    ordering = STAR_ORDERINGS[query.sort] + NEWEST_ORDERING
+    # Choosing the ids first lets an index do the sort, and reads only the page's rows and lines.
+    ids = select(Review.id).where(IS_PUBLISHED, Review.rug_id == rug_id).order_by(*ordering)
+    if query.stars is not None:
+        ids = ids.where(Review.stars == query.stars)
+    if query.has_photos:
+        ids = ids.where(HAS_PHOTOS)
+    return db.session.scalars(
         select(Review)
         .options(joinedload(Review.order_line, innerjoin=True))
-        .where(IS_PUBLISHED, Review.rug_id == rug_id)
-        .order_by(*STAR_ORDERINGS[query.sort], Review.created_at.desc(), Review.id.desc())
-    )
-    if query.stars is not None:
-        statement = statement.where(Review.stars == query.stars)
-    if query.has_photos:
-        statement = statement.where(HAS_PHOTOS)
-    return db.session.scalars(statement.offset(query.offset).limit(query.limit)).all()
+        .where(Review.id.in_(ids.offset(query.offset).limit(query.limit)))
+        .order_by(*ordering)
+    ).all()
 
 
 def select_delivered_lines(user_id: int) -> Select[OrderLine, Review]:

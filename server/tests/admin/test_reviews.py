@@ -29,3 +29,14 @@ def test_empty_selection_is_explained(staff):
     response = staff.post("/admin/reviews/moderate/published")
 
     assert "Select at least one review" in get_page_text(response)
+
+
+@pytest.mark.parametrize(
+    ("tab", "expected_range"), [("published", "1–2 of 2"), ("pending", "1–1 of 1")]
+)
+def test_each_tab_counts_its_reviews(staff, tab, expected_range):
+    create_review()
+    create_review()
+    create_review(status=ReviewStatus.PENDING)
+
+    assert expected_range in get_page_text(staff.get(f"/admin/reviews/?tab={tab}"))

@@ -4,11 +4,14 @@ from typing import Any
 from flask import flash, redirect, request, url_for
 from flask.typing import ResponseReturnValue
 from flask_admin.base import expose
+from sqlalchemy import func
 from sqlalchemy.orm import selectinload
 
 from kargha.admin.access import get_staff_user
 from kargha.admin.formatting import format_label
 from kargha.admin.views.base import POST, ListView, Tab
+from kargha.catalog.models import Rug
+from kargha.core.database import db
 from kargha.core.schemas import MAX_ID
 from kargha.reviews.models import Review, ReviewStatus
 from kargha.reviews.moderation import moderate_reviews
@@ -27,6 +30,12 @@ class ReviewsView(ListView):
     def get_query(self) -> Any:  # noqa: ANN401
         relations = (Review.user, Review.rug, Review.order_line)
         return super().get_query().options(*map(selectinload, relations))
+
+    def get_count_query(self) -> Any:  # noqa: ANN401
+        if self.get_tab_name() != ReviewStatus.PUBLISHED:
+            return super().get_count_query()
+        # Nearly every review is published, and each rug already holds its number of them.
+        return db.session.query(func.coalesce(func.sum(Rug.rating_count), 0))
 
     @expose("/moderate/<any(published, rejected):status>", POST)
     def moderate(self, status: str) -> ResponseReturnValue:

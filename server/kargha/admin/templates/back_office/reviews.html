@@ -18,6 +18,8 @@
     <label class="checkbox select-all"><input type="checkbox" id="select-all"> Select all on this page</label>
     {{ moderation_buttons(' selected') }}
   </form>
+  {# Rendered once, because it is the same for every review. #}
+  {% set review_controls = csrf_input() ~ moderation_buttons() %}
   {% for review in data %}
     <article class="card review" aria-label="Review of {{ review.rug.name }}">
       <input type="checkbox" name="review_id" value="{{ review.id }}" form="bulk-moderation" aria-label="Select the review of {{ review.rug.name }}">
@@ -41,9 +43,8 @@
         </ul>
       </div>
       <form class="actions" method="post">
-        {{ csrf_input() }}
         <input type="hidden" name="review_id" value="{{ review.id }}">
-        {{ moderation_buttons() }}
+        {{ review_controls }}
       </form>
     </article>
   {% endfor %}
