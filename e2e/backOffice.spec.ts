@@ -64,3 +64,47 @@ test('declining the confirmation leaves the rug for sale', async ({ page }) => {
   await page.reload();
   await expect(page.getByRole('heading', { level: 1 })).toContainText('For sale');
 });
+
+test.describe('a form whose session has ended', () => {
+  const rugName = 'Typed Overnight';
+
+  test.beforeEach(async ({ page }) => {
+    await page.goto(`${API_URL}/admin/rugs/add`);
+    await page.getByLabel('Name').fill(rugName);
+    await page.context().clearCookies();
+    await page.getByRole('button', { name: 'Save rug' }).click();
+  });
+
+  test('keeps its input and says why it was not sent', async ({ page }) => {
+    await expect(page.getByRole('dialog', { name: 'Your session has ended' })).toBeVisible();
+    await expect(page.getByLabel('Name')).toHaveValue(rugName);
+  });
+
+  test('is saved after signing in again in another tab', async ({ page }) => {
+    await signInAsStaff(await page.context().newPage());
+    await page.getByRole('button', { name: 'Back to the page' }).click();
+
+    await page.getByRole('button', { name: 'Save rug' }).click();
+
+    await expect(page.getByRole('heading', { level: 1 })).toContainText(rugName);
+  });
+});
+
+test('a form keeps its input while the server cannot be reached', async ({ page }) => {
+  await page.goto(`${API_URL}/admin/rugs/add`);
+  await page.getByLabel('Name').fill('Typed Offline');
+  await page.context().setOffline(true);
+
+  await page.getByRole('button', { name: 'Save rug' }).click();
+
+  await expect(page.getByRole('dialog', { name: 'The shop cannot be reached' })).toBeVisible();
+  await expect(page.getByLabel('Name')).toHaveValue('Typed Offline');
+});
+
+test('signing out works after the session has ended', async ({ page }) => {
+  await page.context().clearCookies();
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+});

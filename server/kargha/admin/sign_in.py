@@ -1,7 +1,8 @@
 """The sign-in pages. Their blueprint also holds the back office's templates and static files."""
 
-from flask import Blueprint, redirect, render_template, session, url_for
+from flask import Blueprint, Response, redirect, render_template, session, url_for
 from flask.typing import ResponseReturnValue
+from flask_wtf.csrf import generate_csrf
 from wtforms import EmailField, StringField
 from wtforms.validators import InputRequired
 
@@ -57,6 +58,12 @@ def verify_code() -> ResponseReturnValue:
             _sign_in_with_code(email, form.data["code"])
             return redirect(url_for("admin.index"))
     return render_template("back_office/sign_in.html", form=form, email=email)
+
+
+@blueprint.get("/csrf-token")
+def get_csrf_token() -> ResponseReturnValue:
+    """session.js calls this before it sends a form. The guard redirects if the session ended."""
+    return Response(generate_csrf(), mimetype="text/plain")
 
 
 @blueprint.post("/sign-out")

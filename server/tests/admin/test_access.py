@@ -2,9 +2,12 @@ import re
 
 import pytest
 from flask import url_for
+from sqlalchemy import update
 
+from kargha.accounts.models import UserSession
 from kargha.accounts.users import revoke_staff_role
 from kargha.admin.access import PUBLIC_ENDPOINTS
+from kargha.core.database import db, get_current_time
 from tests.factories.accounts import create_customer, create_staff_user
 from tests.factories.catalog import create_rug
 from tests.support.back_office import BackOffice, get_page_text
@@ -88,6 +91,23 @@ def test_form_without_a_csrf_token_changes_nothing(staff):
     response = staff.client.post(f"/admin/rugs/{rug.id}/retire")
 
     assert (response.status_code, rug.active) == (400, True)
+
+
+def test_csrf_token_route_reports_an_expired_session(staff):
+    db.session.execute(update(UserSession).values(expires_at=get_current_time()))
+    db.session.commit()
+
+    assert staff.client.get("/admin/csrf-token").location == "/admin/sign-in"
+
+
+def test_csrf_token_route_returns_the_token_of_a_new_session(staff, mocks):
+    rug = create_rug()
+    sign_in(staff, mocks, staff.user.email)
+    csrf_token = staff.get("/admin/csrf-token").text
+
+    staff.client.post(f"/admin/rugs/{rug.id}/retire", data={"csrf_token": csrf_token})
+
+    assert not rug.active
 
 
 def test_cookie_is_hidden_from_scripts_and_other_sites(client):

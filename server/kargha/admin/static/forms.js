@@ -1,4 +1,6 @@
-// Confirmation, double-submit protection and the unsaved-input warning for every form.
+// Confirmation, the session check, double-submit protection and the unsaved-input warning.
+
+import { verifySession } from './session.js';
 
 function askForConfirmation(question, confirmLabel) {
   const dialog = document.querySelector('#confirmation');
@@ -13,22 +15,28 @@ function askForConfirmation(question, confirmLabel) {
   });
 }
 
+async function canSubmit(form, submitter) {
+  const question = form.dataset.confirm;
+  if (question && !(await askForConfirmation(question, submitter.textContent))) return false;
+  return form.id === 'sign-in' || verifySession(form);
+}
+
 let hasUnsavedInput = document.querySelector('[data-unsaved]') !== null;
 
 for (const form of document.querySelectorAll('form[method=post]')) {
-  let isConfirmed = false;
-
   form.addEventListener('submit', async (event) => {
-    if (isConfirmed || !form.dataset.confirm) {
-      hasUnsavedInput &&= !form.hasAttribute('data-warn-unsaved');
-      form.ariaBusy = String(!hasUnsavedInput);
+    event.preventDefault();
+    form.ariaBusy = 'true';
+    if (!(await canSubmit(form, event.submitter))) {
+      form.ariaBusy = 'false';
       return;
     }
-    event.preventDefault();
-    isConfirmed = await askForConfirmation(form.dataset.confirm, event.submitter.textContent);
-    if (isConfirmed) form.requestSubmit(event.submitter);
-    // The page outlives a submission that is stopped or gone back from; the next one asks again.
-    isConfirmed = false;
+    hasUnsavedInput &&= !form.hasAttribute('data-warn-unsaved');
+    // Another form's unsaved input makes the browser ask, and the user may stay on the page.
+    form.ariaBusy = String(!hasUnsavedInput);
+    // Unlike requestSubmit, submit fires no second event, but it ignores the pressed button.
+    if (event.submitter?.hasAttribute('formaction')) form.action = event.submitter.formAction;
+    form.submit();
   });
 
   form.addEventListener('input', () => {

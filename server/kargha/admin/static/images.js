@@ -1,5 +1,7 @@
 // Uploads images one request at a time, so that any number fits and each gets its own result.
 
+import { verifySession } from './session.js';
+
 const form = document.querySelector('#image-form');
 const progress = form.querySelector('progress');
 const results = form.querySelector('ul');
@@ -26,6 +28,7 @@ function showResult(file, { isAdded, message }) {
 
 form.addEventListener('submit', async (event) => {
   event.preventDefault();
+  if (!(await verifySession(form))) return;
   const files = [...form.elements.images.files];
   form.ariaBusy = 'true';
   results.replaceChildren();

@@ -1,5 +1,5 @@
 {% extends 'back_office/document.html' %}
-{% from 'back_office/macros.html' import action_button %}
+{% from 'back_office/macros.html' import csrf_input %}
 
 {% block body %}
   <div class="shell">
@@ -13,7 +13,10 @@
       </nav>
       <div class="account">
         <span class="muted">{{ g.staff_session.user.email }}</span>
-        {{ action_button('Sign out', url_for('back_office.sign_out'), style='text') }}
+        <form id="sign-out" method="post" action="{{ url_for('back_office.sign_out') }}">
+          {{ csrf_input() }}
+          <button class="button text">Sign out</button>
+        </form>
       </div>
     </header>
     <main>
@@ -28,13 +31,5 @@
       {% block content %}{% endblock %}
     </main>
   </div>
-  <dialog class="card" id="confirmation" aria-labelledby="confirmation-question">
-    <form class="stack" method="dialog">
-      <p id="confirmation-question"></p>
-      <div class="actions">
-        <button class="button secondary">Go back</button>
-        <button class="button primary" value="confirm">Confirm</button>
-      </div>
-    </form>
-  </dialog>
+  {% include 'back_office/dialogs.html' %}
 {% endblock %}

@@ -4,7 +4,7 @@
 
 {% block body %}
   <main class="centered">
-    <form class="card stack" method="post">
+    <form class="card stack" id="sign-in" method="post">
       <img src="{{ url_for('back_office.static', filename='icon.svg') }}" alt="" width="56" height="56">
       <div>
         <p class="overline">Kargha back office</p>
