@@ -6,7 +6,8 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from dev.rug_images.model import DARK, Chart
+from dev.rug_images.charts import fit_cell_size, get_size
+from dev.rug_images.model import DARK, Chart, Floats, Indexes
 
 
 @dataclass(frozen=True)
@@ -48,28 +49,44 @@ def add_separators(bands: list[Band], color: int) -> list[Band]:
     ]
 
 
-def paint_bands(quadrant: Chart, bands: list[Band], is_round: bool) -> None:
+def paint_bands(quadrant: Chart, bands: list[Band], *, is_round: bool) -> None:
     """Paint `bands` from the outside inwards, with a motif centered on the corner."""
-    height, width = quadrant.shape
-    rows, columns = np.indices(quadrant.shape)
-    if is_round:
-        depth = np.maximum(width - np.hypot(rows + 0.5, columns + 0.5), 0).astype(int)
-        sides = [(np.ones_like(depth, bool), np.arctan2(rows, columns) / (math.pi / 2), 0)]
-    else:
-        depth = np.minimum(height - 1 - rows, width - 1 - columns)
-        is_vertical = width - columns < height - rows
-        sides = [(is_vertical, rows, height), (~is_vertical, columns, width)]
-    offset = 0
+    paint_band = paint_round_band if is_round else paint_straight_band
+    inset = 0
     for band in bands:
-        in_band = (depth >= offset) & (depth < offset + band.width)
-        center = offset + (band.width + 1) / 2
-        for on_side, positions, extent in sides:
-            mask = in_band & on_side
-            length = (width - center) * math.pi / 2 if is_round else extent - center
-            distance = positions[mask] * length if is_round else length - positions[mask]
-            half_count = max(1, round(2 * length / band.period))
-            fitted = length / half_count * 2
-            period = max(2, round(fitted))
-            tile_columns = np.floor(distance / fitted * period + 0.5).astype(int) % period
-            quadrant[mask] = band.create_tile(period)[depth[mask] - offset, tile_columns]
-        offset += band.width
+        paint_band(quadrant, band, inset)
+        inset += band.width
+
+
+def paint_round_band(quadrant: Chart, band: Band, inset: int) -> None:
+    rows, columns = np.indices(quadrant.shape)
+    radius = quadrant.shape[1]
+    tile_rows = np.maximum(radius - np.hypot(rows + 0.5, columns + 0.5), 0).astype(int) - inset
+    mask = (tile_rows >= 0) & (tile_rows < band.width)
+    length = (radius - inset - (band.width + 1) / 2) * math.pi / 2
+    distances = np.arctan2(rows, columns)[mask] / (math.pi / 2) * length
+    quadrant[mask] = sample_band(band, length, tile_rows[mask], distances)
+
+
+def paint_straight_band(quadrant: Chart, band: Band, inset: int) -> None:
+    height, width = get_size(quadrant)
+    rows, columns = np.indices((height, width))
+    tile_rows = np.minimum(height - 1 - rows, width - 1 - columns) - inset
+    is_in_band = (tile_rows >= 0) & (tile_rows < band.width)
+    is_vertical = width - columns < height - rows
+    for is_on_side, positions, extent in (
+        (is_vertical, rows, height),
+        (~is_vertical, columns, width),
+    ):
+        mask = is_in_band & is_on_side
+        length = extent - inset - (band.width + 1) / 2
+        quadrant[mask] = sample_band(band, length, tile_rows[mask], length - positions[mask])
+
+
+def sample_band(band: Band, length: float, tile_rows: Indexes, distances: Floats) -> Chart:
+    """Return the colors at `distances` along a side; half periods fill its `length` exactly."""
+    fitted_period = fit_cell_size(2 * length, band.period)
+    period = max(2, round(fitted_period))
+    tile_columns = np.floor(distances / fitted_period * period + 0.5).astype(int) % period
+    colors: Chart = band.create_tile(period)[tile_rows, tile_columns]
+    return colors

@@ -34,12 +34,23 @@ def repeat_mirrored(tile: Chart, size: Size) -> Chart:
     return np.pad(tile, ((0, size[0]), (0, size[1])), mode="reflect")[: size[0], : size[1]]
 
 
+def fit_cell_size(extent: float, target_size: float, min_count: int = 1) -> float:
+    """Return a size near `target_size` that divides `extent` into a whole number of cells."""
+    return extent / max(min_count, round(extent / target_size))
+
+
+def create_row_levels(size: Size, level_count: int) -> Floats:
+    """Return levels that rise from 0 in the first row towards `level_count` in the last."""
+    levels: Floats = np.indices(size, np.float32)[0] / size[0] * level_count
+    return levels
+
+
 def map_levels(levels: Floats, colors: list[int]) -> Chart:
     """Return `colors[floor(level)]` for each knot; `colors` repeats in both directions."""
     return np.array(colors, np.uint8)[np.floor(levels).astype(np.intp) % len(colors)]
 
 
-def get_triangle_wave(values: Floats, period: float) -> Floats:
+def compute_triangle_wave(values: Floats, period: float) -> Floats:
     """Return 1 at each multiple of `period` and 0 halfway between."""
     wave: Floats = np.abs(values / period % 1 - 0.5) * 2
     return wave

@@ -4,12 +4,28 @@ import numpy as np
 from PIL import Image, ImageDraw
 
 from dev.rug_images.model import Floats, PileStyle, Random
+from dev.rug_images.pixel_grid import MARGIN_PX, PixelGrid
 
 SUPERSAMPLING = 2
 PADDING_PX = 24
 YARN_COLOR = np.array([236, 225, 204])
 # The relative width of a tassel from its root to its tip; it is narrowest at the knot.
 TASSEL_PROFILE = np.array([1.1, 0.45, 0.4, 0.6, 0.8, 1.0])
+
+
+def add_fringe(body: Image.Image, grid: PixelGrid, style: PileStyle, random: Random) -> Image.Image:
+    # A fringe image starts 2 × MARGIN_PX inside the body; the warp of that row offsets each root.
+    inset = round(style.fringe_length) + 2 * MARGIN_PX
+    top_edge_rows = MARGIN_PX + grid.y[inset]
+    bottom_edge_rows = MARGIN_PX + grid.body_height - grid.y[-inset - 1]
+    top_fringe = render_fringe(top_edge_rows, MARGIN_PX + 2, style, random)
+    bottom_fringe = render_fringe(bottom_edge_rows, MARGIN_PX + 2, style, random)
+
+    image = Image.new("RGBA", body.size)
+    image.paste(top_fringe.transpose(Image.Transpose.FLIP_TOP_BOTTOM))
+    image.paste(bottom_fringe, (0, image.height - bottom_fringe.height))
+    image.alpha_composite(body)
+    return image
 
 
 def render_fringe(

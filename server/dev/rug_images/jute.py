@@ -4,8 +4,9 @@ import math
 
 import numpy as np
 
-from dev.rug_images.model import Chart, Floats, PixelGrid, Random
+from dev.rug_images.model import Chart, Floats, Random
 from dev.rug_images.noise import create_noise, create_white_noise
+from dev.rug_images.pixel_grid import PixelGrid, compute_edge_distance
 
 MAX_CORD_COUNT = 256
 MAX_STRAND_COUNT = 512
@@ -32,7 +33,7 @@ def render_woven_jute(
 
 
 def render_braided_jute(
-    chart: Chart, palette: Floats, grid: PixelGrid, is_round: bool, random: Random
+    chart: Chart, palette: Floats, grid: PixelGrid, random: Random, *, is_round: bool
 ) -> list[Floats]:
     """Return the red, green and blue planes; `chart` has one row per ring, outermost first."""
     pitch = random.uniform(13, 16)
@@ -47,8 +48,8 @@ def render_braided_jute(
         angles = (np.arctan2(grid.y - radius, grid.x - radius) + phases * math.tau) % math.tau
         distances = angles * (radius - (np.floor(cords) + 0.5) * pitch)
     else:
-        side_depth = np.minimum(grid.x, grid.body_width - grid.x)
-        end_depth = np.minimum(grid.y, grid.body_height - grid.y)
+        side_depth = compute_edge_distance(grid.x, grid.body_width)
+        end_depth = compute_edge_distance(grid.y, grid.body_height)
         distances = np.where(side_depth < end_depth, grid.y, grid.x)
     strands = distances / (pitch * 0.85) + wobble * 0.1 + phases
     strands += np.abs(cord_offsets) * 1.7 + (cord_offsets > 0) * np.float32(0.5)

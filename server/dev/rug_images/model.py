@@ -11,6 +11,7 @@ from kargha.catalog.enums import Shape
 Random = np.random.Generator
 Chart = NDArray[np.uint8]  # One palette index per knot.
 Floats = NDArray[np.floating]
+Indexes = NDArray[np.intp]
 Mask = NDArray[np.bool_]
 Size = tuple[int, int]  # Row count, column count.
 
@@ -20,6 +21,8 @@ TONE_OFFSET = 8
 SHADE_OFFSET = 16
 FIELD_TONE = FIELD + TONE_OFFSET
 FIELD_SHADE = FIELD + SHADE_OFFSET
+
+MIN_LIGHT_GROUND_LUMINANCE = 170
 
 ASPECT_RATIOS = {
     Shape.RECTANGLE: 160 / 230,
@@ -55,9 +58,9 @@ class DesignContext:
         return float(np.linalg.norm(self.palette[first_color] - self.palette[second_color]))
 
     def get_contrast_color(self, ground: int) -> int:
-        return DARK if self.get_luminance(ground) > 170 else LIGHT
+        return DARK if self.get_luminance(ground) > MIN_LIGHT_GROUND_LUMINANCE else LIGHT
 
-    def pick_integer(self, *values: int) -> int:
+    def choose_integer(self, *values: int) -> int:
         return int(self.random.choice(values))
 
 
@@ -86,18 +89,3 @@ class PileStyle:
 class Design:
     chart: Chart
     style: PileStyle
-
-
-@dataclass(frozen=True)
-class PixelGrid:
-    """Per-pixel positions on the rug body, after the warp that bends pattern and outline."""
-
-    x: Floats
-    y: Floats
-    depth: Floats  # Distance from the outline; negative outside the body.
-    body_width: int
-    body_height: int
-
-    @property
-    def size(self) -> Size:
-        return self.x.shape[0], self.x.shape[1]

@@ -1,13 +1,12 @@
-"""Noise fields and filters."""
+"""Noise fields."""
 
 import numpy as np
 from PIL import Image
 
+from dev.rug_images.filters import resize_field
 from dev.rug_images.model import Floats, Random, Size
 
-
-def resize_field(values: Floats, size: Size, method: Image.Resampling) -> Floats:
-    return np.asarray(Image.fromarray(values).resize(size[::-1], method))
+MAX_NOISE_SHIFT = 400
 
 
 def create_white_noise(random: Random, size: Size) -> Floats:
@@ -45,6 +44,11 @@ def create_streak_noise(random: Random, size: Size) -> Floats:
     return streaks
 
 
+def shift_noise(noise: Floats, random: Random) -> Floats:
+    """Return `noise` at a random diagonal offset, which is cheaper than new noise."""
+    return np.roll(noise, int(random.integers(MAX_NOISE_SHIFT)), (0, 1))
+
+
 def create_irregular_coordinates(
     random: Random, size: Size, amplitude: float
 ) -> tuple[Floats, Floats]:
@@ -53,20 +57,3 @@ def create_irregular_coordinates(
     x_offsets = create_noise(random, size, 30, 50) + create_noise(random, size, 2, 12) * 0.35
     y_offsets = create_noise(random, size, 50, 70) + create_noise(random, size, 1, 14) * 0.25
     return columns + x_offsets * amplitude, rows + y_offsets * amplitude
-
-
-def apply_smoothstep(values: Floats, lower: float, upper: float) -> Floats:
-    ratio: Floats = np.clip((values - lower) / (upper - lower), 0, 1)
-    return ratio * ratio * (3 - 2 * ratio)
-
-
-def blur_field(values: Floats, neighbor_weight: float) -> Floats:
-    """Apply a separable three-tap blur."""
-    center_weight = 1 - 2 * neighbor_weight
-    vertical = values.copy()
-    vertical[1:-1] = values[1:-1] * center_weight + (values[2:] + values[:-2]) * neighbor_weight
-    result = vertical.copy()
-    result[:, 1:-1] = (
-        vertical[:, 1:-1] * center_weight + (vertical[:, 2:] + vertical[:, :-2]) * neighbor_weight
-    )
-    return result

@@ -15,6 +15,9 @@ STAMP_QUADRANTS = {
     "comb": "32211.1 2211.1. 211.1.. 11.1... 1.1.... .1..... 1......",
     "flower": "32.111 22.121 ..3.11 11.3.. 121... 111...",
 }
+LARGE_STAMP_NAMES = ("star", "horns", "comb", "flower")
+# The free radius that each group of stamps needs, in knots.
+STAMP_RADII = {LARGE_STAMP_NAMES: 8, ("floret",): 5, ("cross",): 3}
 
 
 def create_stamp(name: str, colors: list[int], scale: int = 1) -> Chart:
@@ -35,7 +38,7 @@ def paint_stamp(chart: Chart, stamp: Chart, row: int, column: int) -> None:
     chart[rows[inside], columns[inside]] = colors[inside]
 
 
-def pick_stamp_colors(ground: int, context: DesignContext) -> list[int]:
+def choose_stamp_colors(ground: int, context: DesignContext) -> list[int]:
     """Return three dyes that differ from `ground`; the first differs in luminance too."""
     dyes: list[int] = context.random.permutation(TONE_OFFSET).tolist()
     ground_luminance = context.get_luminance(ground)
@@ -50,25 +53,17 @@ def pick_stamp_colors(ground: int, context: DesignContext) -> list[int]:
 
 def scatter_stamps(chart: Chart, mask: Mask, ground: int, context: DesignContext) -> None:
     """Fill empty `ground` areas inside `mask` with stamps, largest first."""
-    for names, radius in (
-        (("star", "horns", "comb", "flower"), 8),
-        (("floret",), 5),
-        (("cross",), 3),
-    ):
-        available = np.pad(mask & (chart == ground), ((0, 1), (0, 1)))
+    for names, radius in STAMP_RADII.items():
+        is_free = np.pad(mask & (chart == ground), ((0, 1), (0, 1)))
         for _ in range(radius + radius // 4):
-            available = erode_mask(available)
-        for row, column in np.argwhere(available).tolist():
-            if available[row, column] and not (0 < row <= radius or 0 < column <= radius):
-                paint_stamp(
-                    chart,
-                    create_stamp(
-                        str(context.random.choice(names)), pick_stamp_colors(ground, context)
-                    ),
-                    row,
-                    column,
-                )
-                span = 2 * radius + 2
-                available[
-                    max(0, row - span) : row + span, max(0, column - span) : column + span
-                ] = False
+            is_free = erode_mask(is_free)
+        span = 2 * radius + 2
+        for row, column in np.argwhere(is_free).tolist():
+            # A stamp beside a mirror axis would overlap its own reflection.
+            if not is_free[row, column] or 0 < row <= radius or 0 < column <= radius:
+                continue
+            name = str(context.random.choice(names))
+            paint_stamp(
+                chart, create_stamp(name, choose_stamp_colors(ground, context)), row, column
+            )
+            is_free[max(0, row - span) : row + span, max(0, column - span) : column + span] = False

@@ -17,7 +17,12 @@ from dev.rug_images.model import (
     DesignContext,
     PileStyle,
 )
-from dev.rug_images.noise import create_fractal_noise, create_noise, create_streak_noise
+from dev.rug_images.noise import (
+    create_fractal_noise,
+    create_noise,
+    create_streak_noise,
+    shift_noise,
+)
 
 CHART_ROW_COUNT = 460
 MODERN_STYLE = PileStyle(
@@ -43,7 +48,7 @@ def create_brushwork_design(context: DesignContext) -> Design:
         density = create_fractal_noise(
             random, size, random.uniform(90, 220), random.uniform(60, 140), 5
         )
-        chart[density + np.roll(streaks, int(random.integers(400)), (0, 1)) / 2 > threshold] = color
+        chart[density + shift_noise(streaks, random) / 2 > threshold] = color
     return Design(chart, MODERN_STYLE)
 
 
@@ -52,7 +57,7 @@ def create_agate_design(context: DesignContext) -> Design:
     random, size = context.random, context.get_chart_size(CHART_ROW_COUNT)
     streaks = create_streak_noise(random, size)
     rows, columns = np.indices(size, np.float32) / size[0]
-    height = rows * 2.2 + columns * random.uniform(0.8, 2.2) * context.pick_integer(-1, 1)
+    height = rows * 2.2 + columns * random.uniform(0.8, 2.2) * context.choose_integer(-1, 1)
     height += create_noise(random, size, 190, 150) * 0.22 + random.uniform(0, 1)
     height += create_fractal_noise(random, size, 50, 50) * 0.045
     strata = np.interp(height, np.linspace(-3, 6, 330), random.normal(0, 0.85, 330))
@@ -98,7 +103,7 @@ def create_hatched_block_design(context: DesignContext) -> Design:
             np.abs(rows - row) / random.uniform(30, 120),
             np.abs(columns - column) / random.uniform(30, 95),
         )
-        distance += np.roll(streaks, int(random.integers(400)), (0, 1)) * 0.16
+        distance += shift_noise(streaks, random) * 0.16
         chart[distance + create_noise(random, size, 40) * 0.1 < 0.9] = color
     return Design(chart, MODERN_STYLE)
 
@@ -129,7 +134,7 @@ def create_horizon_design(context: DesignContext) -> Design:
         COOL,
         FIELD_TONE,
         FIELD,
-        context.pick_integer(WARM, BORDER),
+        context.choose_integer(WARM, BORDER),
         FIELD_TONE,
         FIELD,
         FIELD_SHADE,

@@ -21,6 +21,7 @@ from dev.rug_images.model import (
     PileStyle,
     Size,
 )
+from dev.rug_images.stamps import TRANSPARENT
 from kargha.catalog.enums import Shape
 
 FieldFactory = Callable[[Size, DesignContext], Chart]
@@ -41,16 +42,19 @@ def create_classical_design(
     field = create_field((height - 2 * inset, width - 2 * inset), context)
 
     # The bands overwrite the border only, so the remaining knots mark the field of any shape.
-    unpainted = np.iinfo(np.uint8).max
-    quadrant = np.full((height // 2, width // 2), unpainted, np.uint8)
-    paint_bands(quadrant, bands, context.shape is Shape.ROUND)
+    quadrant = np.full((height // 2, width // 2), TRANSPARENT, np.uint8)
+    paint_bands(quadrant, bands, is_round=context.shape is Shape.ROUND)
     border = mirror_quadrant(quadrant)
-    return Design(np.where(border == unpainted, np.pad(field, inset, mode="edge"), border), style)
+    return Design(np.where(border == TRANSPARENT, np.pad(field, inset, mode="edge"), border), style)
+
+
+def get_quadrant_size(size: Size) -> Size:
+    return size[0] // 2, size[1] // 2
 
 
 def create_vine_quadrant(size: Size, context: DesignContext) -> Chart:
     scale = context.random.uniform(0.85, 1.05)
-    return create_vine_field((size[0] // 2, size[1] // 2), FIELD, scale, context)
+    return create_vine_field(get_quadrant_size(size), FIELD, scale, context)
 
 
 def get_medallion_cell(quadrant: Chart, context: DesignContext) -> Chart:
@@ -82,7 +86,7 @@ def create_open_field(size: Size, context: DesignContext) -> Chart:
 
 
 def create_herati_medallion_field(size: Size, context: DesignContext) -> Chart:
-    return add_medallion(create_herati_field((size[0] // 2, size[1] // 2), FIELD, context), context)
+    return add_medallion(create_herati_field(get_quadrant_size(size), FIELD, context), context)
 
 
 def create_heriz_field(size: Size, context: DesignContext) -> Chart:
@@ -94,9 +98,9 @@ def create_heriz_field(size: Size, context: DesignContext) -> Chart:
 
 def create_oushak_field(size: Size, context: DesignContext) -> Chart:
     scale = context.random.uniform(1.3, 1.7)
-    return mirror_quadrant(create_vine_field((size[0] // 2, size[1] // 2), FIELD, scale, context))
+    return mirror_quadrant(create_vine_field(get_quadrant_size(size), FIELD, scale, context))
 
 
 def create_repeating_vine_field(size: Size, context: DesignContext) -> Chart:
     tile = create_vine_field((size[0] // 4 + 1, size[1] // 4 + 1), FIELD, 0.95, context)
-    return mirror_quadrant(repeat_mirrored(tile, (size[0] // 2, size[1] // 2)))
+    return mirror_quadrant(repeat_mirrored(tile, get_quadrant_size(size)))

@@ -4,7 +4,7 @@ from dataclasses import replace
 
 import numpy as np
 
-from dev.rug_images.charts import add_heather, map_levels
+from dev.rug_images.charts import add_heather, create_row_levels, map_levels
 from dev.rug_images.model import (
     BORDER,
     COOL,
@@ -60,8 +60,10 @@ def create_landscape_design(context: DesignContext) -> Design:
     """Return graded bands with small trees and goats."""
     random, size = context.random, context.get_chart_size(CHART_ROW_COUNT)
     colors = [LIGHT, GOLD, WARM, FIELD_TONE, FIELD, FIELD, FIELD, FIELD, FIELD_SHADE, COOL, LEAF]
-    colors = colors[random.integers(3) : random.integers(9, 12)][:: context.pick_integer(-1, 1)]
-    levels = np.indices(size, np.float32)[0] / size[0] * len(colors)
+    colors = colors[random.integers(3) : random.integers(9, 12)]
+    if context.choose_integer(-1, 1) < 0:
+        colors.reverse()
+    levels = create_row_levels(size, len(colors))
     levels += create_noise(random, size, 1, 26) * 0.42 + create_noise(random, size, 6, 110) * 0.4
     chart = map_levels(levels.clip(0, len(colors) - 1), colors)
     add_heather(chart, 0.75, random)

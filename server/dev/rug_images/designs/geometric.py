@@ -5,7 +5,7 @@ from dataclasses import replace
 
 import numpy as np
 
-from dev.rug_images.charts import add_heather, get_triangle_wave, map_levels
+from dev.rug_images.charts import add_heather, compute_triangle_wave, fit_cell_size, map_levels
 from dev.rug_images.model import (
     BORDER,
     COOL,
@@ -43,7 +43,7 @@ def create_centered_coordinates(
     """Return x and y from the rug center, in cells; a whole number of cells spans the width."""
     size = context.get_chart_size(CHART_ROW_COUNT)
     x, y = create_irregular_coordinates(context.random, size, 0.45)
-    cell_width = size[1] / 2 / max(1, round(size[1] / 2 / cell_width_knots))
+    cell_width = fit_cell_size(size[1] / 2, cell_width_knots)
     return (x - size[1] / 2) / cell_width, (y - size[0] / 2) / cell_width
 
 
@@ -56,18 +56,18 @@ def create_trellis_design(context: DesignContext) -> Design:
     """Return an ogee trellis with a lozenge in each compartment."""
     x, y = create_centered_coordinates(context, context.random.uniform(42, 70))
     stretch = context.random.uniform(1.3, 1.8)
-    offset = get_triangle_wave(x, 1) - 0.5 - np.cos(y / stretch * math.tau) * 0.47
-    chart = np.where(offset > 0, FIELD, context.pick_integer(FIELD, FIELD_SHADE)).astype(np.uint8)
+    offset = compute_triangle_wave(x, 1) - 0.5 - np.cos(y / stretch * math.tau) * 0.47
+    chart = np.where(offset > 0, FIELD, context.choose_integer(FIELD, FIELD_SHADE)).astype(np.uint8)
     chart[np.abs(np.abs(offset) - 0.22) < 0.025] = FIELD_TONE
     chart[np.abs(offset) < 0.075] = context.get_contrast_color(FIELD)
-    chart[np.abs(offset) > 0.9] = context.pick_integer(GOLD, WARM, FIELD_TONE)
+    chart[np.abs(offset) > 0.9] = context.choose_integer(GOLD, WARM, FIELD_TONE)
     return create_heathered_design(chart, CARVED_STYLE, context)
 
 
 def create_herringbone_design(context: DesignContext) -> Design:
     random = context.random
     x, y = create_centered_coordinates(context, random.uniform(44, 90))
-    levels = (y + get_triangle_wave(x, 1) * 0.45) * random.uniform(4.5, 7)
+    levels = (y + compute_triangle_wave(x, 1) * 0.45) * random.uniform(4.5, 7)
     colors = np.array([FIELD, FIELD, FIELD, FIELD_TONE, FIELD_SHADE, LIGHT, COOL], np.uint8)
     chart = random.choice(colors, (64, 32))[
         np.floor(levels).astype(int), np.floor(x * 2).astype(int)
@@ -84,7 +84,7 @@ def create_arch_design(context: DesignContext) -> Design:
     corner_x, corner_y = random.integers(2, size=(2, 16, 16))
     radius = np.hypot(x % 1 - corner_x[cells], y % 1 - corner_y[cells])
     colors = np.array([LIGHT, LIGHT, FIELD_TONE, FIELD_SHADE, WARM, GOLD, BORDER], np.uint8)
-    ring_count = context.pick_integer(1, 5, 7)
+    ring_count = context.choose_integer(1, 5, 7)
     is_ring = (radius < 1) & ((radius * ring_count).astype(int) % 2 == 0)
     is_filled = random.random((16, 16))[cells] < (0.6 if ring_count == 1 else 1)
     chart = np.where(is_ring & is_filled, random.choice(colors, (16, 16))[cells], FIELD)
@@ -95,12 +95,13 @@ def create_stepped_diamond_design(context: DesignContext) -> Design:
     """Return kilim-style concentric diamonds."""
     random = context.random
     x, y = create_centered_coordinates(context, random.uniform(60, 130))
-    step_count, stretch = context.pick_integer(8, 10, 12), random.uniform(1, 1.5)
-    steps = np.floor(get_triangle_wave(x, 1) * step_count)
-    steps += np.floor(get_triangle_wave(y, stretch) * step_count)
+    step_count, stretch = context.choose_integer(8, 10, 12), random.uniform(1, 1.5)
+    steps = np.floor(compute_triangle_wave(x, 1) * step_count)
+    steps += np.floor(compute_triangle_wave(y, stretch) * step_count)
     accents: list[int] = random.permutation([WARM, GOLD, COOL, DARK]).tolist()
-    line = context.get_contrast_color(FIELD)
-    colors = [accents[0], line, FIELD, FIELD, accents[1], FIELD, FIELD_SHADE, line, FIELD, FIELD]
+    contrast = context.get_contrast_color(FIELD)
+    colors = [accents[0], contrast, FIELD, FIELD, accents[1]]
+    colors += [FIELD, FIELD_SHADE, contrast, FIELD, FIELD]
     return create_heathered_design(map_levels(steps, colors), FRINGED_STYLE, context)
 
 
@@ -110,7 +111,7 @@ def create_triangle_design(context: DesignContext) -> Design:
     x, y = create_centered_coordinates(context, random.uniform(24, 44))
     rows, position = np.floor(y / 1.3).astype(int), y / 1.3 % 1
     colors = np.array([LIGHT, LIGHT, FIELD_TONE, WARM, GOLD, COOL, DARK], np.uint8)
-    is_triangle = (position - 0.25) / 0.75 > get_triangle_wave(x + rows / 2, 1)
+    is_triangle = (position - 0.25) / 0.75 > compute_triangle_wave(x + rows / 2, 1)
     chart = np.where(is_triangle, random.choice(colors, 16)[np.abs(rows)], FIELD).astype(np.uint8)
     chart[np.abs(position - 0.125) < 0.03] = context.get_contrast_color(FIELD)
     return create_heathered_design(chart, FRINGED_STYLE, context)

@@ -49,7 +49,7 @@ def create_radial_field(
         ground,
         context,
     )
-    schemes = [canvas.pick_colors() for _ in range(3)]
+    schemes = [canvas.choose_colors() for _ in range(3)]
     angles = np.linspace(0, math.pi / 2, 80)
     ring = np.cos(angles) + 1j * np.sin(angles) * stretch
     for side in (-1, 1):
@@ -81,60 +81,59 @@ def create_radial_field(
 
 def paint_center_rosette(field: Chart, ground: int, radius: float, context: DesignContext) -> None:
     canvas = Canvas(get_size(field), ground, context)
-    canvas.draw_rosette(0j, radius, canvas.pick_colors())
+    canvas.draw_rosette(0j, radius, canvas.choose_colors())
     rosette = canvas.get_chart()
     np.copyto(field, rosette, where=rosette != ground)
 
 
+def choose_medallion_grounds(context: DesignContext) -> list[int]:
+    """Return the ground colors of the three nested parts, outermost first."""
+    is_border_distinct = context.get_color_distance(BORDER, LIGHT) > 60
+    outer, middle, inner = (BORDER, LIGHT, FIELD) if is_border_distinct else (LIGHT, COOL, WARM)
+    if context.random.random() < 0.35 and context.get_luminance(FIELD) < 150:
+        return [middle, outer, inner]
+    return [outer, middle, inner]
+
+
+def paint_pendants(field: Chart, tip_row: float, ground: int, context: DesignContext) -> None:
+    """Paint those of the two pendants that fit beyond the medallion's `tip_row`."""
+    size = get_size(field)
+    for offset, radius, stretch in ((27, 13, 1.15), (6, 19, 0.85)):
+        row = tip_row + offset
+        if row + radius >= size[0] - 2:
+            continue
+        canvas = Canvas(size, ground, context)
+        canvas.draw_palmette(row * 1j, radius * 0.52, 1j, canvas.choose_colors())
+        mask = create_lobed_mask(size, row * 1j, radius, stretch, 8, 1.5)
+        paint_region(field, mask, canvas.get_chart(), [DARK, LIGHT])
+
+
 def paint_medallion(field: Chart, radius: float, stretch: float, context: DesignContext) -> None:
     size = get_size(field)
-    lobe_count, exponent = context.pick_integer(12, 16, 16, 20), context.random.uniform(1.3, 2.0)
-    grounds = (
-        [BORDER, LIGHT, FIELD]
-        if context.get_color_distance(BORDER, LIGHT) > 60
-        else [LIGHT, COOL, WARM]
-    )
-    if context.random.random() < 0.35 and context.get_luminance(FIELD) < 150:
-        grounds = [grounds[1], grounds[0], grounds[2]]
-    for distance, pendant_radius in ((radius * stretch + 27, 13), (radius * stretch + 6, 19)):
-        if distance + pendant_radius < size[0] - 2:
-            canvas = Canvas(size, grounds[0], context)
-            canvas.draw_palmette(distance * 1j, pendant_radius * 0.52, 1j, canvas.pick_colors())
-            mask = create_lobed_mask(
-                size, distance * 1j, pendant_radius, 1.15 if pendant_radius < 15 else 0.85, 8, 1.5
-            )
-            paint_region(field, mask, canvas.get_chart(), [DARK, LIGHT])
+    lobe_count, exponent = context.choose_integer(12, 16, 16, 20), context.random.uniform(1.3, 2.0)
+    grounds = choose_medallion_grounds(context)
+    paint_pendants(field, radius * stretch, grounds[0], context)
     for ground, ratio, count in zip(grounds, (1.0, 0.58, 0.27), (lobe_count, 8, 4), strict=True):
         content = create_radial_field(size, ground, radius * ratio * 0.68, stretch, count, context)
+        is_outermost = ratio == 1
         mask = create_lobed_mask(
-            size, 0j, radius * ratio, stretch, lobe_count if ratio == 1 else 8, exponent
+            size, 0j, radius * ratio, stretch, lobe_count if is_outermost else 8, exponent
         )
-        paint_region(
-            field,
-            mask,
-            content,
-            [DARK, LIGHT, LIGHT, GOLD, DARK] if ratio == 1 else [DARK, GOLD, DARK],
-        )
+        outlines = [DARK, LIGHT, LIGHT, GOLD, DARK] if is_outermost else [DARK, GOLD, DARK]
+        paint_region(field, mask, content, outlines)
     paint_center_rosette(field, grounds[2], radius * 0.15, context)
 
 
 def paint_spandrel(field: Chart, context: DesignContext) -> None:
     height, width = get_size(field)
-    radius, stretch = (
-        width * context.random.uniform(0.7, 0.9),
-        context.random.uniform(1.0, 1.3) if height > width * 1.2 else 1.0,
-    )
-    ground = context.pick_integer(BORDER, LIGHT if context.get_luminance(FIELD) < 170 else COOL)
+    radius = width * context.random.uniform(0.7, 0.9)
+    stretch = context.random.uniform(1.0, 1.3) if height > width * 1.2 else 1.0
+    ground = context.choose_integer(BORDER, LIGHT if context.get_luminance(FIELD) < 170 else COOL)
     corner = field[::-1, ::-1][: int(radius * stretch) + 3]
     content = create_vine_field(get_size(corner), ground, 0.8, context)
-    paint_region(
-        corner,
-        create_lobed_mask(
-            get_size(corner), 0j, radius, stretch, 20, context.random.uniform(1.05, 1.5)
-        ),
-        content,
-        [DARK, GOLD, LIGHT, DARK, DARK],
-    )
+    exponent = context.random.uniform(1.05, 1.5)
+    mask = create_lobed_mask(get_size(corner), 0j, radius, stretch, 20, exponent)
+    paint_region(corner, mask, content, [DARK, GOLD, LIGHT, DARK, DARK])
 
 
 def paint_heriz_medallion(field: Chart, context: DesignContext) -> None:

@@ -4,7 +4,7 @@ from dataclasses import replace
 
 import numpy as np
 
-from dev.rug_images.charts import get_triangle_wave
+from dev.rug_images.charts import compute_triangle_wave
 from dev.rug_images.model import BORDER, FIELD, Design, DesignContext, Floats, Mask, PileStyle
 
 CHART_ROW_COUNT = 280
@@ -17,7 +17,7 @@ def create_two_yarn_design(is_second_yarn: Mask, style: PileStyle) -> Design:
     return Design(np.where(is_second_yarn, BORDER, FIELD).astype(np.uint8), style)
 
 
-def get_centered_coordinates(context: DesignContext) -> tuple[Floats, Floats]:
+def create_centered_coordinates(context: DesignContext) -> tuple[Floats, Floats]:
     size = context.get_chart_size(CHART_ROW_COUNT)
     rows, columns = np.indices(size, np.float32)
     return columns - size[1] / 2, rows - size[0] / 2
@@ -26,35 +26,38 @@ def get_centered_coordinates(context: DesignContext) -> tuple[Floats, Floats]:
 def create_ring_design(context: DesignContext) -> Design:
     """Return a chart of one column, with a row per braided ring."""
     group_indexes = np.arange(
-        context.pick_integer(1, 2, 4),
+        context.choose_integer(1, 2, 4),
         MAX_RING_COUNT - 3,
-        context.pick_integer(7, 11, MAX_RING_COUNT),
+        context.choose_integer(7, 11, MAX_RING_COUNT),
     )
     is_second_yarn = np.zeros((MAX_RING_COUNT, 1), bool)
-    for offset in (0, context.pick_integer(0, 1), 3):
+    for offset in (0, context.choose_integer(0, 1), 3):
         is_second_yarn[group_indexes + offset] = True
     return create_two_yarn_design(is_second_yarn, JUTE_STYLE)
 
 
 def create_woven_diamond_design(context: DesignContext) -> Design:
-    x, y = get_centered_coordinates(context)
+    x, y = create_centered_coordinates(context)
     period = context.random.uniform(44, 100)
-    distance = get_triangle_wave(x, period) + get_triangle_wave(y, period * 1.2)
-    return create_two_yarn_design(get_triangle_wave(distance, 0.5) > 0.68, JUTE_STYLE)
+    distance = compute_triangle_wave(x, period) + compute_triangle_wave(y, period * 1.2)
+    return create_two_yarn_design(compute_triangle_wave(distance, 0.5) > 0.68, JUTE_STYLE)
 
 
 def create_woven_stripe_design(context: DesignContext) -> Design:
-    x, y = get_centered_coordinates(context)
+    x, y = create_centered_coordinates(context)
     period = context.random.uniform(30, 64)
-    wave = get_triangle_wave(y, period)
-    zigzag = get_triangle_wave(x, 16) * context.pick_integer(0, 1) * 12 / period
+    wave = compute_triangle_wave(y, period)
+    zigzag = compute_triangle_wave(x, 16) * context.choose_integer(0, 1) * 12 / period
     is_stripe = (wave > 0.86) | (np.abs(wave - 0.64) < 0.04) | (np.abs(wave - zigzag) < 0.07)
     return create_two_yarn_design(is_stripe, TASSELED_STYLE)
 
 
 def create_woven_check_design(context: DesignContext) -> Design:
-    x, y = get_centered_coordinates(context)
+    x, y = create_centered_coordinates(context)
     period = context.random.uniform(28, 56)
-    in_column, in_row = get_triangle_wave(x, period) > 0.6, get_triangle_wave(y, period) > 0.6
+    in_column, in_row = (
+        compute_triangle_wave(x, period) > 0.6,
+        compute_triangle_wave(y, period) > 0.6,
+    )
     is_hatched = (in_column | in_row) & (y // 2 % 2 == 0)
     return create_two_yarn_design((in_column & in_row) | is_hatched, TASSELED_STYLE)
