@@ -1,5 +1,6 @@
 """Template filters of the back office."""
 
+from collections.abc import Sequence
 from datetime import UTC, date, datetime
 
 from kargha.catalog.lookup import build_share_url
@@ -15,6 +16,12 @@ def format_label(identifier: str) -> str:
     return identifier.replace("_", " ").capitalize()
 
 
+def format_list(items: Sequence[str]) -> str:
+    """Turn ["a", "b", "c"] into "a, b and c"."""
+    *leading_items, last_item = items
+    return f"{', '.join(leading_items)} and {last_item}" if leading_items else last_item
+
+
 def format_date(value: date) -> str:
     return f"{value.day} {value:%b %Y}"
 
@@ -28,6 +35,7 @@ TEMPLATE_FILTERS = {
     "date": format_date,
     "dollars": format_dollars,
     "label": format_label,
+    "prose_list": format_list,
     "time": format_time,
 }
 

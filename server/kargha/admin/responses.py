@@ -13,7 +13,7 @@ def finish_admin_response(response: Response) -> Response:
         return response
     if response.status_code >= HTTPStatus.BAD_REQUEST and response.is_json:
         message = response.get_json()["error"]["message"]
-        title = HTTPStatus(response.status_code).phrase
+        title = HTTPStatus(response.status_code).phrase.capitalize()
         response.set_data(render_template("back_office/error.html", title=title, message=message))
         response.mimetype = "text/html"
     # Media URLs are absolute, and blob: shows a photo before it is uploaded.

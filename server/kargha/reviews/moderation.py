@@ -21,7 +21,7 @@ def moderate_reviews(actor: User | None, review_ids: Collection[int], status: Re
         .execution_options(populate_existing=True)
     ).all()
     for review in reviews:
-        changes = {"status": [review.status, status]}
+        changes = {"status": {"from": review.status, "to": status}}
         record_audit_entry(actor, "moderate", "review", review.id, changes)
         review.status = status
         review.moderated_at = get_current_time()

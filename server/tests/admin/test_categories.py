@@ -27,6 +27,15 @@ def test_related_categories_can_be_chosen(staff):
     assert floral.related_category_ids == ["oriental"]
 
 
+def test_tile_image_can_be_removed(staff):
+    floral = create_category("floral", hero_image_key="tile")
+    fields = {"name": "Floral", "sort_order": 1, "should_remove_hero_image": "y"}
+
+    staff.post("/admin/categories/edit/floral", fields)
+
+    assert floral.hero_image_key is None
+
+
 def test_category_with_rugs_cannot_be_deleted(staff):
     create_category("oriental")
     create_rug(style_category_ids=["oriental"])

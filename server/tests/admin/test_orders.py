@@ -141,3 +141,16 @@ def test_stale_stage_form_is_explained_in_plain_words(staff, order):
     response = submit_form(staff, order.id, "stage", {**WEAVING, "next_status": "finishing"})
 
     assert "The order changed after you opened the page" in get_page_text(response)
+
+
+@pytest.mark.parametrize(
+    ("status", "expected_text"),
+    [
+        (OrderStatus.PENDING_PAYMENT, "Nothing has been paid"),
+        (OrderStatus.PAID, "The customer is refunded in full"),
+    ],
+)
+def test_cancel_form_mentions_a_refund_only_after_payment(staff, status, expected_text):
+    order = create_order(create_customer(), status)
+
+    assert expected_text in get_page_text(staff.get(f"/admin/orders/{order.id}"))

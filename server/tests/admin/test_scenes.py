@@ -38,6 +38,12 @@ def test_floor_points_are_stored_as_fractions(staff):
     assert get_scene().floor_points == [[0.3, 0.6], [0.7, 0.6], [0.9, 0.9], [0.1, 0.9]]
 
 
+def test_floor_point_has_no_rounding_error(staff):
+    add_scene(staff, [*CORNERS[:3], (9.572, 90)])
+
+    assert get_scene().floor_points[3] == [0.09572, 0.9]
+
+
 def test_crossed_floor_points_are_explained(staff):
     response = add_scene(staff, [CORNERS[index] for index in (0, 1, 3, 2)])
 

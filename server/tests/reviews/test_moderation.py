@@ -55,7 +55,8 @@ def test_moderation_records_audit_entry(app):
     moderate_reviews(staff_user, [review.id], ReviewStatus.REJECTED)
 
     entry = db.session.scalars(select(AuditEntry)).one()
-    assert (entry.actor, entry.changes) == (staff_user, {"status": ["pending", "rejected"]})
+    expected_changes = {"status": {"from": "pending", "to": "rejected"}}
+    assert (entry.actor, entry.changes) == (staff_user, expected_changes)
 
 
 def test_concurrent_moderators_leave_correct_rating(app, client):

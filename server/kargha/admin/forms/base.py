@@ -113,6 +113,11 @@ def create_integer_field(
     return IntegerField(label, [presence, NumberRange(minimum, maximum)], description=description)
 
 
+def convert_to_fraction(percentage: float) -> float:
+    """Rounding removes the error of the division, so that an unchanged field changes no value."""
+    return round(percentage / 100, 6)
+
+
 def build_choices(members: Iterable[StrEnum]) -> list[SelectChoice]:
     return [SelectChoice(member.value, format_label(member)) for member in members]
 

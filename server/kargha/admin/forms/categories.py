@@ -1,5 +1,5 @@
 from flask_wtf.file import FileField
-from wtforms import SelectChoice, StringField
+from wtforms import BooleanField, SelectChoice, StringField
 from wtforms.validators import DataRequired, Length, Regexp
 
 from kargha.admin.audit import take_snapshot
@@ -37,6 +37,7 @@ class CategoryForm(EditForm):
         description="Without one, the tile shows a rug from the category.",
         render_kw=IMAGE_INPUT_ATTRIBUTES,
     )
+    should_remove_hero_image = BooleanField("Remove the tile image")
 
     def __init__(self, category: Category) -> None:
         super().__init__(take_snapshot(category) if category.id else {}, obj=category)

@@ -3,7 +3,7 @@ from wtforms import FloatField
 from wtforms.validators import InputRequired, NumberRange
 from wtforms.widgets import NumberInput
 
-from kargha.admin.forms.base import IMAGE_INPUT_ATTRIBUTES, StaffForm
+from kargha.admin.forms.base import IMAGE_INPUT_ATTRIBUTES, StaffForm, convert_to_fraction
 from kargha.catalog.models import Rug
 
 
@@ -38,4 +38,4 @@ class CropForm(StaffForm):
         )
 
     def get_body_box(self) -> list[float]:
-        return [field.data / 100 for field in self]
+        return [convert_to_fraction(field.data) for field in self]

@@ -9,6 +9,7 @@ from kargha.admin.forms.base import (
     IMAGE_INPUT_ATTRIBUTES,
     EditForm,
     build_choices,
+    convert_to_fraction,
     create_integer_field,
 )
 from kargha.catalog.enums import RoomType
@@ -66,7 +67,10 @@ class SceneForm(EditForm):
         return SceneFields(
             name=values["name"],
             room_type=values["room_type"],
-            floor_points=[(point["x"] / 100, point["y"] / 100) for point in values["corners"]],
+            floor_points=[
+                (convert_to_fraction(point["x"]), convert_to_fraction(point["y"]))
+                for point in values["corners"]
+            ],
             floor_width_cm=values["floor_width_cm"],
             floor_depth_cm=values["floor_depth_cm"],
             sort_order=values["sort_order"],

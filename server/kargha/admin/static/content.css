@@ -38,6 +38,9 @@ tbody tr + tr,
 thead + tbody tr {
   border-top: 1px solid var(--color-border);
 }
+.table-frame:has(#variant-rows:empty) {
+  display: none;
+}
 .editable tr {
   border: 0;
 }

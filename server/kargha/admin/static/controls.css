@@ -54,6 +54,9 @@ textarea {
   font: inherit;
 }
 textarea {
+  min-height: 88px;
+  max-height: 60vh;
+  field-sizing: content;
   resize: vertical;
 }
 select {
@@ -150,6 +153,7 @@ legend {
   position: sticky;
   bottom: 0;
   padding: 12px 0;
+  border-top: 1px solid var(--color-border);
   background: var(--color-background);
 }
 form:not(:has([value='shipped']:checked)) .shipping-fields {
@@ -191,10 +195,10 @@ summary::after {
 .tabs {
   display: flex;
   flex-wrap: wrap;
-  gap: 8px;
+  gap: 6px;
 }
 .tabs a {
-  padding: 6px 14px;
+  padding: 6px 11px;
   border: 1px solid var(--color-border);
   border-radius: 18px;
   color: inherit;

@@ -3,6 +3,7 @@ from typing import Any
 from sqlalchemy.orm import joinedload
 
 from kargha.accounts.models import AUDIT_SEARCH_COLUMNS, AuditEntry
+from kargha.admin.audit_formatting import describe_changes
 from kargha.admin.views.base import ListView
 
 
@@ -14,6 +15,7 @@ class AuditLogView(ListView):
     column_searchable_list = AUDIT_SEARCH_COLUMNS
     column_default_sort = ("id", True)
     search_hint = "Action, record type or id"
+    describe_changes = staticmethod(describe_changes)
 
     def get_query(self) -> Any:  # noqa: ANN401
         return super().get_query().options(joinedload(AuditEntry.actor))

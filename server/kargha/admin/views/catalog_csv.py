@@ -5,6 +5,7 @@ from sqlalchemy import select
 
 from kargha.admin.access import get_staff_user
 from kargha.admin.audit import record_action
+from kargha.admin.formatting import format_list
 from kargha.admin.forms.base import report_refusal
 from kargha.admin.forms.catalog_csv import ProductFileForm
 from kargha.admin.forms.rug_media import TopDownImageForm
@@ -79,5 +80,5 @@ class CatalogCsvView(BaseView):
 
 def _describe_rug_state(rug: Rug) -> str:
     if missing_requirements := list_missing_requirements(rug):
-        return f"Added to {rug.name}, which still needs {', '.join(missing_requirements)}."
+        return f"Added to {rug.name}, which still needs {format_list(missing_requirements)}."
     return f"Added to {rug.name}, which is {'for sale' if rug.active else 'not for sale'}."

@@ -3,9 +3,7 @@ from flask.typing import ResponseReturnValue
 from flask_admin.base import BaseView, expose
 
 from kargha.admin.audit import compare_snapshots, record_action, take_snapshot
-from kargha.admin.forms.base import (
-    report_refusal,
-)
+from kargha.admin.forms.base import report_refusal
 from kargha.admin.forms.categories import CategoryForm
 from kargha.admin.views.base import GET_AND_POST, POST, get_for_edit
 from kargha.catalog.categories import (
@@ -62,6 +60,8 @@ def _save_category(category: Category, form: CategoryForm, action: str) -> None:
     category.related_category_ids = form.data["related_category_ids"] or []
     if form.hero_image.data:
         category.hero_image_key = save_uploaded_image(form.hero_image.data.stream, "heroImage")
+    elif form.should_remove_hero_image.data:
+        category.hero_image_key = None
     db.session.add(category)
     record_action(
         action, "category", category.id, compare_snapshots(before, take_snapshot(category))

@@ -1,24 +1,22 @@
 {% extends 'back_office/list.html' %}
 {% from 'back_office/macros.html' import empty_state %}
 
-{% macro describe(value) %}
-  {%- if value is none or value in ['', []] %}empty
-  {%- elif value is sequence and value is not string %}{{ value | join(', ') | truncate(80) }}
-  {%- else %}{{ value | string | truncate(80) }}{% endif -%}
+{# Only orders and rugs are never deleted. #}
+{% macro subject(entry) %}
+  {% set text = entry.subject_type | label ~ ' ' ~ entry.subject_id %}
+  {% if entry.subject_type == 'order' %}<a href="{{ url_for('staff_orders.show_order', order_id=entry.subject_id) }}">{{ text }}</a>
+  {% elif entry.subject_type == 'rug' %}<a href="{{ url_for('rugs.edit_rug', rug_id=entry.subject_id) }}">{{ text }}</a>
+  {% else %}{{ text }}{% endif %}
 {% endmacro %}
 
 {% block row %}
   <td class="nowrap">{{ item.created_at | time }}</td>
   <td>{{ item.actor.email if item.actor else 'Command line or deleted account' }}</td>
-  <td>{{ item.action | label }}</td>
-  <td class="nowrap">{{ item.subject_type | label }} {{ item.subject_id }}</td>
+  <td class="nowrap">{{ item.action | label }}</td>
+  <td class="nowrap">{{ subject(item) }}</td>
   <td>
-    {% for name, change in item.changes.items() %}
-      <p class="hint">
-        <strong>{{ name | label }}:</strong>
-        {% if change is mapping and 'to' in change %}{{ describe(change['from']) }} → {{ describe(change['to']) }}
-        {% else %}{{ describe(change) }}{% endif %}
-      </p>
+    {% for label, text in admin_view.describe_changes(item.changes) %}
+      <p class="hint user-text"><strong>{{ label }}:</strong> {{ text }}</p>
     {% endfor %}
   </td>
 {% endblock %}

@@ -12,7 +12,16 @@
 {% block content %}
   <form class="card stack narrow" method="post" enctype="multipart/form-data" data-warn-unsaved>
     {{ edit_form_header(form) }}
-    {% for field in form if field != form.revision %}{{ form_field(field) }}{% endfor %}
+    {{ form_field(form.name) }}
+    {{ form_field(form.sort_order) }}
+    {% if form.related_category_ids.choices %}{{ form_field(form.related_category_ids) }}{% endif %}
+    {{ form_field(form.hero_image) }}
+    {% if category.hero_image_key %}
+      <div class="media-object">
+        <span class="thumbnail cover"><img src="{{ build_image_url(category.hero_image_key, Rendition.THUMBNAIL) }}" alt="The current tile image"></span>
+        <div>{{ form_field(form.should_remove_hero_image) }}</div>
+      </div>
+    {% endif %}
     <div class="actions"><button class="button primary">Save category</button></div>
   </form>
 {% endblock %}

@@ -14,6 +14,8 @@
     {{ action_button('Apply the import', url_for('.confirm', job_id=job.id), style='primary') }}
   {% elif job.status == 'applied' %}
     <a class="button primary" href="{{ url_for('.index') }}">Add images</a>
+  {% elif not is_running %}
+    <a class="button primary" href="{{ url_for('.index') }}">Choose another file</a>
   {% endif %}
 {% endblock %}
 

@@ -54,6 +54,10 @@
     </nav>
   {% elif search %}
     {{ empty_state('Nothing matches', 'Check the spelling, or look under another tab.') }}
+  {% elif page > 0 %}
+    {{ empty_state('The list ends before this page', 'Choose the section or a tab again to go back to its start.') }}
+  {% elif current_tab != tabs | first %}
+    {{ empty_state('Nothing under ' ~ tabs[current_tab].label, 'Look under another tab.') }}
   {% else %}
     {% block empty %}{% endblock %}
   {% endif %}

@@ -50,9 +50,17 @@
 {% endif %}
 
 {% if is_cancellable %}
-  {% call(form) order_form('cancel', 'Cancel', confirm='Cancel this order and refund it in full? It cannot be undone.') %}
-    <p class="muted">The customer is refunded in full, and reserved rugs go back into stock.</p>
+  {% set question = 'Cancel this order and refund it in full?' if order.received_cents else 'Cancel this order?' %}
+  {% call(form) order_form('cancel', 'Cancel', confirm=question ~ ' It cannot be undone.') %}
+    <p class="muted">{{ 'The customer is refunded in full' if order.received_cents else 'Nothing has been paid' }}, and reserved rugs go back into stock.</p>
     {{ form_field(form.note) }}
     <button class="button danger">Cancel the order</button>
   {% endcall %}
+{% endif %}
+
+{% if not (is_undelivered or refundable_cents or is_cancellable) %}
+  <section class="card stack">
+    <h2>Closed</h2>
+    <p class="muted">This order is {{ order.status }}, and nothing is left to ship or refund.</p>
+  </section>
 {% endif %}

@@ -6,7 +6,7 @@
   <td>{{ item.address.recipient_name if item.address }}<p class="hint">{{ customer_email(item.user) }}</p></td>
   <td>{{ item.lines | map(attribute='rug_name') | unique | join(', ') | truncate(60) }}</td>
   <td>{{ order_badges(item) }}</td>
-  <td class="nowrap">{{ item.estimated_delivery_to | date }}</td>
+  <td class="nowrap">{{ '–' if item.status in ['cancelled', 'refunded'] else item.estimated_delivery_to | date }}</td>
   <td>{{ item.total_cents | dollars }}</td>
 {% endblock %}
 

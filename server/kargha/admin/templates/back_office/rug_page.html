@@ -17,7 +17,7 @@
 {% block content %}
   {% if rug.id %}
     {% if missing_requirements %}
-      <p class="notice warning">Before it can go on sale, this rug needs {{ missing_requirements | join(', ') }}.</p>
+      <p class="notice warning">Before it can go on sale, this rug needs {{ missing_requirements | prose_list }}.</p>
     {% endif %}
     <nav class="tabs" aria-label="Rug">
       {% for label, endpoint in [('Details and sizes', 'rugs.edit_rug'), ('Images and clips', 'rug_media.show_media')] %}
