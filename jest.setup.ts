@@ -33,6 +33,16 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad', () => ({
   useOnListLoad: () => ({ isLoaded: true }),
 }));
+// redux-persist 6 leaves its write interval running for one more period after flush(). The catalog
+// cache's period is 500 ms, which is also how long Jest waits before it force-exits a worker.
+jest.mock('redux-persist', () => {
+  const actual = jest.requireActual('redux-persist');
+  return {
+    ...actual,
+    persistReducer: (config: object, reducer: unknown) =>
+      actual.persistReducer({ ...config, throttle: 0 }, reducer),
+  };
+});
 
 beforeEach(async () => {
   mockApi.reset();
