@@ -1,5 +1,5 @@
 from slugify import slugify
-from sqlalchemy import any_, func, literal, select, update
+from sqlalchemy import Text, any_, cast, func, literal, select, update
 
 from kargha.catalog.models import Category, Rug
 from kargha.catalog.schemas import CategoryTile
@@ -31,8 +31,9 @@ def list_category_tiles() -> list[CategoryTile]:
         .group_by(memberships.c.category_id)
         .subquery()
     )
+    tile_image_key = cast(func.coalesce(Category.hero_image_key, Rug.texture_key), Text)
     rows = db.session.execute(
-        select(Category, summaries.c.rug_count, Rug.texture_key)
+        select(Category, summaries.c.rug_count, tile_image_key)
         .join(summaries, summaries.c.category_id == Category.id)
         .join(Rug, Rug.id == summaries.c.first_rug_id)
         .order_by(Category.sort_order, Category.id)
@@ -42,11 +43,11 @@ def list_category_tiles() -> list[CategoryTile]:
             id=category.id,
             name=category.name,
             sort_order=category.sort_order,
-            hero_image_url=build_image_url(category.hero_image_key or texture_key, Rendition.CARD),
+            hero_image_url=build_image_url(image_key, Rendition.CARD),
             related_category_ids=category.related_category_ids,
             rug_count=rug_count,
         )
-        for category, rug_count, texture_key in rows
+        for category, rug_count, image_key in rows
     ]
 
 
