@@ -1,10 +1,26 @@
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
+from flask_migrate import downgrade, upgrade
 
 from kargha.core.database import db
+from kargha.orders.enums import CancellationReason
+from tests.factories.catalog import create_variant
+from tests.support.orders import expire_order
 
 
 def test_migrations_produce_the_schema_of_the_models(app):
     context = MigrationContext.configure(db.session.connection())
 
     assert compare_metadata(context, db.metadata) == []
+
+
+def test_upgrade_from_the_first_schema_keeps_a_cancellation_reason(shopper):
+    order = shopper.start_checkout(create_variant())
+    expire_order(order)
+    # An open transaction would block the migrations' table locks.
+    db.session.commit()
+    downgrade(revision="0001")
+
+    upgrade()
+
+    assert order.cancellation_reason is CancellationReason.EXPIRED

@@ -1,19 +1,22 @@
 """Commits a pending order and gives it its payment page."""
 
+import logging
 from contextlib import suppress
 
 from kargha.checkout.errors import build_unpayable_order_error
 from kargha.core.database import db
-from kargha.core.errors import InvalidInputError
+from kargha.core.errors import ConflictError, InvalidInputError
 from kargha.orders.enums import CancellationReason, OrderStatus
 from kargha.orders.messages import describe_line
 from kargha.orders.models import Order
 from kargha.orders.queries import lock_order
 from kargha.orders.transitions import transition_order
 from kargha.payments.deadline import Deadline
-from kargha.payments.errors import AddressRejectedError, PaymentGatewayError
+from kargha.payments.errors import AddressRejectedError, GatewayRejectedError, PaymentGatewayError
 from kargha.payments.gateway import CheckoutSession, SessionLine, SessionRequest
 from kargha.payments.service import get_payment_gateway
+
+logger = logging.getLogger(__name__)
 
 
 def get_or_create_checkout_url(order: Order, deadline: Deadline) -> str:
@@ -24,11 +27,7 @@ def get_or_create_checkout_url(order: Order, deadline: Deadline) -> str:
     order_id, request = order.id, build_session_request(order)
     # Ending the transaction frees its locks and its connection while the gateway answers.
     db.session.commit()
-    try:
-        session = get_payment_gateway().create_session(request, deadline)
-    except AddressRejectedError as error:
-        _cancel_undeliverable_order(order_id)
-        raise InvalidInputError({"addressId": str(error)}, code="address_rejected") from None
+    session = _create_session(order_id, request, deadline)
 
     checkout_url = _attach_session(order_id, session)
     if checkout_url != session.url:
@@ -64,6 +63,21 @@ def build_session_request(order: Order) -> SessionRequest:
     )
 
 
+def _create_session(order_id: int, request: SessionRequest, deadline: Deadline) -> CheckoutSession:
+    """A rejection is final, so it cancels the order. After an outage the order stays resumable."""
+    try:
+        return get_payment_gateway().create_session(request, deadline)
+    except AddressRejectedError as error:
+        _cancel_rejected_order(order_id, CancellationReason.ADDRESS_REJECTED)
+        raise InvalidInputError({"addressId": str(error)}, code="address_rejected") from None
+    except GatewayRejectedError as error:
+        logger.error("the payment gateway rejected order %s: %s", request.order_number, error)
+        _cancel_rejected_order(order_id, CancellationReason.CHECKOUT_REJECTED)
+        raise ConflictError(
+            f"the payment service rejected order {request.order_number}", code="checkout_rejected"
+        ) from None
+
+
 def _attach_session(order_id: int, session: CheckoutSession) -> str | None:
     """Return the order's URL. A concurrent request may have set another or closed the order."""
     order = lock_order(order_id)
@@ -77,9 +91,9 @@ def _attach_session(order_id: int, session: CheckoutSession) -> str | None:
     return checkout_url
 
 
-def _cancel_undeliverable_order(order_id: int) -> None:
+def _cancel_rejected_order(order_id: int, reason: CancellationReason) -> None:
     order = lock_order(order_id)
-    if order.status is OrderStatus.PENDING_PAYMENT:
-        reason = CancellationReason.ADDRESS_REJECTED
+    # A concurrent request may have obtained a payment page, on which the customer can still pay.
+    if order.status is OrderStatus.PENDING_PAYMENT and order.checkout_session_id is None:
         transition_order(order, OrderStatus.CANCELLED, cancellation_reason=reason)
     db.session.commit()

@@ -22,6 +22,7 @@ class CancellationReason(StrEnum):
     EXPIRED = "expired"
     REPLACED = "replaced"
     ADDRESS_REJECTED = "address_rejected"
+    CHECKOUT_REJECTED = "checkout_rejected"
     ACCOUNT_DELETED = "account_deleted"
     STAFF = "staff"
 

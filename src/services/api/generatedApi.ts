@@ -1032,7 +1032,7 @@ export type OrderAddress = {
   country: string;
 };
 export type CancellationReason =
-  'expired' | 'replaced' | 'address_rejected' | 'account_deleted' | 'staff';
+  'expired' | 'replaced' | 'address_rejected' | 'checkout_rejected' | 'account_deleted' | 'staff';
 export type OrderEventKind = 'status_change' | 'estimate_revision' | 'partial_refund';
 export type OrderTimelineEvent = {
   id: string;

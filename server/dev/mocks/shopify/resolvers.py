@@ -51,6 +51,8 @@ def list_orders(shop: MockShop, arguments: Arguments) -> GraphQLObject:
 
 
 def create_draft_order(shop: MockShop, arguments: Arguments) -> GraphQLObject:
+    if shop.draft_error_message is not None:
+        return _build_failure(shop.draft_error_message)
     try:
         draft = Draft.model_validate(arguments["input"])
     except ValidationError as error:

@@ -21,6 +21,8 @@ class MockShop:
         """How many reads of each new draft see `ready: false`."""
         self.defers_cancellations = False
         """Accept orderCancel, but leave its job for the test to finish with `cancel_order`."""
+        self.draft_error_message: str | None = None
+        """Refuse draftOrderCreate with this user error."""
 
     def reset(self) -> None:
         self.store.clear()
@@ -28,6 +30,7 @@ class MockShop:
         self.erased_customer_ids.clear()
         self.unready_query_count = 0
         self.defers_cancellations = False
+        self.draft_error_message = None
 
     def complete_draft(self, draft: Draft, **order_fields: object) -> Order:
         """Pay for `draft`. `order_fields` override the Order's, to simulate an unusual payment."""
