@@ -30,7 +30,7 @@ export const orders = {
   arrives: 'Arrives %{range}',
   delivered: 'Delivered %{date}',
   placed: 'Ordered %{date}',
-  underReviewHeadline: 'Payment received',
+  underReviewHeadline: 'Payment in review',
   underReview: 'We’re checking your payment. There’s nothing you need to do.',
   unpaid: 'You haven’t been charged. We’re holding your rugs for now.',
   expired: 'The payment wasn’t finished in time, and you haven’t been charged.',

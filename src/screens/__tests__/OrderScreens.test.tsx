@@ -78,7 +78,7 @@ describe('OrderDetailScreen', () => {
   it('does not say that it waits for a payment that is under review', async () => {
     await renderOrder(buildOrder([], { isPaymentUnderReview: true, checkoutUrl: null }));
 
-    expect(await screen.findByText('Payment received')).toBeOnTheScreen();
+    expect(await screen.findByText('Payment in review')).toBeOnTheScreen();
   });
 
   it('copies the tracking number', async () => {
