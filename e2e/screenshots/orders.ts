@@ -1,6 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-import { failRequests, stallRequests } from '../support/network';
+import type { OrderDetail, OrderPage } from '../../src/services/api/generatedApi';
+import { LONG_RUG_NAME } from '../support/catalog';
+import { failRequests, modifyResponses, stallRequests } from '../support/network';
 import type { ScreenState } from '../support/screenState';
 import { submitSignIn } from '../support/signIn';
 
@@ -9,8 +11,10 @@ const STATUS_LABELS = {
   unpaid: 'Awaiting payment',
   paid: 'Paid',
   weaving: 'On the loom',
+  finishing: 'Washing and finishing',
   shipped: 'Shipped',
   delivered: 'Delivered',
+  cancelled: 'Cancelled',
   refunded: 'Refunded',
 };
 
@@ -41,6 +45,15 @@ async function openOrder(page: Page, statusLabel: string): Promise<void> {
 
 export const states: ScreenState[] = [
   { name: 'orders', open: openDemoOrders },
+  {
+    name: 'orders-long-name',
+    open: async (page) => {
+      await modifyResponses<OrderPage>(page, '/orders', ({ items }) => {
+        items[0].items[0].rugName = LONG_RUG_NAME;
+      });
+      await openDemoOrders(page);
+    },
+  },
   {
     name: 'orders-signed-out',
     open: async (page) => {
@@ -79,6 +92,38 @@ export const states: ScreenState[] = [
     open: async (page) => {
       await openOrder(page, STATUS_LABELS.delivered);
       await page.getByRole('button', { name: /Ask about this order/ }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'order-under-review',
+    open: async (page) => {
+      await modifyResponses<OrderDetail>(page, '/orders/', (order) => {
+        order.isPaymentUnderReview = true;
+        order.checkoutUrl = null;
+        order.items[0].rugName = LONG_RUG_NAME;
+      });
+      await openOrder(page, STATUS_LABELS.unpaid);
+    },
+  },
+  {
+    name: 'order-offline',
+    open: async (page) => {
+      await openOrder(page, STATUS_LABELS.shipped);
+      await failRequests(page, '/orders/');
+      // Returning to the foreground refetches the order, unless a request is already running.
+      await expect(async () => {
+        await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+        await expect(page.getByText('Can’t connect')).toBeVisible({ timeout: 1_000 });
+      }).toPass({ timeout: 30_000 });
+    },
+  },
+  {
+    name: 'order-retry',
+    open: async (page) => {
+      await openDemoOrders(page);
+      await failRequests(page, '/orders/');
+      await selectOrder(page, STATUS_LABELS.paid);
+      await page.getByRole('button', { name: 'Retry' }).waitFor();
     },
   },
   {

@@ -1,20 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import type { RugCard, RugDetail } from '../../src/services/api/generatedApi';
+import type { Wishlist } from '../../src/services/api/generatedApi';
 import type { StoredSavedRug } from '../../src/utils/savedRugs';
-import { API_URL } from '../support/environment';
-import { failRequests, stallRequests } from '../support/network';
+import { fetchRugs, LONG_RUG_NAME } from '../support/catalog';
+import { failRequests, modifyResponses, stallRequests } from '../support/network';
 import type { ScreenState } from '../support/screenState';
 import { submitSignIn } from '../support/signIn';
 import { storeGuestList } from '../support/storedLists';
-
-async function fetchRugs(page: Page, limit: number): Promise<RugDetail[]> {
-  const params = { shape: 'rectangle', limit };
-  const { items } = await (await page.request.get(`${API_URL}/rugs`, { params })).json();
-  return Promise.all(
-    items.map(async ({ id }: RugCard) => (await page.request.get(`${API_URL}/rugs/${id}`)).json()),
-  );
-}
 
 /** The first rug has no size. */
 async function openWishlist(page: Page): Promise<void> {
@@ -30,6 +22,12 @@ async function openWishlist(page: Page): Promise<void> {
   await storeGuestList(page, 'wishlist', Object.fromEntries(entries));
   await page.goto('/wishlist');
   await page.getByText('4 saved rugs').waitFor();
+}
+
+async function signInFromEmptyWishlist(page: Page): Promise<void> {
+  await page.goto('/wishlist');
+  await page.getByRole('button', { name: /^Sign in/ }).click();
+  await submitSignIn(page);
 }
 
 async function openComparison(page: Page, rugCount: number): Promise<void> {
@@ -67,9 +65,37 @@ export const states: ScreenState[] = [
     name: 'wishlist-loading',
     open: async (page) => {
       await stallRequests(page, '/wishlist');
-      await page.goto('/wishlist');
-      await page.getByRole('button', { name: /^Sign in/ }).click();
-      await submitSignIn(page);
+      await signInFromEmptyWishlist(page);
+    },
+  },
+  {
+    name: 'wishlist-retry',
+    open: async (page) => {
+      await failRequests(page, '/wishlist');
+      await signInFromEmptyWishlist(page);
+      await page.getByRole('button', { name: 'Retry' }).waitFor();
+    },
+  },
+  {
+    name: 'wishlist-long-name-and-retired-rug',
+    open: async (page) => {
+      await modifyResponses<Wishlist>(page, '/wishlist/quote', ({ items }) => {
+        items[0].rug.name = LONG_RUG_NAME;
+        items[1].isRetired = true;
+      });
+      await openWishlist(page);
+      await page.getByText('No longer available').waitFor();
+    },
+  },
+  {
+    name: 'wishlist-undo',
+    open: async (page) => {
+      await openWishlist(page);
+      await page
+        .getByRole('button', { name: /^Remove/ })
+        .first()
+        .click();
+      await page.getByRole('button', { name: 'Undo' }).waitFor();
     },
   },
   {
@@ -102,7 +128,22 @@ export const states: ScreenState[] = [
   },
   createComparisonState('compare-two', 2, 'Knot density'),
   createComparisonState('compare-four', 4, 'Knot density'),
+  {
+    name: 'compare-facts',
+    open: async (page) => {
+      await openComparison(page, 2);
+      await page.getByText('Rating', { exact: true }).first().scrollIntoViewIfNeeded();
+    },
+  },
   createComparisonState('compare-too-few', 1, 'Not enough to compare'),
+  {
+    name: 'compare-retry',
+    open: async (page) => {
+      await failRequests(page, '/rugs/');
+      await page.goto('/compare?rugIds=1,2');
+      await page.getByRole('button', { name: 'Retry' }).waitFor();
+    },
+  },
   {
     name: 'compare-loading',
     open: async (page) => {

@@ -29,3 +29,17 @@ export async function stubResponse(page: Page, path: string, json: unknown, stat
   const headers = { 'Access-Control-Allow-Origin': '*' };
   await page.route(`${API_URL}${path}`, (route) => route.fulfill({ status, json, headers }));
 }
+
+/** Passes the API's responses under `pathPrefix` through `modifyBody`, which changes them in place. */
+export function modifyResponses<Body>(
+  page: Page,
+  pathPrefix: string,
+  modifyBody: (body: Body) => void,
+): Promise<RestoreRequests> {
+  return interceptRequests(page, pathPrefix, async (route) => {
+    const response = await route.fetch();
+    const json: Body = await response.json();
+    modifyBody(json);
+    await route.fulfill({ response, json });
+  });
+}
