@@ -10,6 +10,9 @@ import {
 } from './support/reviews';
 import { signIn } from './support/signIn';
 
+// Parallel sign-ins as the demo customer would replace each other's code.
+test.describe.configure({ mode: 'default' });
+
 test('acceptance 11: a customer with no delivered order is not offered Write Review', async ({
   page,
 }) => {

@@ -6,17 +6,12 @@ import { signIn } from './signIn';
 export const REVIEW_BODY =
   'The colours are deeper than in the photos, and it fits just as the preview showed.';
 
-/** The demo customer has received these two rugs, and has reviewed only the second. */
+/** The demo customer has received this rug and has not reviewed it. */
 export const UNREVIEWED_RUG_PATH = '/products/amer-medallion';
-export const REVIEWED_RUG_PATH = '/products/neela-monsoon';
-
-export async function openAsDemoCustomer(page: Page, path: string): Promise<void> {
-  await signIn(page, 'customer@example.com');
-  await page.goto(path);
-}
 
 export async function openReviewForm(page: Page): Promise<void> {
-  await openAsDemoCustomer(page, UNREVIEWED_RUG_PATH);
+  await signIn(page, 'customer@example.com');
+  await page.goto(UNREVIEWED_RUG_PATH);
   await page.getByRole('button', { name: /^Write Review/ }).click();
   await page.getByRole('button', { name: 'Send Review' }).waitFor();
 }
