@@ -26,7 +26,8 @@ export function formatDateTime(isoDate: string): string {
 /** "Mar 14 – Mar 18" in the US locale. Hermes has no `Intl.DateTimeFormat.formatRange`. */
 export function formatDateRange(startIsoDate: string, endIsoDate: string): string {
   const [start, end] = [startIsoDate, endIsoDate].map((isoDate) =>
-    formatIsoDate(isoDate, { day: 'numeric', month: 'short' }),
+    // Non-breaking spaces let the range wrap only between its dates.
+    formatIsoDate(isoDate, { day: 'numeric', month: 'short' }).replaceAll(' ', '\u00a0'),
   );
   return start === end ? start : `${start} – ${end}`;
 }

@@ -5,8 +5,8 @@ it('keeps the calendar day of a date without a time', () => {
 });
 
 it.each([
-  ['2027-03-14', '2027-03-18', 'Mar 14 – Mar 18'],
-  ['2027-03-14', '2027-03-14', 'Mar 14'],
+  ['2027-03-14', '2027-03-18', 'Mar\u00a014 – Mar\u00a018'],
+  ['2027-03-14', '2027-03-14', 'Mar\u00a014'],
 ])('formats the range from %s to %s', (startDate, endDate, expected) => {
   expect(formatDateRange(startDate, endDate)).toBe(expected);
 });
