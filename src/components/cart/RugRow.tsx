@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    columnGap: spacing.md,
   },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   actions: {
