@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { announce } from '@/hooks/common/useAnnouncement';
 import { useFeedback, type ToastOptions } from '@/hooks/common/useFeedback';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { createStyles, durationsMs, radii, sizes, spacing, ThemeProvider, useTheme } from '@/theme';
 
 import { LinkButton } from './LinkButton';
@@ -23,6 +24,7 @@ export function Toast({ toast, bottomBarHeight }: ToastProps) {
   const { scheme } = useTheme();
   const tabBarHeight = sizes.tabBar + useSafeAreaInsets().bottom;
   const { setToast } = useFeedback();
+  const isStacked = useIsLargeText();
   const { message, actionLabel, onActionPress } = toast;
 
   useEffect(() => {
@@ -37,14 +39,19 @@ export function Toast({ toast, bottomBarHeight }: ToastProps) {
       role="status"
       testID="toast"
       entering={FadeInDown.duration(durationsMs.fast)}
-      style={[styles.toast, { bottom: (bottomBarHeight ?? tabBarHeight) + spacing.md }]}
+      style={[
+        styles.toast,
+        !isStacked && styles.row,
+        { bottom: (bottomBarHeight ?? tabBarHeight) + spacing.md },
+      ]}
     >
       <ThemeProvider scheme={scheme === 'dark' ? 'light' : 'dark'}>
-        <Text style={styles.message}>{message}</Text>
+        <Text style={[styles.message, !isStacked && styles.rowMessage]}>{message}</Text>
         {actionLabel && (
           <LinkButton
             color="primary"
             label={actionLabel}
+            style={isStacked && styles.stackedAction}
             onPress={() => {
               setToast(null);
               onActionPress?.();
@@ -62,13 +69,13 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     left: spacing.page,
     right: spacing.page,
     minHeight: sizes.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.lg,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.md,
     backgroundColor: colors.foreground,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  message: { paddingVertical: spacing.md },
+  rowMessage: { flex: 1 },
+  stackedAction: { alignSelf: 'flex-end', marginTop: -spacing.sm, marginBottom: spacing.sm },
 }));

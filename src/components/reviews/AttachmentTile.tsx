@@ -54,7 +54,7 @@ export function AttachmentTile({ attachment, photoNumber, onRemove }: Attachment
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  tile: { width: '23%', aspectRatio: 1 },
+  tile: { width: '23%', flexShrink: 1, aspectRatio: 1 },
   image: { flex: 1, borderRadius: radii.md, backgroundColor: colors.imageBackground },
   refusedImage: { borderWidth: 2, borderColor: colors.error },
   removeButton: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },
