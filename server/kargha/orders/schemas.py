@@ -54,6 +54,7 @@ class OrderSummary(Schema):
     id: Id
     order_number: str
     status: OrderStatus
+    is_payment_under_review: bool = Field(description="Money arrived, but staff must check it.")
     created_at: datetime
     subtotal_cents: int
     discount_pct: int
@@ -76,7 +77,6 @@ class OrderDetail(OrderSummary):
     address: OrderAddress | None
     payment_ref: str | None
     checkout_url: str | None = Field(description="Set while the payment can be resumed.")
-    is_payment_under_review: bool = Field(description="Money arrived, but staff must check it.")
     cancellation_reason: CancellationReason | None
     carrier: str | None
     tracking_number: str | None

@@ -13,7 +13,7 @@ from kargha.orders.schemas import OrderDetail, OrderItem, OrderSummary, OrderTim
 
 def build_order_summary(order: Order) -> OrderSummary:
     return OrderSummary.model_validate(
-        _get_fields(OrderSummary, order, items=_build_items(order)),
+        _get_fields(OrderSummary, order, **_derive_summary_fields(order))
     )
 
 
@@ -22,17 +22,19 @@ def build_order_detail(order: Order) -> OrderDetail:
     fields = _get_fields(
         OrderDetail,
         order,
-        items=_build_items(order),
+        **_derive_summary_fields(order),
         events=[_build_event(event) for event in order.events],
         checkout_url=order.checkout_url if is_payable else None,
-        is_payment_under_review=order.paid_at is None and order.flag is not None,
         tracking_url=build_tracking_url(order.carrier, order.tracking_number),
     )
     return OrderDetail.model_validate(fields)
 
 
-def _build_items(order: Order) -> list[OrderItem]:
-    return [_build_item(line, is_open=order.status in OPEN_STATUSES) for line in order.lines]
+def _derive_summary_fields(order: Order) -> dict[str, object]:
+    return {
+        "items": [_build_item(line, is_open=order.status in OPEN_STATUSES) for line in order.lines],
+        "is_payment_under_review": order.paid_at is None and order.flag is not None,
+    }
 
 
 def _build_item(line: OrderLine, *, is_open: bool) -> OrderItem:

@@ -44,7 +44,9 @@ export function OrderCard({ order }: { order: OrderSummary }) {
         <RugImage rug={firstLine} style={styles.image} />
         <View style={styles.details}>
           <Text variant="overline" color={STATUS_COLORS[order.status]}>
-            {t(`orders.status.${order.status}`)}
+            {order.isPaymentUnderReview
+              ? t('orders.underReviewHeadline')
+              : t(`orders.status.${order.status}`)}
           </Text>
           <Text variant="heading">
             {otherLines.length > 0

@@ -179,6 +179,14 @@ describe('OrdersScreen', () => {
     expect(await screen.findByText('No orders yet')).toBeOnTheScreen();
   });
 
+  it('labels an order whose payment is under review', async () => {
+    const items = [buildOrder([], { isPaymentUnderReview: true })];
+    mockApi.onGet('/orders').reply(200, { items, totalCount: 1, nextCursor: null });
+    await renderOrders();
+
+    expect(await screen.findByText('Payment in review')).toBeOnTheScreen();
+  });
+
   it('fetches the orders again when pulled down', async () => {
     const mockOrders = (order: OrderDetail) =>
       mockApi.onGet('/orders').reply(200, { items: [order], totalCount: 1, nextCursor: null });

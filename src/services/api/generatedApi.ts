@@ -1001,6 +1001,8 @@ export type OrderSummary = {
   id: string;
   orderNumber: string;
   status: OrderStatus;
+  /** Money arrived, but staff must check it. */
+  isPaymentUnderReview: boolean;
   createdAt: string;
   subtotalCents: number;
   discountPct: number;
@@ -1048,6 +1050,8 @@ export type OrderDetail = {
   id: string;
   orderNumber: string;
   status: OrderStatus;
+  /** Money arrived, but staff must check it. */
+  isPaymentUnderReview: boolean;
   createdAt: string;
   subtotalCents: number;
   discountPct: number;
@@ -1066,8 +1070,6 @@ export type OrderDetail = {
   paymentRef: string | null;
   /** Set while the payment can be resumed. */
   checkoutUrl: string | null;
-  /** Money arrived, but staff must check it. */
-  isPaymentUnderReview: boolean;
   cancellationReason: CancellationReason | null;
   carrier: string | null;
   trackingNumber: string | null;
