@@ -3,16 +3,15 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AddressesScreen } from '@/screens/AddressesScreen';
 import { AddressFormScreen } from '@/screens/AddressFormScreen';
 import { CartScreen } from '@/screens/CartScreen';
-import { CompareScreen } from '@/screens/CompareScreen';
 import { ContactScreen } from '@/screens/ContactScreen';
 import { DeleteAccountScreen } from '@/screens/DeleteAccountScreen';
 import { DeletionScheduledScreen } from '@/screens/DeletionScheduledScreen';
 import { KeepAccountScreen } from '@/screens/KeepAccountScreen';
 import { MeasureFloorScreen } from '@/screens/MeasureFloorScreen';
 import { NotificationSettingsScreen } from '@/screens/NotificationSettingsScreen';
+import { OrderConfirmedScreen } from '@/screens/OrderConfirmedScreen';
 import { OrderDetailScreen } from '@/screens/OrderDetailScreen';
 import { OrdersScreen } from '@/screens/OrdersScreen';
-import { OrderSuccessScreen } from '@/screens/OrderSuccessScreen';
 import { PrivacyScreen } from '@/screens/PrivacyScreen';
 import { ProductScreen } from '@/screens/ProductScreen';
 import { ProfileScreen } from '@/screens/ProfileScreen';
@@ -20,13 +19,14 @@ import { ReelScreen } from '@/screens/ReelScreen';
 import { ReviewsScreen } from '@/screens/ReviewsScreen';
 import { RoomPreviewScreen } from '@/screens/RoomPreviewScreen';
 import { RoomSnapScreen } from '@/screens/RoomSnapScreen';
+import { RugComparisonScreen } from '@/screens/RugComparisonScreen';
 import { ShippingAndReturnsScreen } from '@/screens/ShippingAndReturnsScreen';
 import { SignInScreen } from '@/screens/SignInScreen';
 import { StudioQuestionScreen } from '@/screens/StudioQuestionScreen';
 import { WriteReviewScreen } from '@/screens/WriteReviewScreen';
 
+import { MainTabs } from './MainTabs';
 import { renderScreenLayout, SLIDE_UP, SLIDE_UP_NO_SWIPE } from './screenOptions';
-import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -34,7 +34,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 export function RootNavigator() {
   return (
     <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Product" component={ProductScreen} />
       <Stack.Screen name="RoomPreview" component={RoomPreviewScreen} options={SLIDE_UP_NO_SWIPE} />
       <Stack.Screen name="MeasureFloor" component={MeasureFloorScreen} options={SLIDE_UP} />
@@ -44,10 +44,10 @@ export function RootNavigator() {
       <Stack.Screen name="Reviews" component={ReviewsScreen} />
       <Stack.Screen name="WriteReview" component={WriteReviewScreen} />
       <Stack.Screen name="Cart" component={CartScreen} />
-      <Stack.Screen name="OrderSuccess" component={OrderSuccessScreen} />
+      <Stack.Screen name="OrderConfirmed" component={OrderConfirmedScreen} />
       <Stack.Screen name="Orders" component={OrdersScreen} />
       <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
-      <Stack.Screen name="Compare" component={CompareScreen} />
+      <Stack.Screen name="RugComparison" component={RugComparisonScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} options={SLIDE_UP} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />

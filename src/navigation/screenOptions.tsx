@@ -1,7 +1,7 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import { ScreenErrorBoundary } from '@/components/common/ScreenErrorBoundary';
+import { RouteErrorBoundary } from '@/components/common/RouteErrorBoundary';
 
 /** Used instead of a native modal, which would cover toasts and the Retry prompt on iOS. */
 export const SLIDE_UP: NativeStackNavigationOptions = { animation: 'slide_from_bottom' };
@@ -13,5 +13,5 @@ export const SLIDE_UP_NO_SWIPE: NativeStackNavigationOptions = {
 };
 
 export function renderScreenLayout({ children }: { children: ReactElement }) {
-  return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
+  return <RouteErrorBoundary>{children}</RouteErrorBoundary>;
 }

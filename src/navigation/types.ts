@@ -4,7 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { StudioQuestion } from '@/utils/studioQuestions';
 
-export type TabParamList = {
+export type MainTabParamList = {
   Home: undefined;
   Search: { categoryId?: string; query?: string } | undefined;
   Studio: { palette?: string[] } | undefined;
@@ -13,7 +13,7 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
-  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Tabs: NavigatorScreenParams<MainTabParamList> | undefined;
   /** `rugId` is an id or a slug. */
   Product: { rugId: string; variantId?: string };
   RoomPreview: { rugId: string; variantId?: string };
@@ -23,12 +23,12 @@ export type RootStackParamList = {
   StudioQuestion: { question: StudioQuestion; isEditing?: boolean };
   Reel: { rugId: string };
   Cart: undefined;
-  OrderSuccess: { orderId: string };
+  OrderConfirmed: { orderId: string };
   Orders: undefined;
   OrderDetail: { orderId: string };
   Reviews: { rugId: string };
   WriteReview: { orderLineId: string; rugId: string };
-  Compare: { rugIds: string[] };
+  RugComparison: { rugIds: string[] };
   SignIn: undefined;
   Profile: undefined;
   NotificationSettings: undefined;
@@ -47,8 +47,8 @@ export type RootStackScreenProps<Name extends keyof RootStackParamList> = Native
   Name
 >;
 
-export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
-  BottomTabScreenProps<TabParamList, Name>,
+export type TabScreenProps<Name extends keyof MainTabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<MainTabParamList, Name>,
   RootStackScreenProps<'Tabs'>
 >;
 

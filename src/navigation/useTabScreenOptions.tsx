@@ -13,7 +13,7 @@ import { Text } from '@/components/common/Text';
 import { t } from '@/i18n';
 import { sizes, useTheme, withAlpha } from '@/theme';
 
-import type { TabParamList } from './types';
+import type { MainTabParamList } from './types';
 
 const TAB_ICONS = {
   Home: House,
@@ -38,7 +38,7 @@ export function useTabScreenOptions() {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
 
-  return ({ route }: { route: { name: keyof TabParamList } }): BottomTabNavigationOptions => ({
+  return ({ route }: { route: { name: keyof MainTabParamList } }): BottomTabNavigationOptions => ({
     headerShown: false,
     tabBarAccessibilityLabel: t(`common.tabs.${route.name}`),
     title: t(`common.tabs.${route.name}`),

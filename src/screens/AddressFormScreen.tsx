@@ -2,7 +2,7 @@ import { AddressEditor } from '@/components/account/AddressEditor';
 import { RequireSignIn } from '@/components/account/RequireSignIn';
 import { FieldSkeleton } from '@/components/account/skeletons/FieldSkeleton';
 import { PageSkeleton } from '@/components/account/skeletons/PageSkeleton';
-import { EmptyState } from '@/components/common/EmptyState';
+import { EmptyView } from '@/components/common/EmptyView';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
@@ -55,7 +55,7 @@ function MissingAddress({ title }: { title: string }) {
   const goBack = useGoBack();
   return (
     <Screen header={<StackHeader title={title} />}>
-      <EmptyState
+      <EmptyView
         illustration="brokenThread"
         title={t('addresses.missingTitle')}
         message={t('addresses.missingMessage')}

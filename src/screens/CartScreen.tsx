@@ -3,7 +3,7 @@ import { CartContentSkeleton } from '@/components/cart/CartContentSkeleton';
 import { CartNotices } from '@/components/cart/CartNotices';
 import { CheckoutBar } from '@/components/cart/CheckoutBar';
 import { PendingPaymentNotice } from '@/components/cart/PendingPaymentNotice';
-import { EmptyState } from '@/components/common/EmptyState';
+import { EmptyView } from '@/components/common/EmptyView';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
@@ -43,7 +43,7 @@ export function CartScreen() {
           {lines.length > 0 ? (
             <CartContent lines={lines} shop={shop} delivery={delivery} />
           ) : (
-            <EmptyState
+            <EmptyView
               illustration="rolledRug"
               title={t('cart.empty.title')}
               message={t('cart.empty.message')}

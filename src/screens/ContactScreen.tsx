@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 
 import { ShopPage } from '@/components/account/ShopPage';
-import { EmptyState } from '@/components/common/EmptyState';
+import { EmptyView } from '@/components/common/EmptyView';
 import { LinkButton } from '@/components/common/LinkButton';
 import { useContactSupport } from '@/hooks/account/useContactSupport';
 import { useToast } from '@/hooks/common/useToast';
@@ -20,7 +20,7 @@ export function ContactScreen() {
   return (
     <ShopPage title={t('help.contact.title')}>
       {({ supportEmail }) => (
-        <EmptyState
+        <EmptyView
           illustration="yarn"
           title={t('help.contact.heading')}
           message={supportEmail ? t('help.contact.message') : t('help.contact.unavailable')}
@@ -35,7 +35,7 @@ export function ContactScreen() {
               onPress={() => copyAddress(supportEmail)}
             />
           ) : null}
-        </EmptyState>
+        </EmptyView>
       )}
     </ShopPage>
   );

@@ -1,5 +1,5 @@
 import { Button } from '@/components/common/Button';
-import { EmptyState } from '@/components/common/EmptyState';
+import { EmptyView } from '@/components/common/EmptyView';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { useGoBack } from '@/hooks/common/useGoBack';
@@ -12,7 +12,7 @@ export function DeletionScheduledScreen({ route }: RootStackScreenProps<'Deletio
   const { deletionScheduledAt, undeliveredOrderCount: count } = route.params;
   return (
     <Screen bottomBar={<Button label={t('common.done')} onPress={goBack} />}>
-      <EmptyState
+      <EmptyView
         illustration="rolledRug"
         title={t('deletion.scheduledTitle')}
         message={t('deletion.scheduledMessage', { date: formatDate(deletionScheduledAt) })}

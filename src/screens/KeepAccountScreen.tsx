@@ -1,5 +1,5 @@
 import { Button } from '@/components/common/Button';
-import { EmptyState } from '@/components/common/EmptyState';
+import { EmptyView } from '@/components/common/EmptyView';
 import { Screen } from '@/components/common/Screen';
 import { useCancelDeletion } from '@/hooks/account/useAccountDeletion';
 import { useSignOut } from '@/hooks/account/useSignOut';
@@ -39,7 +39,7 @@ export function KeepAccountScreen({ route }: RootStackScreenProps<'KeepAccount'>
         </>
       }
     >
-      <EmptyState
+      <EmptyView
         illustration="loom"
         title={t('deletion.pendingTitle')}
         message={t('deletion.pendingMessage', { date })}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '@/components/common/EmptyState';
+import { EmptyView } from '@/components/common/EmptyView';
 import { FocusedStatusBar } from '@/components/common/FocusedStatusBar';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
@@ -23,7 +23,7 @@ export function ReelScreen({ navigation, route }: RootStackScreenProps<'Reel'>) 
 
   const emptyPage = (
     <Screen header={<StackHeader title={t('reel.title')} />}>
-      <EmptyState
+      <EmptyView
         illustration="rolledRug"
         title={t('reel.emptyTitle')}
         message={t('reel.emptyMessage')}

@@ -1,4 +1,4 @@
-import { EmptyState } from '@/components/common/EmptyState';
+import { EmptyView } from '@/components/common/EmptyView';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
@@ -34,7 +34,7 @@ function NoReviews() {
   const goBack = useGoBack();
   return (
     <Screen header={<StackHeader title={t('reviews.title')} />}>
-      <EmptyState
+      <EmptyView
         illustration="yarn"
         title={t('reviews.empty.title')}
         message={t('reviews.empty.message')}

@@ -8,7 +8,7 @@ import { RowGroup } from '@/components/account/RowGroup';
 import { ShopPage } from '@/components/account/ShopPage';
 import { ListRow } from '@/components/common/ListRow';
 import { t } from '@/i18n';
-import { formatPrice } from '@/utils/money';
+import { formatCents } from '@/utils/money';
 
 function formatDayRange(min: number, max: number): string {
   return min === max
@@ -25,7 +25,7 @@ export function ShippingAndReturnsScreen() {
             <ListRow
               icon={Truck}
               title={t('help.shipping.cost')}
-              value={shop.shippingCents ? formatPrice(shop.shippingCents) : t('help.shipping.free')}
+              value={shop.shippingCents ? formatCents(shop.shippingCents) : t('help.shipping.free')}
             />
             <ListRow
               icon={Package}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { RequireSignIn } from '@/components/account/RequireSignIn';
-import { EmptyState } from '@/components/common/EmptyState';
+import { EmptyView } from '@/components/common/EmptyView';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
@@ -43,7 +43,7 @@ function UndeliveredLine() {
   const navigation = useNavigation();
   return (
     <Screen header={<StackHeader title={t('reviews.title')} />}>
-      <EmptyState
+      <EmptyView
         illustration="rolledRug"
         title={t('reviews.unavailable.title')}
         message={t('reviews.unavailable.message')}

@@ -5,11 +5,11 @@ import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
 
 import { AppProviders } from '@/components/common/AppProviders';
 import { linking } from '@/navigation/linking';
-import type { RootStackParamList, TabParamList } from '@/navigation/types';
+import type { RootStackParamList, MainTabParamList } from '@/navigation/types';
 
 import { createTestStore, type TestStoreOptions } from './store';
 
-type ParamList = RootStackParamList & TabParamList;
+type ParamList = RootStackParamList & MainTabParamList;
 
 const Stack = createNativeStackNavigator();
 const ROUTE_NAMES = Object.keys(linking.config?.screens ?? {});

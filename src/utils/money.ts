@@ -17,7 +17,7 @@ export function formatAmount(cents: number): string {
 }
 
 /** Formats a price, omitting zero cents: "$549", "$494.10". */
-export function formatPrice(cents: number): string {
+export function formatCents(cents: number): string {
   const formatter = cents % CENTS_PER_DOLLAR === 0 ? wholeDollarFormatter : exactFormatter;
   return formatter.format(cents / CENTS_PER_DOLLAR);
 }

@@ -1,7 +1,7 @@
 import { t } from '@/i18n';
 import type { Material } from '@/services/api/generatedApi';
 
-import { formatPrice } from './money';
+import { formatCents } from './money';
 import { formatCount } from './numbers';
 
 /** "Wool", "Wool and silk" or "Wool, silk and jute". */
@@ -16,7 +16,7 @@ export function formatMaterials(materials: readonly Material[]): string {
 }
 
 export function formatFromPrice({ fromPriceCents }: { fromPriceCents: number }): string {
-  return t('catalog.fromPrice', { price: formatPrice(fromPriceCents) });
+  return t('catalog.fromPrice', { price: formatCents(fromPriceCents) });
 }
 
 export function formatRugCount(count: number): string {

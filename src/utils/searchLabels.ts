@@ -12,7 +12,7 @@ import type {
   TermKind,
 } from '@/services/api/generatedApi';
 
-import { formatPrice } from './money';
+import { formatCents } from './money';
 import {
   LIST_FILTERS,
   TERM_KIND_BY_FILTER,
@@ -40,9 +40,9 @@ export function describeSizeBand(sizeBand: SizeBand, unitSystem: UnitSystem): st
 }
 
 export function formatPriceRange({ minPriceCents, maxPriceCents }: PriceRange): string {
-  const min = formatPrice(minPriceCents ?? 0);
+  const min = formatCents(minPriceCents ?? 0);
   if (maxPriceCents === null) return t('search.price.over', { min });
-  const max = formatPrice(maxPriceCents);
+  const max = formatCents(maxPriceCents);
   return minPriceCents ? t('search.price.range', { min, max }) : t('search.price.under', { max });
 }
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 
 import { Button } from '@/components/common/Button';
-import { EmptyState } from '@/components/common/EmptyState';
+import { EmptyView } from '@/components/common/EmptyView';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
@@ -29,7 +29,7 @@ export function AddressList({ addresses }: { addresses: SavedAddress[] }) {
       }
     >
       {addresses.length === 0 && (
-        <EmptyState
+        <EmptyView
           illustration="rolledRug"
           title={t('addresses.emptyTitle')}
           message={t('addresses.emptyMessage')}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type PropsWithChildren } from 'react';
 
 import { DiscardChangesDialog } from '@/components/common/DiscardChangesDialog';
-import { EmptyState } from '@/components/common/EmptyState';
+import { EmptyView } from '@/components/common/EmptyView';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { RetainedInputContext } from '@/hooks/account/useRetainedInput';
@@ -37,7 +37,7 @@ function SessionBoundary({ title, children }: RequireSignInProps) {
   }
   return (
     <Screen header={<StackHeader title={title} />}>
-      <EmptyState
+      <EmptyView
         illustration="loom"
         title={t('signIn.requiredTitle')}
         message={hasRetainedInput ? t('signIn.inputRetained') : t('signIn.requiredMessage')}

@@ -7,7 +7,7 @@ import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { t } from '@/i18n';
 import type { Shop } from '@/services/api/generatedApi';
 import { computeSubtotalCents, type StoredCartLine } from '@/utils/cartLines';
-import { formatPrice } from '@/utils/money';
+import { formatCents } from '@/utils/money';
 import { getOrderTotalCents } from '@/utils/orders';
 import { computeCartPricing } from '@/utils/pricing';
 
@@ -31,7 +31,7 @@ export function CartContent({ lines, shop, delivery }: CartContentProps) {
   useAnnouncement(
     t(pricing.discountPct > 0 ? 'cart.announcement.discounted' : 'cart.announcement.fullPrice', {
       count: itemCount,
-      total: formatPrice(getOrderTotalCents(amounts)),
+      total: formatCents(getOrderTotalCents(amounts)),
       pct: pricing.discountPct,
     }),
   );

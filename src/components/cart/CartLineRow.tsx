@@ -4,7 +4,7 @@ import { useCartLineActions } from '@/hooks/cart/useCartLineActions';
 import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
 import type { StoredCartLine } from '@/utils/cartLines';
-import { formatPrice } from '@/utils/money';
+import { formatCents } from '@/utils/money';
 import { formatSize } from '@/utils/sizes';
 
 import { Availability } from './Availability';
@@ -42,7 +42,7 @@ export function CartLineRow({ line }: { line: StoredCartLine }) {
     <RugRow
       rug={rug}
       variantId={line.variantId}
-      price={formatPrice(unitPriceCents * qty)}
+      price={formatCents(unitPriceCents * qty)}
       actions={
         <>
           <QuantityStepper name={name} qty={qty} onChange={setQty} onRemove={removeLine} />
@@ -57,7 +57,7 @@ export function CartLineRow({ line }: { line: StoredCartLine }) {
     >
       <Text variant="caption" color="foregroundMuted">
         {qty > 1
-          ? t('cart.line.sizeAndUnitPrice', { size, price: formatPrice(unitPriceCents) })
+          ? t('cart.line.sizeAndUnitPrice', { size, price: formatCents(unitPriceCents) })
           : size}
       </Text>
       <Availability qty={qty} availableQty={line.availableQty} leadTimeWeeks={line.leadTimeWeeks} />

@@ -3,7 +3,7 @@ import { useCartNotices } from '@/hooks/cart/useCartNotices';
 import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
 import { MAX_CART_LINES, type LineChange, type StoredCartLine } from '@/utils/cartLines';
-import { formatPrice } from '@/utils/money';
+import { formatCents } from '@/utils/money';
 import { formatSize, preventLineBreaks, type UnitSystem } from '@/utils/sizes';
 
 function describeChange({ kind, line }: LineChange, unitSystem: UnitSystem): string {
@@ -11,8 +11,8 @@ function describeChange({ kind, line }: LineChange, unitSystem: UnitSystem): str
   if (kind === 'price') {
     return t('cart.notices.price', {
       name,
-      price: formatPrice(line.unitPriceCents),
-      previousPrice: formatPrice(line.acknowledgedTerms.unitPriceCents),
+      price: formatCents(line.unitPriceCents),
+      previousPrice: formatCents(line.acknowledgedTerms.unitPriceCents),
     });
   }
   if (line.availableQty >= line.qty) return t('cart.notices.nowInStock', { name });

@@ -5,7 +5,7 @@ import { useExclusiveAction } from '@/hooks/common/useExclusiveAction';
 import { useOrderUpdates } from '@/hooks/orders/useOrderUpdates';
 import { t } from '@/i18n';
 import type { OrderDetail } from '@/services/api/generatedApi';
-import { formatPrice } from '@/utils/money';
+import { formatCents } from '@/utils/money';
 import { getOrderTotalCents } from '@/utils/orders';
 
 function ResumeNotice({ order, checkoutUrl }: { order: OrderDetail; checkoutUrl: string }) {
@@ -18,7 +18,7 @@ function ResumeNotice({ order, checkoutUrl }: { order: OrderDetail; checkoutUrl:
       title={t('cart.checkout.pendingTitle')}
       message={t('cart.checkout.pendingMessage', {
         orderNumber: order.orderNumber,
-        total: formatPrice(getOrderTotalCents(order)),
+        total: formatCents(getOrderTotalCents(order)),
       })}
       actionLabel={t('cart.checkout.resume')}
       onActionPress={() => resumePayment(order.id, checkoutUrl)}

@@ -6,7 +6,7 @@ import { Text } from '@/components/common/Text';
 import { useIsCompactLayout } from '@/hooks/common/useIsCompactLayout';
 import { t } from '@/i18n';
 import { createStyles, durationsMs, radii, spacing } from '@/theme';
-import { formatPrice } from '@/utils/money';
+import { formatCents } from '@/utils/money';
 import type { CartPricing, DiscountTier } from '@/utils/pricing';
 
 const MARKER_DIAMETER = 14;
@@ -41,7 +41,7 @@ export function TierProgress({ pricing, tiers }: TierProgressProps) {
           <Text variant="caption" color="foregroundMuted">
             {t('cart.tiers.nextPrefix')}
             <Text variant="captionStrong" color="primary">
-              {formatPrice(nextTier.remainingCents)}
+              {formatCents(nextTier.remainingCents)}
             </Text>
             {t('cart.tiers.nextSuffix', { pct: nextTier.discountPct })}
           </Text>

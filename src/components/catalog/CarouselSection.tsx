@@ -1,17 +1,17 @@
 import type { ComponentProps, PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SectionHeader } from '@/components/common/SectionHeader';
+import { SectionHeading } from '@/components/common/SectionHeading';
 import { spacing } from '@/theme';
 
 /** A heading at the page padding above a row that runs to the edges of the screen. */
 export function CarouselSection({
   children,
   ...headerProps
-}: PropsWithChildren<ComponentProps<typeof SectionHeader>>) {
+}: PropsWithChildren<ComponentProps<typeof SectionHeading>>) {
   return (
     <View style={styles.section}>
-      <SectionHeader {...headerProps} style={styles.header} />
+      <SectionHeading {...headerProps} style={styles.header} />
       {children}
     </View>
   );

@@ -6,7 +6,7 @@ import { t } from '@/i18n';
 import { getErrorStatus, isConnectionError, isServerError } from '@/services/api/errors';
 
 import { Button } from './Button';
-import { EmptyState } from './EmptyState';
+import { EmptyView } from './EmptyView';
 import { Screen } from './Screen';
 
 interface RetryViewProps {
@@ -33,7 +33,7 @@ export function RetryView({ onRetry, error, retrying = false, onBack }: RetryVie
 
   return (
     <Screen>
-      <EmptyState
+      <EmptyView
         illustration="brokenThread"
         title={title}
         message={t(`common.errors.${errorKind}Message`)}

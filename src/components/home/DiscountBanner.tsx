@@ -5,7 +5,7 @@ import { useShop } from '@/hooks/catalog/useShop';
 import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { t } from '@/i18n';
 import { createStyles, radii, spacing } from '@/theme';
-import { formatPrice } from '@/utils/money';
+import { formatCents } from '@/utils/money';
 
 export function DiscountBanner() {
   const styles = useStyles();
@@ -34,7 +34,7 @@ export function DiscountBanner() {
               {t('home.tierDiscount', { discountPct })}
             </Text>
             <Text variant="caption" color="foregroundMuted">
-              {t('home.tierMinimum', { amount: formatPrice(minSubtotalCents) })}
+              {t('home.tierMinimum', { amount: formatCents(minSubtotalCents) })}
             </Text>
           </View>
         ))}

@@ -1,5 +1,5 @@
 import { CartButton } from '@/components/cart/CartButton';
-import { EmptyState } from '@/components/common/EmptyState';
+import { EmptyView } from '@/components/common/EmptyView';
 import { Screen } from '@/components/common/Screen';
 import { TabHeader } from '@/components/common/TabHeader';
 import { t } from '@/i18n';
@@ -7,7 +7,7 @@ import { t } from '@/i18n';
 export function EmptyShop({ onRefresh }: { onRefresh: () => void }) {
   return (
     <Screen header={<TabHeader title={t('common.appName')} right={<CartButton />} />}>
-      <EmptyState
+      <EmptyView
         illustration="loom"
         title={t('home.emptyTitle')}
         message={t('home.emptyMessage')}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Stars } from '@/components/common/Stars';
+import { RatingStars } from '@/components/common/RatingStars';
 import { Text } from '@/components/common/Text';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
@@ -10,7 +10,7 @@ export function ShopRating({ ratingAvg, ratingCount }: { ratingAvg: number; rati
   if (ratingCount === 0) return null;
   return (
     <View style={styles.row}>
-      <Stars rating={ratingAvg} />
+      <RatingStars rating={ratingAvg} />
       <Text variant="caption" color="foregroundMuted" align="center">
         <Text variant="captionStrong">{formatRating(ratingAvg)} </Text>
         {t('home.verifiedReviews', {

@@ -1,11 +1,11 @@
-import { EmptyState } from '@/components/common/EmptyState';
+import { EmptyView } from '@/components/common/EmptyView';
 import { useOpenTab } from '@/hooks/common/useOpenTab';
 import { t } from '@/i18n';
 
 export function EmptyOrderList() {
   const openTab = useOpenTab();
   return (
-    <EmptyState
+    <EmptyView
       illustration="loom"
       title={t('orders.empty.title')}
       message={t('orders.empty.message')}

@@ -11,7 +11,7 @@ import { useIsCompactLayout } from '@/hooks/common/useIsCompactLayout';
 import { t } from '@/i18n';
 import type { OrderStatus, OrderSummary } from '@/services/api/generatedApi';
 import { spacing, type ColorToken } from '@/theme';
-import { formatPrice } from '@/utils/money';
+import { formatCents } from '@/utils/money';
 import { getOrderTotalCents } from '@/utils/orders';
 
 import { formatOrderDateLine } from './orderLabels';
@@ -55,7 +55,7 @@ export function OrderCard({ order }: { order: OrderSummary }) {
           </Text>
           <Text variant="caption">{formatOrderDateLine(order)}</Text>
           <Text variant="caption" color="foregroundMuted">
-            {order.orderNumber} · {formatPrice(getOrderTotalCents(order))}
+            {order.orderNumber} · {formatCents(getOrderTotalCents(order))}
           </Text>
         </View>
         {!isCompactLayout && <Icon icon={ChevronRight} size={18} color="foregroundMuted" />}

@@ -9,7 +9,7 @@ import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
 import type { OrderItem } from '@/services/api/generatedApi';
 import { spacing } from '@/theme';
-import { formatPrice } from '@/utils/money';
+import { formatCents } from '@/utils/money';
 import { formatSize } from '@/utils/sizes';
 
 export function OrderLineRow({ line }: { line: OrderItem }) {
@@ -17,7 +17,7 @@ export function OrderLineRow({ line }: { line: OrderItem }) {
   const size = formatSize(line, useUnitSystem(), line.shape);
   const isLargeText = useIsLargeText();
   const { rugId, variantId, qty } = line;
-  const price = <Text variant="bodyStrong">{formatPrice(line.unitPriceCents * qty)}</Text>;
+  const price = <Text variant="bodyStrong">{formatCents(line.unitPriceCents * qty)}</Text>;
 
   return (
     <PressableScale

@@ -18,7 +18,7 @@ import { t } from '@/i18n';
 import type { OrderStatus } from '@/services/api/generatedApi';
 import { createStyles, durationsMs, radii, spacing, typography } from '@/theme';
 import { formatDateTime } from '@/utils/dates';
-import { formatPrice } from '@/utils/money';
+import { formatCents } from '@/utils/money';
 import type { OrderProgressStep } from '@/utils/orders';
 
 export const MARKER_DIAMETER = 34;
@@ -40,7 +40,7 @@ function describeStep({ status, event }: OrderProgressStep): { title: string; ic
     return { title: t('orders.timeline.estimateRevision'), icon: CalendarClock };
   }
   if (event?.kind === 'partial_refund') {
-    const amount = formatPrice(event.refundCents ?? 0);
+    const amount = formatCents(event.refundCents ?? 0);
     return { title: t('orders.timeline.partialRefund', { amount }), icon: Undo };
   }
   return { title: t(`orders.status.${status}`), icon: STATUS_ICONS[status] };

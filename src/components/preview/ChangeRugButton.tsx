@@ -7,13 +7,13 @@ import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import type { PreviewSelection } from '@/hooks/preview/usePreviewSelection';
 import { t } from '@/i18n';
 import { sizes, spacing } from '@/theme';
-import { formatPrice } from '@/utils/money';
+import { formatCents } from '@/utils/money';
 
 import { MAX_OVERLAY_FONT_SCALE } from './layout';
 
 export function ChangeRugButton({ rug, variant, onPress }: PreviewSelection & { onPress(): void }) {
   const hasThumbnail = !useIsNarrowWindow();
-  const price = formatPrice(variant.priceCents);
+  const price = formatCents(variant.priceCents);
 
   return (
     <PressableScale

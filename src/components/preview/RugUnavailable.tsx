@@ -1,4 +1,4 @@
-import { EmptyState } from '@/components/common/EmptyState';
+import { EmptyView } from '@/components/common/EmptyView';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { useOpenTab } from '@/hooks/common/useOpenTab';
@@ -9,7 +9,7 @@ export function RugUnavailable() {
 
   return (
     <Screen header={<StackHeader />}>
-      <EmptyState
+      <EmptyView
         illustration="rolledRug"
         title={t('preview.unavailable.title')}
         message={t('preview.unavailable.message')}

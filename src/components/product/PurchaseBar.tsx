@@ -11,7 +11,7 @@ import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
 import type { RugDetail, Variant } from '@/services/api/generatedApi';
 import { spacing } from '@/theme';
-import { formatPrice } from '@/utils/money';
+import { formatCents } from '@/utils/money';
 import { formatSize } from '@/utils/sizes';
 
 export function PurchaseBar({ rug, variant }: { rug: RugDetail; variant: Variant }) {
@@ -20,13 +20,13 @@ export function PurchaseBar({ rug, variant }: { rug: RugDetail; variant: Variant
   const isStacked = useIsLargeText();
   const isInCart = useIsInCart(variant.id);
   const { discountPct, discountedPriceCents } = useDiscountedPrice(variant.priceCents);
-  const discountedPrice = formatPrice(discountedPriceCents);
+  const discountedPrice = formatCents(discountedPriceCents);
 
   return (
     <BottomBar style={!isStacked && styles.row}>
       <View accessible style={!isStacked && styles.column}>
         <View style={styles.priceRow}>
-          <Text variant="price">{formatPrice(variant.priceCents)}</Text>
+          <Text variant="price">{formatCents(variant.priceCents)}</Text>
           <Text variant="caption" color="foregroundMuted">
             {formatSize(variant, unitSystem, rug.shape)}
           </Text>

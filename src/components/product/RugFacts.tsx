@@ -4,7 +4,7 @@ import { Card } from '@/components/common/Card';
 import { Disclosure } from '@/components/common/Disclosure';
 import { Divider } from '@/components/common/Divider';
 import { Illustration } from '@/components/common/Illustration';
-import { SectionHeader } from '@/components/common/SectionHeader';
+import { SectionHeading } from '@/components/common/SectionHeading';
 import { Text } from '@/components/common/Text';
 import { useShop } from '@/hooks/catalog/useShop';
 import { useIsLargeText } from '@/hooks/common/useIsLargeText';
@@ -43,7 +43,7 @@ export function RugFacts({ rug, variant }: { rug: RugDetail; variant: Variant })
 
   return (
     <View>
-      <SectionHeader title={t('product.facts.title')} />
+      <SectionHeading title={t('product.facts.title')} />
       <Card style={styles.card}>
         <View style={styles.facts}>
           {listFacts(rug, variant).map(({ label, value }) => (

@@ -1,4 +1,4 @@
-import { EmptyState } from '@/components/common/EmptyState';
+import { EmptyView } from '@/components/common/EmptyView';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { useOpenTab } from '@/hooks/common/useOpenTab';
@@ -8,7 +8,7 @@ export function RugNotFound() {
   const openTab = useOpenTab();
   return (
     <Screen header={<StackHeader />}>
-      <EmptyState
+      <EmptyView
         illustration="rolledRug"
         title={t('product.notFound.title')}
         message={t('product.notFound.message')}

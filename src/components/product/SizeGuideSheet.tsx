@@ -9,7 +9,7 @@ import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
-import { formatPrice } from '@/utils/money';
+import { formatCents } from '@/utils/money';
 import { findBetterSize, getArrangement, getFitVerdict, type Furniture } from '@/utils/sizeGuide';
 import { formatSize, preventLineBreaks } from '@/utils/sizes';
 
@@ -82,7 +82,7 @@ function SizeGuide(selection: VariantSelection) {
             betterVariant &&
             t('product.sizeGuide.chooseBetter', {
               size: preventLineBreaks(formatSize(betterVariant, unitSystem, rug.shape)),
-              price: formatPrice(betterVariant.priceCents),
+              price: formatCents(betterVariant.priceCents),
             })
           }
           onActionPress={betterVariant && (() => onVariantChange(betterVariant.id))}

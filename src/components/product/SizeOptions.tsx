@@ -7,7 +7,7 @@ import { Text } from '@/components/common/Text';
 import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
 import { createStyles, radii, spacing } from '@/theme';
-import { formatPrice } from '@/utils/money';
+import { formatCents } from '@/utils/money';
 import { formatSize } from '@/utils/sizes';
 
 import type { VariantSelection } from './types';
@@ -42,7 +42,7 @@ export function SizeOptions({ rug, variant: selectedVariant, onVariantChange }: 
         {rug.variants.map((variant) => {
           const isSelected = variant.id === selectedVariant.id;
           const size = formatSize(variant, unitSystem, rug.shape);
-          const price = formatPrice(variant.priceCents);
+          const price = formatCents(variant.priceCents);
           return (
             <PressableScale
               key={variant.id}

@@ -8,7 +8,7 @@ import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
 import type { ReelItem, RugDetail } from '@/services/api/generatedApi';
 import { spacing } from '@/theme';
-import { formatPrice } from '@/utils/money';
+import { formatCents } from '@/utils/money';
 import { formatFromPrice } from '@/utils/rugLabels';
 import { formatSize, preventLineBreaks } from '@/utils/sizes';
 
@@ -32,7 +32,7 @@ export function ReelCaption({ rug, item, index, itemCount, onViewRug }: ReelCapt
   const offer = variant
     ? t('reel.shownIn', {
         size: preventLineBreaks(formatSize(variant, unitSystem, rug.shape)),
-        price: formatPrice(variant.priceCents),
+        price: formatCents(variant.priceCents),
       })
     : formatFromPrice(rug);
   useAnnouncement(position);

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Stars } from '@/components/common/Stars';
+import { RatingStars } from '@/components/common/RatingStars';
 import { Text } from '@/components/common/Text';
 import { t } from '@/i18n';
 import type { RatingSummary as RatingSummaryData, StarCount } from '@/services/api/generatedApi';
@@ -16,7 +16,7 @@ export function RatingSummary({ summary }: { summary: RatingSummaryData }) {
         <Text aria-hidden variant="display" style={styles.averageText}>
           {formatRating(summary.ratingAvg)}
         </Text>
-        <Stars rating={summary.ratingAvg} />
+        <RatingStars rating={summary.ratingAvg} />
         <Text variant="caption" color="foregroundMuted">
           {formatReviewCount(summary.ratingCount)}
         </Text>

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { PressableScale } from '@/components/common/PressableScale';
-import { Stars } from '@/components/common/Stars';
+import { RatingStars } from '@/components/common/RatingStars';
 import { Text } from '@/components/common/Text';
 import { t } from '@/i18n';
 import type { ReviewableLine } from '@/services/api/generatedApi';
@@ -35,7 +35,7 @@ export function ReviewAction({ line }: { line: ReviewableLine }) {
     <PressableScale role="link" onPress={openReview} style={styles.status}>
       <View style={styles.summary}>
         <Text variant="bodyStrong">{t(`reviews.status.${review.status}.label`)}</Text>
-        <Stars rating={review.stars} />
+        <RatingStars rating={review.stars} />
       </View>
       <Icon icon={ChevronRight} size={18} color="foregroundMuted" />
     </PressableScale>

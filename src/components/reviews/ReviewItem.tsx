@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { LinkButton } from '@/components/common/LinkButton';
-import { Stars } from '@/components/common/Stars';
+import { RatingStars } from '@/components/common/RatingStars';
 import { Text } from '@/components/common/Text';
 import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
@@ -34,7 +34,7 @@ export function ReviewItem({ review }: { review: PublicReview }) {
   return (
     <View style={styles.review}>
       <View style={styles.header}>
-        <Stars rating={review.stars} />
+        <RatingStars rating={review.stars} />
         {review.verified && (
           <View style={styles.verified}>
             <Icon icon={BadgeCheck} size={15} color="success" />

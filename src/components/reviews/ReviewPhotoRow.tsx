@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { PressableScale } from '@/components/common/PressableScale';
-import { Stars } from '@/components/common/Stars';
+import { RatingStars } from '@/components/common/RatingStars';
 import { Text } from '@/components/common/Text';
 import { ImageViewer } from '@/components/product/ImageViewer';
 import { t } from '@/i18n';
@@ -66,7 +66,7 @@ export function ReviewPhotoRow({ reviews, thumbnailSize, bleed = 0 }: ReviewPhot
         onClose={() => setIsViewerOpen(false)}
       >
         <View style={styles.excerpt}>
-          <Stars rating={viewedEntry.review.stars} />
+          <RatingStars rating={viewedEntry.review.stars} />
           <Text numberOfLines={3}>{viewedEntry.review.body}</Text>
         </View>
       </ImageViewer>

@@ -10,9 +10,9 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Divider } from '@/components/common/Divider';
 import { LinkButton } from '@/components/common/LinkButton';
+import { RatingStars } from '@/components/common/RatingStars';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
-import { Stars } from '@/components/common/Stars';
 import { Text } from '@/components/common/Text';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useGoBack } from '@/hooks/common/useGoBack';
@@ -59,7 +59,7 @@ export function SubmittedReview({ line, review }: { line: ReviewableLine; review
       <Card style={styles.card}>
         <ReviewedRug line={line} />
         <Divider />
-        <Stars rating={review.stars} size={18} />
+        <RatingStars rating={review.stars} size={18} />
         <Text>{review.body}</Text>
         <ReviewPhotoRow reviews={[review]} thumbnailSize={REVIEW_THUMBNAIL_SIZE} />
         <Text variant="caption" color="foregroundMuted">

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
-import { EmptyState } from '@/components/common/EmptyState';
+import { EmptyView } from '@/components/common/EmptyView';
 import { Screen } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
 import { t } from '@/i18n';
@@ -20,7 +20,7 @@ export function NoResults({ request, nearbyCategories, onChange }: NoResultsProp
   const styles = useStyles();
   return (
     <Screen>
-      <EmptyState
+      <EmptyView
         illustration="yarn"
         title={t('search.empty.title')}
         message={t('search.empty.message')}
@@ -44,7 +44,7 @@ export function NoResults({ request, nearbyCategories, onChange }: NoResultsProp
             />
           ))}
         </View>
-      </EmptyState>
+      </EmptyView>
     </Screen>
   );
 }

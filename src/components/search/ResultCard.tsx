@@ -1,7 +1,7 @@
 import { RugCard } from '@/components/catalog/RugCard';
 import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import type { RugListItem } from '@/services/api/generatedApi';
-import { formatPrice } from '@/utils/money';
+import { formatCents } from '@/utils/money';
 import { formatMaterials } from '@/utils/rugLabels';
 import { formatSize } from '@/utils/sizes';
 
@@ -14,7 +14,7 @@ export function ResultCard({ rug }: { rug: RugListItem }) {
     <RugCard
       rug={rug}
       subtitle={`${size} · ${formatMaterials(rug.materials)}`}
-      priceLabel={formatPrice(rug.fromPriceCents)}
+      priceLabel={formatCents(rug.fromPriceCents)}
       variantId={rug.matchedVariant.id}
     />
   );

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
-import { SectionHeader } from '@/components/common/SectionHeader';
+import { SectionHeading } from '@/components/common/SectionHeading';
 import { useQueryHistory } from '@/hooks/search/useQueryHistory';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
@@ -22,7 +22,7 @@ export function SearchStarters({ onSubmit }: { onSubmit: (query: string) => void
     <>
       {queries.length > 0 && (
         <View>
-          <SectionHeader
+          <SectionHeading
             title={t('search.recent')}
             actionLabel={t('search.clearRecent')}
             onActionPress={clearQueries}
@@ -48,7 +48,7 @@ export function SearchStarters({ onSubmit }: { onSubmit: (query: string) => void
         </View>
       )}
       <View>
-        <SectionHeader title={t('search.examplesTitle')} />
+        <SectionHeading title={t('search.examplesTitle')} />
         {examples.map((query) => (
           <QueryRow key={query} icon={Sparkles} label={query} onPress={() => onSubmit(query)} />
         ))}

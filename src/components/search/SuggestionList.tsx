@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RugImage } from '@/components/catalog/RugImage';
 import { PressableScale } from '@/components/common/PressableScale';
-import { SectionHeader } from '@/components/common/SectionHeader';
+import { SectionHeading } from '@/components/common/SectionHeading';
 import { Text } from '@/components/common/Text';
 import { useOpenRug } from '@/hooks/catalog/useOpenRug';
 import { useQuerySuggestions } from '@/hooks/search/useQuerySuggestions';
@@ -36,7 +36,7 @@ export function SuggestionList({ text, onSubmit }: SuggestionListProps) {
       </View>
       {rugs.length > 0 && (
         <View style={styles.rugs}>
-          <SectionHeader title={t('search.rugSuggestions')} />
+          <SectionHeading title={t('search.rugSuggestions')} />
           {rugs.map((rug) => (
             <RugSuggestion key={rug.id} rug={rug} />
           ))}

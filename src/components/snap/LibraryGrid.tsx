@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState } from '@/components/common/EmptyState';
+import { EmptyView } from '@/components/common/EmptyView';
 import { PressableScale } from '@/components/common/PressableScale';
 import { Screen } from '@/components/common/Screen';
 import { Skeleton } from '@/components/common/Skeleton';
@@ -39,7 +39,7 @@ function LibraryPhotos({ onSelect, onOpenSettings }: LibraryGridProps) {
   if (uris.length === 0) {
     return (
       <Screen>
-        <EmptyState
+        <EmptyView
           illustration="yarn"
           title={t('snap.library.emptyTitle')}
           message={t('snap.library.emptyMessage')}

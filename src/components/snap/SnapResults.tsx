@@ -7,7 +7,7 @@ import { RugGrid } from '@/components/catalog/RugGrid';
 import { CachedContentBanner } from '@/components/common/CachedContentBanner';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
-import { SectionHeader } from '@/components/common/SectionHeader';
+import { SectionHeading } from '@/components/common/SectionHeading';
 import { StackHeader } from '@/components/common/StackHeader';
 import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
@@ -85,7 +85,7 @@ export function SnapResults({ photo, onRetake, onReadError }: SnapResultsProps) 
             <PaletteCard photo={photo} palette={palette}>
               {!pixels && <PixelReader photo={photo} onRead={setPixels} onError={onReadError} />}
             </PaletteCard>
-            <SectionHeader
+            <SectionHeading
               title={t(isNarrow || isLargeText ? 'snap.matches.shortTitle' : 'snap.matches.title')}
               actionLabel={pixels ? t('snap.matches.useInStudio') : undefined}
               onActionPress={() => openTab('Studio', { palette: palette.colors })}

@@ -14,7 +14,7 @@ import { t } from '@/i18n';
 import { spacing } from '@/theme';
 import { describeMatch, type ReasonContext } from '@/utils/fitScore/reason';
 import type { Match } from '@/utils/fitScore/types';
-import { formatPrice } from '@/utils/money';
+import { formatCents } from '@/utils/money';
 import { formatSize } from '@/utils/sizes';
 
 import { ScoreBreakdown } from './ScoreBreakdown';
@@ -29,7 +29,7 @@ export function MatchCard({ match, context }: { match: Match; context: ReasonCon
   const isLargeText = useIsLargeText();
   const { rug, variant, score, points } = match;
   const size = formatSize(variant, context.unitSystem, rug.shape);
-  const price = formatPrice(variant.priceCents);
+  const price = formatCents(variant.priceCents);
   const reason = describeMatch(match, context);
   const label = [rug.name, size, price, t('studio.matches.score', { score }), reason].join(', ');
   const openProduct = () => openRug(rug, variant.id);

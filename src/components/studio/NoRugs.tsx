@@ -2,7 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/Button';
-import { EmptyState } from '@/components/common/EmptyState';
+import { EmptyView } from '@/components/common/EmptyView';
 import type { QueryState } from '@/components/common/QueryBoundary';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
@@ -10,7 +10,7 @@ import type { MatchableCatalog } from '@/utils/catalogIndex';
 
 export function NoRugs({ query }: { query: QueryState<MatchableCatalog> }) {
   return (
-    <EmptyState
+    <EmptyView
       illustration="loom"
       title={t('studio.matches.noRugsTitle')}
       message={t('studio.matches.noRugsMessage')}
@@ -23,7 +23,7 @@ export function NoRugs({ query }: { query: QueryState<MatchableCatalog> }) {
         onPress={query.refetch}
         style={styles.action}
       />
-    </EmptyState>
+    </EmptyView>
   );
 }
 

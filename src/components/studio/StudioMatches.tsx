@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 
 import { CartButton } from '@/components/cart/CartButton';
-import { EmptyState } from '@/components/common/EmptyState';
+import { EmptyView } from '@/components/common/EmptyView';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
 import { TabHeader } from '@/components/common/TabHeader';
@@ -64,7 +64,7 @@ function RankedMatches(props: { answers: StudioAnswers; catalog: MatchableCatalo
   }
   return (
     <MatchesLayout {...props} scrollable>
-      <EmptyState
+      <EmptyView
         illustration="rolledRug"
         title={t('studio.matches.nothingFitsTitle')}
         message={t('studio.matches.nothingFitsMessage', {

@@ -8,7 +8,7 @@ import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
 import { isSameSize } from '@/utils/comparison';
-import { formatPrice } from '@/utils/money';
+import { formatCents } from '@/utils/money';
 import { formatSize, type Size } from '@/utils/sizes';
 
 import type { ComparedRug } from './ComparisonFacts';
@@ -24,7 +24,7 @@ export function ComparedRugHeading({ rug, variant, size }: ComparedRug & { size:
       <Text variant="heading" style={styles.name}>
         {rug.name}
       </Text>
-      <Text variant="price">{formatPrice(variant.priceCents)}</Text>
+      <Text variant="price">{formatCents(variant.priceCents)}</Text>
       <Text variant="caption" color={isExactSize ? 'foregroundMuted' : 'warning'}>
         {isExactSize ? variantSize : t('wishlist.compare.closestSize', { size: variantSize })}
       </Text>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { EmptyState } from '@/components/common/EmptyState';
+import { EmptyView } from '@/components/common/EmptyView';
 import { LinkButton } from '@/components/common/LinkButton';
 import { useSession } from '@/hooks/account/useSession';
 import { useOpenTab } from '@/hooks/common/useOpenTab';
@@ -11,7 +11,7 @@ export function EmptyWishlist() {
   const openTab = useOpenTab();
   const { isSignedIn } = useSession();
   return (
-    <EmptyState
+    <EmptyView
       illustration="yarn"
       title={t('wishlist.empty.title')}
       message={t('wishlist.empty.message')}
@@ -24,6 +24,6 @@ export function EmptyWishlist() {
           onPress={() => navigation.navigate('SignIn')}
         />
       )}
-    </EmptyState>
+    </EmptyView>
   );
 }

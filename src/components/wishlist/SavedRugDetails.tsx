@@ -2,7 +2,7 @@ import { Availability } from '@/components/cart/Availability';
 import { Text } from '@/components/common/Text';
 import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
-import { formatPrice } from '@/utils/money';
+import { formatCents } from '@/utils/money';
 import { formatFromPrice } from '@/utils/rugLabels';
 import type { StoredSavedRug } from '@/utils/savedRugs';
 import { formatSize } from '@/utils/sizes';
@@ -19,7 +19,7 @@ export function SavedRugDetails({ savedRug }: { savedRug: StoredSavedRug }) {
       </Text>
     );
   }
-  const price = variant ? formatPrice(variant.priceCents) : formatFromPrice(rug);
+  const price = variant ? formatCents(variant.priceCents) : formatFromPrice(rug);
 
   return (
     <>

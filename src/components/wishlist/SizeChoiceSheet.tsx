@@ -13,7 +13,7 @@ import { t } from '@/i18n';
 import { getErrorMessage } from '@/services/api/errors';
 import type { Variant } from '@/services/api/generatedApi';
 import { createStyles, radii, sizes, spacing } from '@/theme';
-import { formatPrice } from '@/utils/money';
+import { formatCents } from '@/utils/money';
 import type { RugSummary } from '@/utils/rugSummary';
 import { formatSize } from '@/utils/sizes';
 
@@ -59,7 +59,7 @@ function SizeChoices({ rug, onSelect }: SizeChoicesProps) {
             <Text variant="bodyStrong">{formatSize(variant, unitSystem, rug.shape)}</Text>
             <Availability availableQty={variant.stock} leadTimeWeeks={variant.leadTimeWeeks} />
           </View>
-          <Text variant="bodyStrong">{formatPrice(variant.priceCents)}</Text>
+          <Text variant="bodyStrong">{formatCents(variant.priceCents)}</Text>
         </PressableScale>
       ))}
     </View>

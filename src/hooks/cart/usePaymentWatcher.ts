@@ -30,8 +30,8 @@ export function usePaymentWatcher(): void {
     if (status !== 'paid') return;
     navigation.dispatch(({ routes, index }) =>
       PAYMENT_ROUTE_NAMES.includes(routes[index].name)
-        ? StackActions.replace('OrderSuccess', { orderId })
-        : StackActions.push('OrderSuccess', { orderId }),
+        ? StackActions.replace('OrderConfirmed', { orderId })
+        : StackActions.push('OrderConfirmed', { orderId }),
     );
   }, [isSettled, status, orderId, checkoutBrowser, dispatch, navigation]);
 }

@@ -1,14 +1,14 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import type { TabParamList } from '@/navigation/types';
+import type { MainTabParamList } from '@/navigation/types';
 
 /** Returns a function that closes the stacked screens and selects a tab. */
 export function useOpenTab() {
   const navigation = useNavigation();
   return useCallback(
-    <Name extends keyof TabParamList>(screen: Name, params?: TabParamList[Name]) => {
-      const tabParams = { screen, params } as NavigatorScreenParams<TabParamList>;
+    <Name extends keyof MainTabParamList>(screen: Name, params?: MainTabParamList[Name]) => {
+      const tabParams = { screen, params } as NavigatorScreenParams<MainTabParamList>;
       navigation.navigate('Tabs', tabParams, { pop: true });
     },
     [navigation],

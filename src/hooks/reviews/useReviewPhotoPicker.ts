@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useCameraPermission } from '@/hooks/common/useCameraPermission';
+import { useCameraAccess } from '@/hooks/common/useCameraAccess';
 import { useServices } from '@/hooks/common/useServices';
 import type { Photo } from '@/services/photos';
 
@@ -8,7 +8,7 @@ type PickerProblem = 'cameraDenied' | 'unreadable';
 
 export function useReviewPhotoPicker(maxCount: number, onPick: (photos: Photo[]) => void) {
   const { photoPicker } = useServices();
-  const { requestPermission, openSettings } = useCameraPermission();
+  const { requestPermission, openSettings } = useCameraAccess();
   const [problem, setProblem] = useState<PickerProblem | null>(null);
 
   async function runPicker(getPhotos: () => Promise<Photo[]>) {

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 
-import type { TabParamList, TabScreenProps } from '@/navigation/types';
+import type { MainTabParamList, TabScreenProps } from '@/navigation/types';
 import { useSearchRugsQuery, type QueryInterpretation } from '@/services/api/generatedApi';
 import { createRequest, toApiArguments } from '@/utils/searchRequest';
 
-const startsSearch = (params: TabParamList['Search']) =>
+const startsSearch = (params: MainTabParamList['Search']) =>
   params?.query !== undefined || params?.categoryId !== undefined;
 
 /** Holds the request. Route params start a new one, and are cleared so that they can repeat. */

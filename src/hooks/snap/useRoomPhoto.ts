@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { useCameraPermission } from '@/hooks/common/useCameraPermission';
+import { useCameraAccess } from '@/hooks/common/useCameraAccess';
 import { useExclusiveAction } from '@/hooks/common/useExclusiveAction';
 import { useIsAppActive } from '@/hooks/common/useIsAppActive';
 import { useServices } from '@/hooks/common/useServices';
@@ -30,7 +30,7 @@ function useIsLibraryDenied() {
 /** The steps from choosing a source to one photo in memory, released on replacement or unmount. */
 export function useRoomPhoto() {
   const { roomPhotos } = useServices();
-  const cameraPermission = useCameraPermission();
+  const cameraPermission = useCameraAccess();
   const [isLibraryDenied, setIsLibraryDenied] = useIsLibraryDenied();
   const [step, setStep] = useState<SnapStep>({ name: 'chooser' });
   // Identifies the photo being awaited; null after a step change or unmount.

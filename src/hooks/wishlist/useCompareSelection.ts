@@ -26,7 +26,7 @@ export function useCompareSelection() {
       else showToast({ message: t('wishlist.compare.limit', { max: MAX_COMPARED_RUGS }) });
     },
     openComparison() {
-      navigation.navigate('Compare', { rugIds });
+      navigation.navigate('RugComparison', { rugIds });
       setCheckedRugIds(null);
     },
   };

@@ -196,7 +196,7 @@ describe('starting a checkout', () => {
 
     await pressButton('Checkout');
 
-    await waitForRoute('OrderSuccess');
+    await waitForRoute('OrderConfirmed');
   });
 
   it('points to the address when the payment service rejects it', async () => {
@@ -261,7 +261,7 @@ describe('finishing a checkout', () => {
 
     await pressButton('Checkout');
 
-    await waitForRoute('OrderSuccess');
+    await waitForRoute('OrderConfirmed');
     await waitFor(() => expect(selectCartLines(store.getState())).toEqual([]));
   });
 
@@ -299,6 +299,6 @@ describe('finishing a checkout', () => {
 
     const { waitForRoute } = await renderCart();
 
-    await waitForRoute('OrderSuccess');
+    await waitForRoute('OrderConfirmed');
   });
 });

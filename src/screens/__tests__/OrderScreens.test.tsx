@@ -12,9 +12,9 @@ import { mockApi } from '@/testing/mockApi';
 import { buildOrder, buildOrderEvent, CHECKOUT_URL } from '@/testing/orderBuilders';
 import { renderScreen } from '@/testing/render';
 
+import { OrderConfirmedScreen } from '../OrderConfirmedScreen';
 import { OrderDetailScreen } from '../OrderDetailScreen';
 import { OrdersScreen } from '../OrdersScreen';
-import { OrderSuccessScreen } from '../OrderSuccessScreen';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -143,12 +143,12 @@ describe('OrderDetailScreen', () => {
   });
 });
 
-describe('OrderSuccessScreen', () => {
+describe('OrderConfirmedScreen', () => {
   it('leads to the order', async () => {
     mockOrder(buildOrder(['paid']));
     const { navigationRef } = await renderScreen(
-      'OrderSuccess',
-      OrderSuccessScreen,
+      'OrderConfirmed',
+      OrderConfirmedScreen,
       SCREEN_OPTIONS,
     );
 
@@ -162,7 +162,7 @@ describe('OrderSuccessScreen', () => {
 
   it('does not confirm an unpaid order', async () => {
     mockOrder(buildOrder());
-    await renderScreen('OrderSuccess', OrderSuccessScreen, SCREEN_OPTIONS);
+    await renderScreen('OrderConfirmed', OrderConfirmedScreen, SCREEN_OPTIONS);
 
     expect(await screen.findByText('Waiting for payment')).toBeOnTheScreen();
   });

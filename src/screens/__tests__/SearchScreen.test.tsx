@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import * as rugImageModule from '@/components/catalog/RugImage';
-import type { TabParamList } from '@/navigation/types';
+import type { MainTabParamList } from '@/navigation/types';
 import type { SearchResults, SearchRugsApiArg } from '@/services/api/generatedApi';
 import { buildHome, buildRugCard } from '@/testing/catalogBuilders';
 import { pressButton } from '@/testing/interactions';
@@ -29,7 +29,7 @@ function mockSearch(getResults: GetResults = () => buildSearchResults()) {
   mockApi.onGet('/search').reply(async ({ params }) => [200, await getResults(params)]);
 }
 
-function renderPendingSearch(params?: TabParamList['Search']) {
+function renderPendingSearch(params?: MainTabParamList['Search']) {
   mockApi.onGet('/categories').reply(200, { items: categories });
   mockApi
     .onGet('/search/suggestions')
@@ -43,7 +43,7 @@ function renderPendingSearch(params?: TabParamList['Search']) {
  */
 const waitForResults = () => screen.findByText(/^\d+ rugs?$/, { includeHiddenElements: true });
 
-async function renderSearch(params?: TabParamList['Search']) {
+async function renderSearch(params?: MainTabParamList['Search']) {
   const result = await renderPendingSearch(params);
   await waitForResults();
   return result;

@@ -1,10 +1,10 @@
-import { formatAmount, formatPrice } from '../money';
+import { formatAmount, formatCents } from '../money';
 
 it.each([
   [109_000, '$1,090'],
   [49_410, '$494.10'],
 ])('shows cents in a price only when there are some (%i)', (cents, expected) => {
-  expect(formatPrice(cents)).toBe(expected);
+  expect(formatCents(cents)).toBe(expected);
 });
 
 it('always shows cents in an amount', () => {

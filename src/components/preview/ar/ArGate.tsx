@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ComponentType, type ReactNode } from 'react';
 
-import { useCameraPermission } from '@/hooks/common/useCameraPermission';
+import { useCameraAccess } from '@/hooks/common/useCameraAccess';
 import type { ArSupport } from '@/hooks/preview/useArSupport';
 import type { ArViewProps } from '@/services/ar';
 
@@ -19,7 +19,7 @@ interface ArGateProps {
 
 /** Asks for the camera, and renders `children` only while an AR view may be mounted. */
 export function ArGate({ support, introduction, alternatives, children }: ArGateProps) {
-  const { status, requestPermission, openSettings } = useCameraPermission();
+  const { status, requestPermission, openSettings } = useCameraAccess();
   const isFocused = useIsFocused();
   const shouldRequest =
     status === 'undetermined' && support.status === 'supported' && !introduction;

@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
-import { useCameraPermission } from '@/hooks/common/useCameraPermission';
+import { useCameraAccess } from '@/hooks/common/useCameraAccess';
 import { useServices } from '@/hooks/common/useServices';
 import { t } from '@/i18n';
 import type { Photo } from '@/services/photos';
@@ -27,7 +27,7 @@ export function PhotoChooser({
   onShowSampleRooms,
 }: PhotoChooserProps) {
   const { photoPicker } = useServices();
-  const { status, requestPermission, openSettings } = useCameraPermission();
+  const { status, requestPermission, openSettings } = useCameraAccess();
   const [loadStatus, setLoadStatus] = useState<'idle' | 'loading' | 'failed'>('idle');
 
   async function loadPhoto(getPhoto: () => Promise<Photo | null | undefined>) {

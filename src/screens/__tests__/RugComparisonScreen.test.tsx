@@ -4,16 +4,16 @@ import { buildRug, buildVariant } from '@/testing/catalogBuilders';
 import { mockApi } from '@/testing/mockApi';
 import { renderScreen } from '@/testing/render';
 
-import { CompareScreen } from '../CompareScreen';
+import { RugComparisonScreen } from '../RugComparisonScreen';
 
 const renderComparison = () =>
-  renderScreen('Compare', CompareScreen, { params: { rugIds: ['1', '2'] } });
+  renderScreen('RugComparison', RugComparisonScreen, { params: { rugIds: ['1', '2'] } });
 
 beforeEach(() => {
   mockApi.onGet('/rugs/1').reply(200, buildRug());
 });
 
-describe('CompareScreen', () => {
+describe('RugComparisonScreen', () => {
   it('prices every rug at the chosen size', async () => {
     mockApi.onGet('/rugs/2').reply(200, buildRug({ id: '2', name: 'Monsoon' }));
     await renderComparison();

@@ -9,7 +9,10 @@ import { useOpenTab } from '@/hooks/common/useOpenTab';
 import { t } from '@/i18n';
 import type { RootStackScreenProps } from '@/navigation/types';
 
-export function OrderSuccessScreen({ navigation, route }: RootStackScreenProps<'OrderSuccess'>) {
+export function OrderConfirmedScreen({
+  navigation,
+  route,
+}: RootStackScreenProps<'OrderConfirmed'>) {
   const { orderId } = route.params;
   const openTab = useOpenTab();
   const actions = (

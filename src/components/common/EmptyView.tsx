@@ -11,7 +11,7 @@ import { Text } from './Text';
 /** Leaves room for the action on the first screen of a small phone. */
 const NARROW_ILLUSTRATION_WIDTH = 132;
 
-interface EmptyStateProps extends PropsWithChildren {
+interface EmptyViewProps extends PropsWithChildren {
   illustration: IllustrationName;
   title: string;
   message: string;
@@ -19,14 +19,14 @@ interface EmptyStateProps extends PropsWithChildren {
   onActionPress?: () => void;
 }
 
-export function EmptyState({
+export function EmptyView({
   illustration,
   title,
   message,
   actionLabel,
   onActionPress,
   children,
-}: EmptyStateProps) {
+}: EmptyViewProps) {
   const illustrationWidth = useIsNarrowWindow() ? NARROW_ILLUSTRATION_WIDTH : undefined;
   return (
     <View style={styles.container}>

@@ -1,5 +1,5 @@
 import { CartButton } from '@/components/cart/CartButton';
-import { EmptyState } from '@/components/common/EmptyState';
+import { EmptyView } from '@/components/common/EmptyView';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
@@ -11,7 +11,7 @@ import { t } from '@/i18n';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { MIN_COMPARED_RUGS } from '@/utils/comparison';
 
-export function CompareScreen({ route }: RootStackScreenProps<'Compare'>) {
+export function RugComparisonScreen({ route }: RootStackScreenProps<'RugComparison'>) {
   const query = useComparedRugs(route.params?.rugIds);
   const openTab = useOpenTab();
   const header = <StackHeader title={t('wishlist.compare.title')} right={<CartButton />} />;
@@ -30,7 +30,7 @@ export function CompareScreen({ route }: RootStackScreenProps<'Compare'>) {
           </Screen>
         ) : (
           <Screen header={header}>
-            <EmptyState
+            <EmptyView
               illustration="rolledRug"
               title={t('wishlist.compare.tooFewTitle')}
               message={t('wishlist.compare.tooFewMessage')}

@@ -5,13 +5,13 @@ import { sizes, spacing } from '@/theme';
 import { LinkButton } from './LinkButton';
 import { Text } from './Text';
 
-interface SectionHeaderProps extends Pick<ViewProps, 'style'> {
+interface SectionHeadingProps extends Pick<ViewProps, 'style'> {
   title: string;
   actionLabel?: string;
   onActionPress?: () => void;
 }
 
-export function SectionHeader({ title, actionLabel, onActionPress, style }: SectionHeaderProps) {
+export function SectionHeading({ title, actionLabel, onActionPress, style }: SectionHeadingProps) {
   return (
     <View style={[styles.row, style]}>
       <Text variant="title" style={styles.title}>

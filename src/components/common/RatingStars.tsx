@@ -10,7 +10,7 @@ import { Icon } from './Icon';
 const STAR_INDEXES = [0, 1, 2, 3, 4];
 
 /** A read-only rating from 0 to 5. The last star is filled in proportion. */
-export function Stars({ rating, size = 14 }: { rating: number; size?: number }) {
+export function RatingStars({ rating, size = 14 }: { rating: number; size?: number }) {
   return (
     <View
       accessible

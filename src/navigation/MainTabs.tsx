@@ -7,12 +7,12 @@ import { StudioScreen } from '@/screens/StudioScreen';
 import { WishlistScreen } from '@/screens/WishlistScreen';
 
 import { renderScreenLayout } from './screenOptions';
-import type { TabParamList } from './types';
+import type { MainTabParamList } from './types';
 import { useTabScreenOptions } from './useTabScreenOptions';
 
-const Tab = createBottomTabNavigator<TabParamList>();
+const Tab = createBottomTabNavigator<MainTabParamList>();
 
-export function TabNavigator() {
+export function MainTabs() {
   const getScreenOptions = useTabScreenOptions();
   return (
     <Tab.Navigator screenLayout={renderScreenLayout} screenOptions={getScreenOptions}>

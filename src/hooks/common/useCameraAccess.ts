@@ -6,7 +6,7 @@ import type { CameraPermissionStatus } from '@/services/photos';
 import { useServices } from './useServices';
 
 /** `status` is null until first read, and is read again when the shopper returns from Settings. */
-export function useCameraPermission() {
+export function useCameraAccess() {
   const { cameraPermission } = useServices();
   const [status, setStatus] = useState<CameraPermissionStatus | null>(null);
 

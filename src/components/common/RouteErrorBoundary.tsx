@@ -8,7 +8,7 @@ import { useAppDispatch } from '@/store/hooks';
 import { RetryView } from './RetryView';
 
 /** Keeps a rendering error to its own screen, so that the rest of the app stays usable. */
-export function ScreenErrorBoundary({ children }: PropsWithChildren) {
+export function RouteErrorBoundary({ children }: PropsWithChildren) {
   const dispatch = useAppDispatch();
   const goBack = useGoBackFromStack();
   return (
