@@ -274,7 +274,14 @@ export const states: ScreenState[] = [
   },
   { name: 'shipping', open: (page) => openPage(page, '/help/shipping', 'Time on the way') },
   { name: 'privacy', open: (page) => openPage(page, '/help/privacy', 'Your room stays yours') },
-  { name: 'contact', open: (page) => openPage(page, '/help/contact', 'We’re glad to help') },
+  {
+    name: 'contact-loading',
+    async open(page) {
+      await stallRequests(page, '/shop');
+      await openPage(page, '/help/contact', 'We’re glad to help');
+    },
+  },
+  { name: 'contact', open: (page) => openPage(page, '/help/contact', 'Write to us') },
   { name: 'deletion', open: (page) => openPrivatePage(page, '/account/deletion', 'What we keep') },
   {
     name: 'deletion-loading',

@@ -2,6 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 
 import { ShopPage } from '@/components/account/ShopPage';
+import { ContactSkeleton } from '@/components/account/skeletons/ContactSkeleton';
 import { EmptyView } from '@/components/common/EmptyView';
 import { LinkButton } from '@/components/common/LinkButton';
 import { useContactSupport } from '@/hooks/account/useContactSupport';
@@ -18,7 +19,7 @@ export function ContactScreen() {
   }
 
   return (
-    <ShopPage title={t('help.contact.title')}>
+    <ShopPage title={t('help.contact.title')} skeleton={<ContactSkeleton />}>
       {({ supportEmail }) => (
         <EmptyView
           illustration="yarn"

@@ -17,7 +17,7 @@ export function ReviewsScreen({ route }: RootStackScreenProps<'Reviews'>) {
 function RugReviews({ rugId }: { rugId: string }) {
   const list = useReviewList(rugId);
   return (
-    <QueryBoundary query={list.summaryQuery} skeleton={<ReviewListSkeleton />}>
+    <QueryBoundary query={list.summaryQuery} skeleton={<ReviewListSkeleton rugId={rugId} />}>
       {(summary) => {
         if (summary.ratingCount === 0) return <NoReviews />;
         return (

@@ -6,6 +6,9 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { PolicyText } from '@/components/account/PolicyText';
 import { RowGroup } from '@/components/account/RowGroup';
 import { ShopPage } from '@/components/account/ShopPage';
+import { PageSkeleton } from '@/components/account/skeletons/PageSkeleton';
+import { ParagraphSkeleton } from '@/components/account/skeletons/ParagraphSkeleton';
+import { RowGroupSkeleton } from '@/components/account/skeletons/RowGroupSkeleton';
 import { ListRow } from '@/components/common/ListRow';
 import { t } from '@/i18n';
 import { formatCents } from '@/utils/money';
@@ -17,8 +20,17 @@ function formatDayRange(min: number, max: number): string {
 }
 
 export function ShippingAndReturnsScreen() {
+  const title = t('help.shipping.title');
   return (
-    <ShopPage title={t('help.shipping.title')}>
+    <ShopPage
+      title={title}
+      skeleton={
+        <PageSkeleton title={title}>
+          <RowGroupSkeleton rowCount={4} subtitleLineCount={0} />
+          <ParagraphSkeleton />
+        </PageSkeleton>
+      }
+    >
       {(shop) => (
         <>
           <RowGroup>

@@ -42,7 +42,7 @@ function LineReview({ orderLineId, rugId }: RootStackParamList['WriteReview']) {
 function UndeliveredLine() {
   const navigation = useNavigation();
   return (
-    <Screen header={<StackHeader title={t('reviews.title')} />}>
+    <Screen header={<StackHeader title={t('reviews.form.title')} />}>
       <EmptyView
         illustration="rolledRug"
         title={t('reviews.unavailable.title')}

@@ -1,11 +1,9 @@
-import { Skeleton } from '@/components/common/Skeleton';
 import { SkeletonGroup } from '@/components/common/SkeletonGroup';
 import { usePhotoReviews } from '@/hooks/reviews/useReviews';
-import { radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
+import { CUSTOMER_PHOTO_SIZE, CustomerPhotosSkeleton } from './CustomerPhotosSkeleton';
 import { ReviewPhotoRow } from './ReviewPhotoRow';
-
-const THUMBNAIL_SIZE = 104;
 
 /** A rug's newest customer photos. If they fail to load, the reviews show without them. */
 export function CustomerPhotos({ rugId }: { rugId: string }) {
@@ -13,14 +11,14 @@ export function CustomerPhotos({ rugId }: { rugId: string }) {
   if (isLoading) {
     return (
       <SkeletonGroup>
-        <Skeleton height={THUMBNAIL_SIZE} radius={radii.md} />
+        <CustomerPhotosSkeleton />
       </SkeletonGroup>
     );
   }
   return (
     <ReviewPhotoRow
       reviews={currentData?.items ?? []}
-      thumbnailSize={THUMBNAIL_SIZE}
+      thumbnailSize={CUSTOMER_PHOTO_SIZE}
       bleed={spacing.page}
     />
   );

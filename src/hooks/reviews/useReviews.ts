@@ -1,5 +1,6 @@
 import { useSession } from '@/hooks/account/useSession';
 import {
+  api,
   useListReviewableLinesQuery,
   useListReviewsQuery,
   type RugCard,
@@ -15,6 +16,12 @@ export function useRecentReviews(rug: Pick<RugCard, 'id' | 'ratingCount'>) {
     { rugId: rug.id, limit: RECENT_REVIEW_COUNT },
     { skip: rug.ratingCount === 0 },
   );
+}
+
+/** The summary that `useRecentReviews` has cached, if any. Sends no request. */
+export function useCachedRatingSummary(rugId: string) {
+  const query = api.endpoints.listReviews.useQueryState({ rugId, limit: RECENT_REVIEW_COUNT });
+  return query.currentData?.summary;
 }
 
 export function usePhotoReviews(rugId: string) {

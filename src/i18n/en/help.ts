@@ -27,8 +27,8 @@ export const help = {
     message: 'Ask about a size, a colour or an order. If it’s an order, include its number.',
     unavailable: 'The shop hasn’t published a support address yet.',
     write: 'Write to us',
-    copy: 'Copy address',
-    copied: 'Address copied',
+    copy: 'Copy email address',
+    copied: 'Email address copied',
     noMailApp: 'No mail app opened. Write to us at %{email}.',
   },
 };

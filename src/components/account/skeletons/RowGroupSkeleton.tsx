@@ -1,21 +1,30 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { LineSkeleton } from './LineSkeleton';
 import { RowGroup } from '../RowGroup';
 
-export function RowGroupSkeleton({ rowCount }: { rowCount: number }) {
+interface RowGroupSkeletonProps {
+  rowCount: number;
+  subtitleLineCount?: number;
+}
+
+export function RowGroupSkeleton({ rowCount, subtitleLineCount = 1 }: RowGroupSkeletonProps) {
   return (
     <RowGroup>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <LineSkeleton width="40%" />
-          <LineSkeleton variant="caption" width="75%" />
+          {Array.from({ length: subtitleLineCount }, (_, lineIndex) => (
+            <LineSkeleton key={lineIndex} variant="caption" width="75%" />
+          ))}
         </View>
       ))}
     </RowGroup>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.button, justifyContent: 'center', paddingVertical: spacing.md },
+});
