@@ -39,7 +39,7 @@ export const states: ScreenState[] = [
     open: async (page) => {
       await page.route('**/media/scenes/**', (route) => route.abort());
       await openReel(page);
-      await page.getByText('This clip couldn’t be loaded.').waitFor();
+      await page.getByText('We couldn’t load this clip.').waitFor();
     },
   },
   {

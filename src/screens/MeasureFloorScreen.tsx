@@ -41,6 +41,7 @@ export function MeasureFloorScreen() {
       ) : (
         <ArGate
           support={support}
+          settingsVariant="primary"
           alternatives={
             <Button label={t('preview.measure.typeInstead')} variant="ghost" onPress={goBack} />
           }

@@ -6,11 +6,18 @@ import { t } from '@/i18n';
 
 import { PreviewMessage } from './PreviewMessage';
 
+interface CameraDeniedProps extends PropsWithChildren {
+  /** `primary` on a screen that has no other filled button. */
+  settingsVariant?: 'primary' | 'tonal';
+  onOpenSettings(): void;
+}
+
 /** `children` are the alternatives that need no camera. */
 export function CameraDenied({
+  settingsVariant = 'tonal',
   onOpenSettings,
   children,
-}: PropsWithChildren<{ onOpenSettings(): void }>) {
+}: CameraDeniedProps) {
   return (
     <PreviewMessage
       icon={CameraOff}
@@ -19,7 +26,7 @@ export function CameraDenied({
     >
       <Button
         label={t('preview.cameraDenied.openSettings')}
-        variant="tonal"
+        variant={settingsVariant}
         onPress={onOpenSettings}
       />
       {children}

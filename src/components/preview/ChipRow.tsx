@@ -1,5 +1,11 @@
 import { useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+} from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
 import { spacing } from '@/theme';
@@ -22,12 +28,13 @@ interface ChipRowProps<Option> {
 export function ChipRow<Option extends { id: string }>(props: ChipRowProps<Option>) {
   const { label, options, selectedId, inset, getLabel, onSelect } = props;
   const scrollViewRef = useRef<ScrollView>(null);
+  const scrollXRef = useRef(0);
+  const visibleWidth = useWindowDimensions().width - 2 * spacing.page;
 
-  function scrollToChip(chipX: number) {
-    scrollViewRef.current?.scrollTo({
-      x: Math.max(0, chipX - SELECTED_CHIP_OFFSET),
-      animated: false,
-    });
+  function scrollChipIntoView({ x, width }: LayoutRectangle) {
+    const isVisible = x >= scrollXRef.current && x + width <= scrollXRef.current + visibleWidth;
+    if (isVisible) return;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, x - SELECTED_CHIP_OFFSET), animated: false });
   }
 
   return (
@@ -35,6 +42,10 @@ export function ChipRow<Option extends { id: string }>(props: ChipRowProps<Optio
       ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
+      onScroll={({ nativeEvent }) => {
+        scrollXRef.current = nativeEvent.contentOffset.x;
+      }}
+      scrollEventThrottle={16}
       style={styles.scrollView}
     >
       <View role="radiogroup" aria-label={label} style={[styles.row, { paddingHorizontal: inset }]}>
@@ -42,7 +53,7 @@ export function ChipRow<Option extends { id: string }>(props: ChipRowProps<Optio
           <View
             key={option.id}
             onLayout={({ nativeEvent }) => {
-              if (option.id === selectedId) scrollToChip(nativeEvent.layout.x);
+              if (option.id === selectedId) scrollChipIntoView(nativeEvent.layout);
             }}
           >
             <Chip

@@ -14,7 +14,7 @@ export function RugUnavailable() {
         title={t('preview.unavailable.title')}
         message={t('preview.unavailable.message')}
         actionLabel={t('preview.unavailable.browse')}
-        onActionPress={() => openTab('Search')}
+        onActionPress={() => openTab('Search', { query: '' })}
       />
     </Screen>
   );

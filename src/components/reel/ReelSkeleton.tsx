@@ -1,18 +1,24 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Skeleton } from '@/components/common/Skeleton';
 import { SkeletonGroup } from '@/components/common/SkeletonGroup';
-import { spacing } from '@/theme';
+import { radii, sizes, spacing } from '@/theme';
 
 import { ReelOverlay } from './ReelOverlay';
 
 export function ReelSkeleton() {
   return (
     <ReelOverlay>
-      <SkeletonGroup style={styles.caption}>
-        <Skeleton width="35%" height={12} />
-        <Skeleton width="60%" height={24} />
-        <Skeleton width="45%" height={14} />
+      <SkeletonGroup>
+        <View style={styles.row}>
+          <View style={styles.caption}>
+            <Skeleton width="55%" height={10} />
+            <Skeleton width="80%" height={22} />
+            <Skeleton width="70%" height={12} />
+            <Skeleton width="60%" height={12} />
+          </View>
+          <Skeleton width={96} height={sizes.touchTarget} radius={radii.md} />
+        </View>
         <Skeleton height={3} style={styles.progress} />
       </SkeletonGroup>
     </ReelOverlay>
@@ -20,6 +26,7 @@ export function ReelSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  caption: { gap: spacing.sm },
-  progress: { marginTop: spacing.xl },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  caption: { flex: 1, gap: spacing.sm },
+  progress: { marginTop: spacing.lg },
 });

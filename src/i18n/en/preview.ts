@@ -103,6 +103,7 @@ export const preview = {
       scale: 'Pinch until the rug looks right beside your furniture',
       perspective: 'Drag up or down to lay the grid on your floor',
       calibrate: 'Tap both ends of a known length on the floor',
+      enterLength: 'Now enter the length of that line',
     },
     moveLeft: 'Move left',
     moveRight: 'Move right',

@@ -13,7 +13,7 @@ export const reel = {
   pause: 'Pause',
   previous: 'Previous clip',
   next: 'Next clip',
-  clipFailed: 'This clip couldn’t be loaded.',
+  clipFailed: 'We couldn’t load this clip.',
   emptyTitle: 'No reel for this rug yet',
   emptyMessage: 'Its pictures and sizes are on the rug’s page.',
 };

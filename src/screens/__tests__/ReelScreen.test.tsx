@@ -196,7 +196,7 @@ it('reloads a clip that failed when the shopper retries', async () => {
   fireEvent.press(screen.getByText('Retry'));
 
   expect(players.get('a.mp4')).not.toBe(failedPlayer);
-  expect(screen.queryByText('This clip couldn’t be loaded.')).not.toBeOnTheScreen();
+  expect(screen.queryByText('We couldn’t load this clip.')).not.toBeOnTheScreen();
 });
 
 it.each([
@@ -209,7 +209,7 @@ it.each([
 
     act(() => screen.UNSAFE_getByType(Image).props.onError?.());
 
-    expect(screen.queryAllByText('This clip couldn’t be loaded.')).toHaveLength(expectedCount);
+    expect(screen.queryAllByText('We couldn’t load this clip.')).toHaveLength(expectedCount);
   },
 );
 

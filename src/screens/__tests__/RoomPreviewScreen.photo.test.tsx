@@ -220,3 +220,13 @@ it('keeps two known-length marks that arrive before the next render', async () =
 
   expect(screen.getByRole('button', { name: 'Enter length' })).toBeEnabled();
 });
+
+it('asks for the length once both ends are marked', async () => {
+  await renderWithPhoto();
+  await pressButton('True size');
+
+  await tapFloor(60, 250);
+  await tapFloor(180, 250);
+
+  expect(screen.getByText('Now enter the length of that line')).toBeOnTheScreen();
+});

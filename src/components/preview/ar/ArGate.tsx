@@ -14,11 +14,18 @@ interface ArGateProps {
   introduction?: ReactNode;
   /** Offered beside the Settings link when the camera is denied. */
   alternatives: ReactNode;
+  settingsVariant?: 'primary' | 'tonal';
   children(ArView: ComponentType<ArViewProps>): ReactNode;
 }
 
 /** Asks for the camera, and renders `children` only while an AR view may be mounted. */
-export function ArGate({ support, introduction, alternatives, children }: ArGateProps) {
+export function ArGate({
+  support,
+  introduction,
+  alternatives,
+  settingsVariant,
+  children,
+}: ArGateProps) {
   const { status, requestPermission, openSettings } = useCameraAccess();
   const isFocused = useIsFocused();
   const shouldRequest =
@@ -29,7 +36,11 @@ export function ArGate({ support, introduction, alternatives, children }: ArGate
   }, [requestPermission, shouldRequest]);
 
   if (status === 'denied') {
-    return <CameraDenied onOpenSettings={openSettings}>{alternatives}</CameraDenied>;
+    return (
+      <CameraDenied settingsVariant={settingsVariant} onOpenSettings={openSettings}>
+        {alternatives}
+      </CameraDenied>
+    );
   }
   if (status === null || support.status !== 'supported') return <PreviewSkeleton />;
   if (introduction) return introduction;

@@ -52,6 +52,7 @@ export function PhotoEditor(props: PhotoEditorProps) {
   const texture = useImageFailure(rug.textureUrl);
 
   const isCalibrating = activeTool === 'calibrate';
+  const isSegmentMarked = marks.length === 2;
   const isRugVisible = !isCalibrating && !texture.hasFailed;
   const pictureRef = useViewCapture(captureRef, isVisible && isRugVisible);
   const size = formatSize(variant, unitSystem, rug.shape);
@@ -121,7 +122,9 @@ export function PhotoEditor(props: PhotoEditorProps) {
               ? { icon: Ruler, label: t('preview.photo.calibratedSize', { size }) }
               : { icon: Scaling, label: t('preview.photo.estimatedSize', { size }) }
           }
-          hint={t(`preview.photo.hints.${activeTool ?? 'initial'}`)}
+          hint={t(
+            `preview.photo.hints.${isSegmentMarked ? 'enterLength' : (activeTool ?? 'initial')}`,
+          )}
           action={
             <IconButton
               icon={ImagePlus}
@@ -150,7 +153,7 @@ export function PhotoEditor(props: PhotoEditorProps) {
             maxFontScale={MAX_OVERLAY_FONT_SCALE}
             variant="secondary"
             compact
-            disabled={marks.length < 2}
+            disabled={!isSegmentMarked}
             onPress={() => setIsLengthSheetVisible(true)}
           />
         )}
