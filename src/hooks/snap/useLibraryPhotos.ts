@@ -12,14 +12,21 @@ export function useLibraryPhotos() {
   const [uris, setUris] = useState<string[]>();
   const [offset, setOffset] = useState(0);
 
-  // Runs again in the foreground, because Settings may have granted access to more photos.
+  // Runs again in the foreground, because photos may have been taken, or shared in Settings.
   useEffect(() => {
     if (!isAppActive) return;
+    const prependPage = (page: string[]) =>
+      setUris((loadedUris = []) => [...new Set([...page, ...loadedUris])]);
+    roomPhotos.listLibraryPhotos(0, PAGE_SIZE).then(prependPage, () => prependPage([]));
+  }, [roomPhotos, isAppActive]);
+
+  useEffect(() => {
+    if (offset === 0) return;
     const appendPage = (page: string[]) =>
       // A photo taken between two pages shifts the rest, which would repeat one.
       setUris((loadedUris = []) => [...new Set([...loadedUris, ...page])]);
     roomPhotos.listLibraryPhotos(offset, PAGE_SIZE).then(appendPage, () => appendPage([]));
-  }, [roomPhotos, offset, isAppActive]);
+  }, [roomPhotos, offset]);
 
   return { uris, loadNextPage: () => setOffset(uris?.length ?? 0) };
 }

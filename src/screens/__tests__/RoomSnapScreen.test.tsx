@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState } from 'react-native';
 
 import { writeCatalogIndex } from '@/services/catalogIndexStorage';
 import type { Services } from '@/services/types';
 import { createFakeCameraPermission } from '@/testing/fakes/photos';
 import { createFakeRoomPhotos, FAKE_ROOM_PHOTO_URI } from '@/testing/fakes/roomPhotos';
-import { pressButton } from '@/testing/interactions';
+import { changeAppState, pressButton } from '@/testing/interactions';
 import {
   BLUE,
   buildCatalogIndex,
@@ -50,13 +50,6 @@ function createDeniedLibrary() {
 }
 
 const queryButton = (name: string) => screen.queryByRole('button', { name });
-
-function changeAppState(status: AppStateStatus) {
-  const listeners = jest
-    .mocked(AppState.addEventListener)
-    .mock.calls.map(([, listener]) => listener);
-  return act(async () => listeners.forEach((listener) => listener(status)));
-}
 
 beforeEach(() => {
   jest.mocked(AppState.addEventListener).mockClear();
@@ -267,6 +260,23 @@ describe('sources', () => {
     await changeAppState('active');
 
     expect(await screen.findByRole('button', { name: 'Photo 1' })).toBeOnTheScreen();
+  });
+
+  it('lists a photo taken while the app was in the background first', async () => {
+    const libraryUris = ['ph://old'];
+    const roomPhotos = createFakeRoomPhotos();
+    roomPhotos.openLibrary.mockResolvedValue({ type: 'browsable' });
+    roomPhotos.listLibraryPhotos.mockImplementation(async (offset) => libraryUris.slice(offset));
+    await renderSnap({ roomPhotos });
+    await pressButton('Choose a photo');
+    await screen.findByRole('button', { name: 'Photo 1' });
+    await changeAppState('background');
+    libraryUris.unshift('ph://new');
+
+    await changeAppState('active');
+    await pressButton('Photo 1');
+
+    await waitFor(() => expect(roomPhotos.loadPhoto).toHaveBeenCalledWith('ph://new'));
   });
 
   it('explains an undecodable image', async () => {
