@@ -14,6 +14,7 @@ import { pressButton } from '../support/roomPreview';
 import type { ScreenState } from '../support/screenState';
 
 const KEYBOARD_HEIGHT_RATIO = 0.4;
+const SELECTION_DELAY_MS = 100;
 const SCROLL_TO_END_PX = 100_000;
 const SNAP_PALETTE = ['#977b5f', '#d0b085', '#d9d1c1', '#5c7f50', '#5a4430'];
 
@@ -25,6 +26,13 @@ async function openPage(page: Page, path: string, text: string) {
 async function answerQuestion(page: Page, question: string, optionName: string) {
   await page.goto(`/studio/${question}`);
   await chooseOption(page, optionName);
+}
+
+/** Also collapses the selection that the focused field makes after `fill`. */
+async function typeFloor(page: Page, width: string, length: string) {
+  await enterFloor(page, width, length);
+  await page.keyboard.press('End', { delay: SELECTION_DELAY_MS });
+  await page.keyboard.press('End');
 }
 
 async function showMatches(page: Page, overrides?: StudioDraft) {
@@ -45,11 +53,11 @@ const OPEN_STEPS: Record<string, ScreenState['open']> = {
   'floor-empty': (page) => openPage(page, '/studio/floor', 'Enter both sides'),
   async floor(page) {
     await page.goto('/studio/floor');
-    await enterFloor(page, '10\'6"', '13');
+    await typeFloor(page, '10\'6"', '13');
   },
   async 'floor-error'(page) {
     await page.goto('/studio/floor');
-    await enterFloor(page, 'wide', '13');
+    await typeFloor(page, 'wide', '13');
     await pressButton(page, 'Continue');
   },
   async 'floor-hallway'(page) {
@@ -62,13 +70,13 @@ const OPEN_STEPS: Record<string, ScreenState['open']> = {
   },
   async 'floor-too-small'(page) {
     await page.goto('/studio/floor');
-    await enterFloor(page, '1\'10"', '6');
+    await typeFloor(page, '1\'10"', '6');
   },
   async 'floor-keyboard'(page) {
     const { width, height } = page.viewportSize()!;
     await page.setViewportSize({ width, height: Math.round(height * (1 - KEYBOARD_HEIGHT_RATIO)) });
     await page.goto('/studio/floor');
-    await enterFloor(page, '10\'6"', '13');
+    await typeFloor(page, '10\'6"', '13');
   },
   traffic: (page) => answerQuestion(page, 'traffic', 'High traffic'),
   style: (page) => answerQuestion(page, 'style', 'Floral'),

@@ -22,7 +22,7 @@ import { QuestionLayout } from './QuestionLayout';
 
 const UNIT_SYSTEMS: UnitSystem[] = ['imperial', 'metric'];
 const PLAN_HEIGHT_RATIO = 0.3;
-const NARROW_PLAN_HEIGHT_RATIO = 0.18;
+const NARROW_PLAN_HEIGHT_RATIO = 0.15;
 // A numeric keypad has no quotes or letters. Android ignores this type and shows its full keyboard.
 const FIELD_PROPS = {
   keyboardType: 'numbers-and-punctuation',

@@ -21,7 +21,7 @@ import { ScoreBreakdown } from './ScoreBreakdown';
 import { ScoreRing } from './ScoreRing';
 
 export const MATCH_IMAGE_WIDTH = '32%';
-const WIDE_TILE_ASPECT_RATIO = 1.8;
+export const WIDE_TILE_ASPECT_RATIO = 1.8;
 
 export function MatchCard({ match, context }: { match: Match; context: ReasonContext }) {
   const navigation = useNavigation();

@@ -4,22 +4,25 @@ import { TILE_ASPECT_RATIO } from '@/components/catalog/RugImage';
 import { Card } from '@/components/common/Card';
 import { Skeleton } from '@/components/common/Skeleton';
 import { SkeletonGroup } from '@/components/common/SkeletonGroup';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { radii, spacing } from '@/theme';
 
-import { MATCH_IMAGE_WIDTH } from './MatchCard';
+import { MATCH_IMAGE_WIDTH, WIDE_TILE_ASPECT_RATIO } from './MatchCard';
 
 const CARD_COUNT = 4;
 
 function MatchCardSkeleton() {
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
-      <View style={styles.body}>
-        <Skeleton width={MATCH_IMAGE_WIDTH} radius={radii.md} style={styles.image} />
-        <View style={styles.lines}>
+      <View style={[styles.body, !isLargeText && styles.bodyRow]}>
+        <Skeleton radius={radii.md} style={isLargeText ? styles.wideImage : styles.image} />
+        <View style={[styles.lines, !isLargeText && styles.textColumn]}>
           <Skeleton width="55%" height={18} />
           <Skeleton width="40%" height={12} />
           <Skeleton height={14} />
           <Skeleton width="75%" height={14} />
+          <Skeleton width="45%" height={16} style={styles.action} />
         </View>
       </View>
       <Skeleton height={spacing.page} />
@@ -47,7 +50,11 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
   },
   card: { gap: spacing.md, padding: spacing.md },
-  body: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  image: { aspectRatio: TILE_ASPECT_RATIO },
-  lines: { flex: 1, gap: spacing.sm, paddingTop: spacing.xs },
+  body: { gap: spacing.md },
+  bodyRow: { flexDirection: 'row', alignItems: 'flex-start' },
+  image: { width: MATCH_IMAGE_WIDTH, aspectRatio: TILE_ASPECT_RATIO },
+  wideImage: { aspectRatio: WIDE_TILE_ASPECT_RATIO },
+  lines: { gap: spacing.sm, paddingTop: spacing.xs },
+  action: { marginVertical: spacing.md },
+  textColumn: { flex: 1 },
 });

@@ -79,7 +79,7 @@ export const studio = {
     startOver: 'Start over',
     answersCleared: 'Answers cleared',
     nothingFitsTitle: 'Nothing fits this floor',
-    nothingFitsMessage: 'Our smallest rug needs a floor of %{size}, margin included.',
+    nothingFitsMessage: 'Our smallest rug needs a floor of %{size}, margin\u00a0included.',
     changeFloor: 'Change the floor size',
     noRugsTitle: 'No rugs to match yet',
     noRugsMessage: 'The looms are busy. Look again soon.',
