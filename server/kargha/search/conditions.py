@@ -20,9 +20,9 @@ from sqlalchemy import (
     any_,
     bindparam,
     case,
-    exists,
     func,
     or_,
+    select,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.types import TypeEngine
@@ -142,4 +142,4 @@ FIXED_VARIANT_CONDITION = and_(
 
 VARIANT_CONDITION = and_(FIXED_VARIANT_CONDITION, SIZE_CONDITION)
 
-HAS_MATCHING_VARIANT = exists().where(RugVariant.rug_id == Rug.id, VARIANT_CONDITION)
+HAS_MATCHING_VARIANT = Rug.id.in_(select(RugVariant.rug_id).where(VARIANT_CONDITION))

@@ -1,4 +1,4 @@
-"""The result count and every facet count, in one statement.
+"""The result count and every facet count, in one statement and one pass over the rugs.
 
 A facet is counted under all filters but its own, so that it shows what choosing a value gives.
 """
@@ -19,7 +19,6 @@ from sqlalchemy import (
     literal,
     or_,
     select,
-    true,
     union_all,
 )
 from sqlalchemy.dialects.postgresql import array
@@ -47,7 +46,7 @@ _FACET_NAMES = (*_RUG_FACET_COLUMNS, "size_bands")
 def count_facets(filters: Filters, ranking: Ranking) -> FacetCounts:
     statement = _build_statement(filters.needs_variant_rows, filters.narrows_size_bands)
     counts = FacetCounts()
-    rows = db.session.connection().execute(statement, build_parameters(filters, ranking))
+    rows = db.session.connection().execute(statement, build_parameters(filters, ranking)).all()
     for facet_name, values, rug_count in rows:
         for value in _expand_size_band_mask(values) if facet_name == "size_bands" else set(values):
             counts[facet_name, value] += rug_count
@@ -78,38 +77,53 @@ def _expand_size_band_mask(values: list[str]) -> set[str]:
 def _build_statement(
     needs_variant_rows: bool, narrows_size_bands: bool
 ) -> CompoundSelect[*tuple[Any, ...]]:
-    groups = _group_rugs(needs_variant_rows)
-    return union_all(
-        *(_count_rug_facet(groups, name) for name in _RUG_FACET_COLUMNS),
-        _count_size_band_masks(narrows_size_bands),
-    )
+    """Count the rugs by their combination of facet values, then add up the combinations.
 
-
-def _group_rugs(needs_variant_rows: bool) -> CTE:
-    """Count the rugs by their combination of facet values, with a flag for each filter.
-
-    There are only hundreds of combinations, so each facet is then cheap at any catalog size.
+    There are only hundreds of combinations, so each facet is cheap at any catalog size.
     """
+    rugs = _add_size_columns(_select_rugs(), needs_variant_rows, narrows_size_bands).subquery()
+    rug_count = cast(func.count(), Integer).label("rug_count")
+    groups = select(*rugs.c, rug_count).group_by(*rugs.c).cte("rug_groups")
+    return union_all(*(_count_facet(groups, name) for name in _FACET_NAMES))
+
+
+def _select_rugs() -> Select[*tuple[Any, ...]]:
+    """Each rug's facet values, and whether it passes the filter of each."""
     faceted = conditions.FACETED_RUG_CONDITIONS
-    return (
-        select(
-            *(column.label(name) for name, column in _RUG_FACET_COLUMNS.items()),
-            *(condition.label(f"passes_{name}") for name, condition in faceted.items()),
-            cast(func.count(), Integer).label("rug_count"),
-        )
-        .where(
-            conditions.FIXED_RUG_CONDITION,
-            conditions.SIZE_BAND_MASK_CONDITION,
-            conditions.HAS_MATCHING_VARIANT if needs_variant_rows else true(),
-            # A rug that fails two filters counts in no facet.
-            *(or_(first, second) for first, second in combinations(faceted.values(), 2)),
-        )
-        .group_by(*_RUG_FACET_COLUMNS.values())
-        .cte("rug_groups")
+    return select(
+        *(column.label(name) for name, column in _RUG_FACET_COLUMNS.items()),
+        *(condition.label(f"passes_{name}") for name, condition in faceted.items()),
+    ).where(
+        conditions.FIXED_RUG_CONDITION,
+        # A rug that fails two filters counts in no facet.
+        *(or_(first, second) for first, second in combinations(faceted.values(), 2)),
     )
 
 
-def _count_rug_facet(groups: CTE, name: str) -> Select[*tuple[Any, ...]]:
+def _add_size_columns(
+    rugs: Select[*tuple[Any, ...]], needs_variant_rows: bool, narrows_size_bands: bool
+) -> Select[*tuple[Any, ...]]:
+    if narrows_size_bands:
+        return (
+            rugs.add_columns(
+                func.bit_or(conditions.VARIANT_SIZE_BAND_BIT).label("size_bands"),
+                func.bool_or(conditions.SIZE_CONDITION).label("passes_size_bands"),
+            )
+            .join_from(Rug, RugVariant)
+            .where(conditions.FIXED_VARIANT_CONDITION)
+            .group_by(Rug.id)
+        )
+    passes_size = (
+        conditions.HAS_MATCHING_VARIANT
+        if needs_variant_rows
+        else conditions.SIZE_BAND_MASK_CONDITION
+    )
+    return rugs.add_columns(
+        Rug.size_band_mask.label("size_bands"), passes_size.label("passes_size_bands")
+    )
+
+
+def _count_facet(groups: CTE, name: str) -> Select[*tuple[Any, ...]]:
     column = groups.c[name]
     values = (
         cast(column, conditions.TEXT_ARRAY)
@@ -118,23 +132,6 @@ def _count_rug_facet(groups: CTE, name: str) -> Select[*tuple[Any, ...]]:
     )
     return (
         select(literal(name), values, func.sum(groups.c.rug_count))
-        .where(*(groups.c[f"passes_{other}"] for other in _RUG_FACET_COLUMNS if other != name))
+        .where(*(groups.c[f"passes_{other}"] for other in _FACET_NAMES if other != name))
         .group_by(column)
-    )
-
-
-def _count_size_band_masks(narrows_size_bands: bool) -> Select[*tuple[Any, ...]]:
-    rugs = select(Rug.size_band_mask.label("mask"))
-    if narrows_size_bands:
-        rugs = (
-            select(func.bit_or(conditions.VARIANT_SIZE_BAND_BIT).label("mask"))
-            .join_from(Rug, RugVariant)
-            .where(conditions.FIXED_VARIANT_CONDITION)
-            .group_by(RugVariant.rug_id)
-        )
-    masks = rugs.where(
-        conditions.FIXED_RUG_CONDITION, *conditions.FACETED_RUG_CONDITIONS.values()
-    ).subquery()
-    return select(literal("size_bands"), array([cast(masks.c.mask, Text)]), func.count()).group_by(
-        masks.c.mask
     )

@@ -38,6 +38,12 @@ _VARIANT_COLUMNS = {
     "length_cm": RugVariant.length_cm,
     "price_cents": RugVariant.price_cents,
 }
+_SORT_KEYS = {
+    SortOrder.RELEVANCE: Rug.featured_rank,
+    SortOrder.PRICE_ASC: Rug.from_price_cents,
+    SortOrder.PRICE_DESC: Rug.from_price_cents,
+    SortOrder.NEWEST: Rug.published_at,
+}
 
 
 def list_rug_page(query: RugListQuery) -> RugListPage:
@@ -59,7 +65,7 @@ def list_items(
     parameters = build_parameters(filters, ranking) | {"offset": page.offset, "limit": page.limit}
     return [
         _build_item(row, filters.selects_variant)
-        for row in db.session.connection().execute(statement, parameters)
+        for row in db.session.connection().execute(statement, parameters).all()
     ]
 
 
@@ -83,25 +89,13 @@ def _build_count_statement(needs_variant_rows: bool) -> Select[int]:
 def _build_page_statement(
     sort: SortOrder, selects_variant: bool, is_ranked: bool
 ) -> Select[*tuple[Any, ...]]:
-    """Choose the page from the narrow covering indexes, then read only its rows from the table."""
-    matches = select(Rug.id).where(conditions.RUG_CONDITION)
-    price_cents: ColumnElement[int] = Rug.from_price_cents.expression
-    if selects_variant:
-        variant = _select_cheapest_variant().lateral()
-        matches = matches.add_columns(*variant.c).join_from(Rug, variant, true())
-        price_cents = variant.c.price_cents
-    sort_keys: dict[SortOrder, ColumnElement[Any]] = {
-        SortOrder.RELEVANCE: Rug.featured_rank.expression,
-        SortOrder.PRICE_ASC: price_cents,
-        SortOrder.PRICE_DESC: price_cents,
-        SortOrder.NEWEST: Rug.published_at.expression,
-    }
-    matches = matches.add_columns(sort_keys[sort].label("sort_key"))
+    """Choose the page from the narrow covering indexes, then read only its rows from the tables."""
+    matches = _select_matches(sort, selects_variant)
     # The id ends every order, so that pages never repeat or skip a rug.
     direction = desc if sort in (SortOrder.PRICE_DESC, SortOrder.NEWEST) else asc
     order = [(direction, "sort_key"), (direction, "id")]
     if is_ranked and sort == SortOrder.RELEVANCE:
-        matches = matches.add_columns(_build_score().label("score"))
+        matches = _add_score(matches)
         order.insert(0, (desc, "score"))
     page = (
         matches.order_by(*(sort_by(matches.selected_columns[name]) for sort_by, name in order))
@@ -109,12 +103,25 @@ def _build_page_statement(
         .limit(bindparam("limit"))
         .subquery()
     )
-    variant_columns = [page.c[name] for name in _VARIANT_COLUMNS] if selects_variant else []
-    return (
-        select(*CARD_COLUMNS, *variant_columns)
-        .join_from(page, Rug, Rug.id == page.c.id)
-        .order_by(*(sort_by(page.c[name]) for sort_by, name in order))
-    )
+    cards = select(*CARD_COLUMNS).join_from(page, Rug, Rug.id == page.c.id)
+    if selects_variant:
+        variant = _select_cheapest_variant().lateral()
+        cards = cards.add_columns(*variant.c).join(variant, true())
+    return cards.order_by(*(sort_by(page.c[name]) for sort_by, name in order))
+
+
+def _select_matches(sort: SortOrder, selects_variant: bool) -> Select[*tuple[Any, ...]]:
+    """The id and the sort key of each rug that passes the filters."""
+    rugs = select(Rug.id).where(conditions.RUG_CONDITION)
+    if selects_variant and sort in (SortOrder.PRICE_ASC, SortOrder.PRICE_DESC):
+        return (
+            rugs.add_columns(func.min(RugVariant.price_cents).label("sort_key"))
+            .join_from(Rug, RugVariant)
+            .where(conditions.VARIANT_CONDITION)
+            .group_by(Rug.id)
+        )
+    rugs = rugs.add_columns(_SORT_KEYS[sort].label("sort_key"))
+    return rugs.where(conditions.HAS_MATCHING_VARIANT) if selects_variant else rugs
 
 
 def _select_cheapest_variant() -> Select[*tuple[Any, ...]]:
@@ -126,11 +133,17 @@ def _select_cheapest_variant() -> Select[*tuple[Any, ...]]:
     )
 
 
-def _build_score() -> ColumnElement[float]:
+def _add_score(matches: Select[*tuple[Any, ...]]) -> Select[*tuple[Any, ...]]:
     tsquery = conditions.convert_to_tsquery(bindparam("ranking_tsquery", type_=Text))
+    # The full-text index finds the rugs that have a rank, so no other wide row is read.
+    text_ranks = (
+        select(Rug.id, func.ts_rank(Rug.search_vector, tsquery).label("rank"))
+        .where(Rug.search_vector.bool_op("@@")(tsquery), conditions.RUG_CONDITION)
+        .subquery()
+    )
     room_shapes = bindparam("room_shapes", type_=conditions.TEXT_ARRAY)
     room_materials = bindparam("room_materials", type_=conditions.MATERIAL_ARRAY)
-    score: ColumnElement[float] = func.coalesce(func.ts_rank(Rug.search_vector, tsquery), 0.0)
+    score: ColumnElement[float] = func.coalesce(text_ranks.c.rank, 0.0)
     for condition, points in (
         (Rug.id == any_(conditions.NAMED_RUG_IDS), NAMED_RUG_SCORE),
         (Rug.style_category_ids.overlap(conditions.NAMED_CATEGORY_IDS), NAMED_CATEGORY_SCORE),
@@ -138,4 +151,6 @@ def _build_score() -> ColumnElement[float]:
         (Rug.materials.contained_by(room_materials), ROOM_MATERIAL_SCORE),
     ):
         score += case((condition, points), else_=0.0)
-    return score
+    return matches.add_columns(score.label("score")).outerjoin_from(
+        Rug, text_ranks, text_ranks.c.id == Rug.id
+    )

@@ -2,7 +2,20 @@
 
 from dataclasses import dataclass, field
 
-from sqlalchemy import Double, Integer, Text, any_, bindparam, cast, exists, func, select
+from sqlalchemy import (
+    Double,
+    Exists,
+    Integer,
+    Select,
+    Text,
+    any_,
+    bindparam,
+    cast,
+    exists,
+    func,
+    select,
+    true,
+)
 
 from kargha.catalog.models import Category, Rug, RugVariant
 from kargha.core.database import db
@@ -25,10 +38,15 @@ class NameMatches:
     category_ids: list[str] = field(default_factory=list)
 
 
+def _has_rows(rows: Select[int]) -> Exists:
+    """A plain EXISTS is planned as a sequential scan, which reads every row when none matches."""
+    return exists(select(rows.cte().prefix_with("MATERIALIZED")))
+
+
 _TSQUERY = conditions.convert_to_tsquery(bindparam("tsquery", type_=Text))
 _KEYWORDS = bindparam("keywords", type_=Text)
-_HAS_FULL_TEXT_MATCH = (
-    exists().where(Rug.active, Rug.search_vector.bool_op("@@")(_TSQUERY)).correlate(None)
+_HAS_FULL_TEXT_MATCH = _has_rows(
+    select(Rug.id).where(Rug.active, Rug.search_vector.bool_op("@@")(_TSQUERY))
 )
 _NAME_STATEMENT = select(
     select(func.min(RugVariant.id))
@@ -51,21 +69,39 @@ _NAME_STATEMENT = select(
     ),
 )
 
-_SOLD_SIZES = (
-    select(RugVariant.width_cm, RugVariant.length_cm)
-    .join(Rug)
-    .where(Rug.active, RugVariant.active, conditions.FACETED_RUG_CONDITIONS["shapes"])
+_RUG_IDS_OF_SHAPES = select(Rug.id).where(Rug.active, conditions.FACETED_RUG_CONDITIONS["shapes"])
+_EXACT_SIZE_STATEMENT = select(
+    _has_rows(
+        select(RugVariant.id)
+        .where(RugVariant.active, conditions.SIZE_CONDITION)
+        .where(_RUG_IDS_OF_SHAPES.where(Rug.id == RugVariant.rug_id).exists())
+    )
 )
-_EXACT_SIZE_STATEMENT = _SOLD_SIZES.where(conditions.SIZE_CONDITION).limit(1)
-_DISTINCT_SIZES = _SOLD_SIZES.distinct().subquery()
+_SIZES = select(RugVariant.width_cm, RugVariant.length_cm).distinct().subquery()
 # The distance is a sum of log ratios, so 30 cm matters more on a doormat than on a 9x12.
 _WIDTH_DISTANCE, _LENGTH_DISTANCE = (
     func.abs(func.ln(cast(column, Double) / bindparam(column.name, type_=Integer)))
-    for column in _DISTINCT_SIZES.c
+    for column in _SIZES.c
 )
+_DISTANCE = (func.coalesce(_WIDTH_DISTANCE, 0) + _LENGTH_DISTANCE).label("distance")
+_SORTED_SIZES = select(_SIZES, _DISTANCE).order_by(_DISTANCE, *_SIZES.c).subquery()
+_SOLD_VARIANT = (
+    select(RugVariant.id)
+    .where(
+        RugVariant.active,
+        RugVariant.width_cm == _SORTED_SIZES.c.width_cm,
+        RugVariant.length_cm == _SORTED_SIZES.c.length_cm,
+        # IS TRUE makes PostgreSQL hash the ids once, instead of joining again for each size.
+        RugVariant.rug_id.in_(_RUG_IDS_OF_SHAPES).is_(True),
+    )
+    .limit(1)
+    .lateral()
+)
+# Sizes are tried from the nearest, and the first one that is sold ends the statement.
 _NEAREST_SIZE_STATEMENT = (
-    select(_DISTINCT_SIZES)
-    .order_by(func.coalesce(_WIDTH_DISTANCE, 0) + _LENGTH_DISTANCE, *_DISTINCT_SIZES.c)
+    select(_SORTED_SIZES)
+    .join(_SOLD_VARIANT, true())
+    .order_by(_SORTED_SIZES.c.distance, _SORTED_SIZES.c.width_cm, _SORTED_SIZES.c.length_cm)
     .limit(1)
 )
 
@@ -85,10 +121,7 @@ def find_name_matches(text: str, parsed_query: ParsedQuery) -> NameMatches:
 def find_nearest_size(filters: Filters) -> SoldSize | None:
     """Return the closest size sold in `filters.shapes`, or None if the requested one is sold."""
     connection = db.session.connection()
-    if (
-        filters.length_cm is None
-        or connection.execute(_EXACT_SIZE_STATEMENT, vars(filters)).first()
-    ):
+    if filters.length_cm is None or connection.scalar(_EXACT_SIZE_STATEMENT, vars(filters)):
         return None
     row = connection.execute(_NEAREST_SIZE_STATEMENT, vars(filters)).first()
     if row is None:
