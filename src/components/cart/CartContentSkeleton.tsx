@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from '@/components/common/Divider';
 import { Skeleton } from '@/components/common/Skeleton';
 import { SkeletonGroup } from '@/components/common/SkeletonGroup';
+import { useIsCompactLayout } from '@/hooks/common/useIsCompactLayout';
 import { radii, spacing } from '@/theme';
 
 import { RugRowSkeleton } from './RugRowSkeleton';
 
 const TIER_CARD_HEIGHT = 104;
+const COMPACT_TIER_CARD_HEIGHT = 122;
 
 function AmountRowSkeleton({ height }: { height: number }) {
   return (
@@ -19,9 +21,10 @@ function AmountRowSkeleton({ height }: { height: number }) {
 }
 
 export function CartContentSkeleton() {
+  const tierCardHeight = useIsCompactLayout() ? COMPACT_TIER_CARD_HEIGHT : TIER_CARD_HEIGHT;
   return (
     <SkeletonGroup style={styles.page}>
-      <Skeleton height={TIER_CARD_HEIGHT} radius={radii.lg} />
+      <Skeleton height={tierCardHeight} radius={radii.lg} />
       <RugRowSkeleton />
       <Divider />
       <RugRowSkeleton />

@@ -12,8 +12,9 @@ export function RugRowSkeleton() {
     <View style={styles.row}>
       <Skeleton width={imageWidth} radius={radii.md} style={styles.image} />
       <View style={styles.details}>
-        <Skeleton width="70%" height={20} />
-        <Skeleton width="40%" height={14} />
+        <Skeleton width="70%" height={18} />
+        <Skeleton width="40%" height={12} />
+        <Skeleton width="30%" height={12} />
         <Skeleton
           width={106}
           height={sizes.touchTarget}

@@ -11,6 +11,7 @@ function ColumnSkeleton() {
       <Skeleton radius={radii.md} style={styles.image} />
       <Skeleton width="80%" height={20} />
       <Skeleton width="40%" height={24} />
+      <Skeleton width="25%" height={12} />
       <Skeleton height={sizes.touchTarget} radius={radii.md} />
     </View>
   );
@@ -29,7 +30,7 @@ export function ComparisonSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  page: { gap: spacing.md },
+  page: { gap: spacing.md, marginTop: -spacing.xs },
   columns: { flexDirection: 'row', gap: spacing.md },
   column: { flex: 1, gap: spacing.sm },
   image: { aspectRatio: TILE_ASPECT_RATIO },

@@ -9,7 +9,7 @@ import { spacing } from '@/theme';
 export function WishlistSkeleton() {
   return (
     <SkeletonGroup style={styles.page}>
-      <Skeleton width="30%" height={18} />
+      <Skeleton width="30%" height={18} style={styles.rugCount} />
       <RugRowSkeleton />
       <Divider />
       <RugRowSkeleton />
@@ -19,4 +19,7 @@ export function WishlistSkeleton() {
   );
 }
 
-const styles = StyleSheet.create({ page: { gap: spacing.lg } });
+const styles = StyleSheet.create({
+  page: { gap: spacing.lg },
+  rugCount: { marginTop: spacing.sm, marginBottom: spacing.xxs },
+});
