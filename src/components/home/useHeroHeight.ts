@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const HERO_HEIGHT_PER_WIDTH = 1.15;
+const HERO_HEIGHT_PER_WIDTH = 1.11;
 /** Leaves the main actions on the first screen of a short phone. */
 const MAX_WINDOW_SHARE = 0.56;
 
