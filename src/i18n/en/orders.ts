@@ -32,7 +32,7 @@ export const orders = {
   placed: 'Ordered %{date}',
   underReviewHeadline: 'Payment in review',
   underReview: 'We’re checking your payment. There’s nothing you need to do.',
-  unpaid: 'You haven’t been charged. We’re holding your rugs for now.',
+  unpaid: 'You haven’t been charged. We’re holding your order for now.',
   expired: 'The payment wasn’t finished in time, and you haven’t been charged.',
   replaced: 'You started a new checkout before paying for this one, so it wasn’t charged.',
   timeline: {
