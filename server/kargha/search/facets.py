@@ -104,14 +104,9 @@ def _add_size_columns(
     rugs: Select[*tuple[Any, ...]], needs_variant_rows: bool, narrows_size_bands: bool
 ) -> Select[*tuple[Any, ...]]:
     if narrows_size_bands:
-        return (
-            rugs.add_columns(
-                func.bit_or(conditions.VARIANT_SIZE_BAND_BIT).label("size_bands"),
-                func.bool_or(conditions.SIZE_CONDITION).label("passes_size_bands"),
-            )
-            .join_from(Rug, RugVariant)
-            .where(conditions.FIXED_VARIANT_CONDITION)
-            .group_by(Rug.id)
+        sizes = _summarize_variants().subquery()
+        return rugs.add_columns(sizes.c.size_bands, sizes.c.passes_size_bands).join_from(
+            Rug, sizes, sizes.c.rug_id == Rug.id
         )
     passes_size = (
         conditions.HAS_MATCHING_VARIANT
@@ -120,6 +115,19 @@ def _add_size_columns(
     )
     return rugs.add_columns(
         Rug.size_band_mask.label("size_bands"), passes_size.label("passes_size_bands")
+    )
+
+
+def _summarize_variants() -> Select[*tuple[Any, ...]]:
+    """The counterpart of Rug.size_band_mask over the variants that pass price and stock."""
+    return (
+        select(
+            RugVariant.rug_id,
+            func.bit_or(conditions.VARIANT_SIZE_BAND_BIT).label("size_bands"),
+            func.bool_or(conditions.SIZE_CONDITION).label("passes_size_bands"),
+        )
+        .where(conditions.FIXED_VARIANT_CONDITION)
+        .group_by(RugVariant.rug_id)
     )
 
 
