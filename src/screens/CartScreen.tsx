@@ -48,7 +48,7 @@ export function CartScreen() {
               title={t('cart.empty.title')}
               message={t('cart.empty.message')}
               actionLabel={t('cart.empty.action')}
-              onActionPress={() => openTab('Search')}
+              onActionPress={() => openTab('Search', { query: '' })}
             />
           )}
         </Screen>

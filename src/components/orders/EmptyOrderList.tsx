@@ -10,7 +10,7 @@ export function EmptyOrderList() {
       title={t('orders.empty.title')}
       message={t('orders.empty.message')}
       actionLabel={t('orders.empty.action')}
-      onActionPress={() => openTab('Search')}
+      onActionPress={() => openTab('Search', { query: '' })}
     />
   );
 }

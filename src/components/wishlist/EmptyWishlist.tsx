@@ -16,7 +16,7 @@ export function EmptyWishlist() {
       title={t('wishlist.empty.title')}
       message={t('wishlist.empty.message')}
       actionLabel={t('wishlist.empty.action')}
-      onActionPress={() => openTab('Search')}
+      onActionPress={() => openTab('Search', { query: '' })}
     >
       {!isSignedIn && (
         <LinkButton
