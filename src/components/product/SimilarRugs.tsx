@@ -18,6 +18,7 @@ export function SimilarRugs({ rugId }: { rugId: string }) {
       {!currentData && !isError && <RugCarouselSkeleton />}
       {!currentData && isError && (
         <Notice
+          tone="warning"
           message={t('product.similarFailed')}
           actionLabel={t('common.retry')}
           onActionPress={refetch}

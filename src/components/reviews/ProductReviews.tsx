@@ -51,6 +51,7 @@ function RecentReviews({ rug }: ProductReviewsProps) {
   if (!page && isError) {
     return (
       <Notice
+        tone="warning"
         message={t('reviews.loadFailed')}
         actionLabel={t('common.retry')}
         onActionPress={refetch}
