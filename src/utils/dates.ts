@@ -1,5 +1,7 @@
 import { FORMAT_LOCALE } from '@/i18n';
 
+import { preventLineBreaks } from './text';
+
 const DATE_ONLY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 function formatIsoDate(isoDate: string, options: Intl.DateTimeFormatOptions): string {
@@ -26,8 +28,7 @@ export function formatDateTime(isoDate: string): string {
 /** "Mar 14 – Mar 18" in the US locale. Hermes has no `Intl.DateTimeFormat.formatRange`. */
 export function formatDateRange(startIsoDate: string, endIsoDate: string): string {
   const [start, end] = [startIsoDate, endIsoDate].map((isoDate) =>
-    // Non-breaking spaces let the range wrap only between its dates.
-    formatIsoDate(isoDate, { day: 'numeric', month: 'short' }).replaceAll(' ', '\u00a0'),
+    preventLineBreaks(formatIsoDate(isoDate, { day: 'numeric', month: 'short' })),
   );
   return start === end ? start : `${start} – ${end}`;
 }

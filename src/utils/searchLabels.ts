@@ -19,7 +19,8 @@ import {
   type PriceRange,
   type SearchFilters,
 } from './searchRequest';
-import { formatSize, formatTradeLength, preventLineBreaks, type UnitSystem } from './sizes';
+import { formatSize, formatTradeLength, type UnitSystem } from './sizes';
+import { preventLineBreaks } from './text';
 
 export interface LabelContext {
   unitSystem: UnitSystem;

@@ -46,8 +46,3 @@ export function formatSize(size: Size, unitSystem: UnitSystem, shape?: string): 
       : formatTradeLength(size.widthCm, unitSystem);
   return `${width} × ${length}`;
 }
-
-/** Joins a formatted size with non-breaking spaces, so that a sentence wraps around it. */
-export function preventLineBreaks(formattedSize: string): string {
-  return formattedSize.replaceAll(' ', '\u00a0');
-}

@@ -4,7 +4,8 @@ import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
 import { MAX_CART_LINES, type LineChange, type StoredCartLine } from '@/utils/cartLines';
 import { formatCents } from '@/utils/money';
-import { formatSize, preventLineBreaks, type UnitSystem } from '@/utils/sizes';
+import { formatSize, type UnitSystem } from '@/utils/sizes';
+import { preventLineBreaks } from '@/utils/text';
 
 function describeChange({ kind, line }: LineChange, unitSystem: UnitSystem): string {
   const name = `${line.rug.name} (${preventLineBreaks(formatSize(line, unitSystem, line.rug.shape))})`;

@@ -11,7 +11,8 @@ import { t } from '@/i18n';
 import { spacing } from '@/theme';
 import { formatCents } from '@/utils/money';
 import { findBetterSize, getArrangement, getFitVerdict, type Furniture } from '@/utils/sizeGuide';
-import { formatSize, preventLineBreaks } from '@/utils/sizes';
+import { formatSize } from '@/utils/sizes';
+import { preventLineBreaks } from '@/utils/text';
 
 import { FloorPlanDrawing } from './FloorPlanDrawing';
 import { SizeOptions } from './SizeOptions';

@@ -6,7 +6,8 @@ import { Text } from '@/components/common/Text';
 import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
 import { spacing } from '@/theme';
-import { formatSize, preventLineBreaks } from '@/utils/sizes';
+import { formatSize } from '@/utils/sizes';
+import { preventLineBreaks } from '@/utils/text';
 
 import { Availability } from './Availability';
 import { SizeGuideSheet } from './SizeGuideSheet';

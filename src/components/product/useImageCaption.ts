@@ -1,7 +1,8 @@
 import { useUnitSystem } from '@/hooks/common/useUnitSystem';
 import { t } from '@/i18n';
 import type { GalleryImage, RugDetail } from '@/services/api/generatedApi';
-import { formatSize, preventLineBreaks } from '@/utils/sizes';
+import { formatSize } from '@/utils/sizes';
+import { preventLineBreaks } from '@/utils/text';
 
 /** Says that a composited picture is one, and what it shows. A photograph has no caption. */
 export function useImageCaption(rug: RugDetail, image: GalleryImage): string | undefined {

@@ -10,7 +10,8 @@ import type { ReelItem, RugDetail } from '@/services/api/generatedApi';
 import { spacing } from '@/theme';
 import { formatCents } from '@/utils/money';
 import { formatFromPrice } from '@/utils/rugLabels';
-import { formatSize, preventLineBreaks } from '@/utils/sizes';
+import { formatSize } from '@/utils/sizes';
+import { preventLineBreaks } from '@/utils/text';
 
 /** Beyond this, the caption would cover the rug. */
 const MAX_FONT_SCALE = 1.4;

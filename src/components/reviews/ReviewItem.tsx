@@ -12,6 +12,7 @@ import type { PublicReview } from '@/services/api/generatedApi';
 import { spacing } from '@/theme';
 import { formatDate } from '@/utils/dates';
 import { formatSize } from '@/utils/sizes';
+import { preventLineBreaks } from '@/utils/text';
 
 import { ReviewPhotoRow } from './ReviewPhotoRow';
 
@@ -19,8 +20,6 @@ export const REVIEW_THUMBNAIL_SIZE = 72;
 const COLLAPSED_LINE_COUNT = 5;
 /** A longer text fills more than `COLLAPSED_LINE_COUNT` lines on the widest phone. */
 const MAX_UNCOLLAPSED_LENGTH = 400;
-
-const preventLineBreaks = (text: string) => text.replaceAll(' ', '\u00A0');
 
 export function ReviewItem({ review }: { review: PublicReview }) {
   const [isExpanded, setIsExpanded] = useState(false);

@@ -13,7 +13,7 @@ import { t } from '@/i18n';
 import type { MatchableCatalog } from '@/utils/catalogIndex';
 import type { StudioAnswers } from '@/utils/fitScore/types';
 import { formatMinimumFloorSize } from '@/utils/floorSize';
-import { preventLineBreaks } from '@/utils/sizes';
+import { preventLineBreaks } from '@/utils/text';
 
 import { AnswerChips } from './AnswerChips';
 import { MatchList } from './MatchList';
