@@ -1,5 +1,6 @@
 """Runs the mock servers in background threads."""
 
+import secrets
 import socket
 from contextlib import suppress
 from threading import Thread
@@ -16,14 +17,20 @@ from dev.mocks.shopify.shop import MockShop
 
 SMTP_START_TIMEOUT_SECONDS = 30
 
+# Below the ephemeral range, from which a client connection could take a port before it is bound.
+CANDIDATE_PORTS = range(10_000, 32_000, 2)
+
 
 def find_free_port(host: str) -> int:
     """The port after the returned one is free too, because a stack uses it for SMTP."""
     while True:
-        with socket.create_server((host, 0)) as listener:
-            port: int = listener.getsockname()[1]
-            with suppress(OSError, OverflowError), socket.create_server((host, port + 1)):
-                return port
+        port = secrets.choice(CANDIDATE_PORTS)
+        with (
+            suppress(OSError),
+            socket.create_server((host, port)),
+            socket.create_server((host, port + 1)),
+        ):
+            return port
 
 
 class MockServers:
