@@ -4,7 +4,7 @@ from flask_migrate import downgrade, upgrade
 
 from kargha.core.database import db
 from kargha.orders.enums import CancellationReason
-from tests.factories.catalog import create_variant
+from tests.factories.catalog import build_variant, create_rug, create_variant
 from tests.support.orders import expire_order
 
 
@@ -24,3 +24,14 @@ def test_upgrade_from_the_first_schema_keeps_a_cancellation_reason(shopper):
     upgrade()
 
     assert order.cancellation_reason is CancellationReason.EXPIRED
+
+
+def test_upgrade_from_the_first_schema_keeps_a_rug_searchable(client):
+    create_rug([build_variant(width_cm=240, length_cm=300)], name="Amer", materials=["silk"])
+    db.session.commit()
+    downgrade(revision="0001")
+
+    upgrade()
+
+    page = client.get("/rugs?material=silk&sizeBand=large").json
+    assert [item["name"] for item in page["items"]] == ["Amer"]

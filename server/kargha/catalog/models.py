@@ -8,16 +8,32 @@ from sqlalchemy import (
     ForeignKey,
     Index,
     UniqueConstraint,
+    case,
+    column,
     text,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kargha.catalog.colors import RugColor
-from kargha.catalog.enums import ColorFamily, Material, Shape
+from kargha.catalog.enums import ColorFamily, Material, Shape, SizeBand
+from kargha.catalog.materials import BIT_BY_MATERIAL
+from kargha.catalog.sizes import BIT_BY_SIZE_BAND, MAX_AREA_CM2_BY_SIZE_BAND
 from kargha.core.database import Base, CreatedAt, PrimaryKey, create_enum_type
 
 UNRANKED = 1_000_000
+
+_MATERIAL_MASK = " + ".join(
+    f"('{material}' = ANY (materials))::integer * {bit}"
+    for material, bit in BIT_BY_MATERIAL.items()
+)
+_SIZE_BAND_BIT = case(
+    *(
+        (column("width_cm") * column("length_cm") <= max_area_cm2, BIT_BY_SIZE_BAND[size_band])
+        for size_band, max_area_cm2 in MAX_AREA_CM2_BY_SIZE_BAND.items()
+    ),
+    else_=BIT_BY_SIZE_BAND[SizeBand.OVERSIZE],
+)
 
 
 class Category(Base):
@@ -54,6 +70,9 @@ class Rug(Base):
     description: Mapped[str] = mapped_column(default="")
     materials: Mapped[list[Material]] = mapped_column(
         ARRAY(create_enum_type(Material, has_constraint=False)), default=list
+    )
+    material_mask: Mapped[int] = mapped_column(
+        Computed(_MATERIAL_MASK, persisted=True), deferred=True
     )
     shape: Mapped[Shape] = mapped_column(default=Shape.RECTANGLE)
     style_category_ids: Mapped[list[str]] = mapped_column(default=list)
@@ -128,6 +147,9 @@ class RugVariant(Base):
     # Weeks until dispatch when the unit is made to order.
     lead_time_weeks: Mapped[int]
     active: Mapped[bool] = mapped_column(default=True)
+    size_band_bit: Mapped[int] = mapped_column(
+        Computed(_SIZE_BAND_BIT, persisted=True), deferred=True
+    )
 
     rug: Mapped[Rug] = relationship(back_populates="variants")
 

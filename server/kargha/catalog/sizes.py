@@ -14,13 +14,14 @@ EQUAL_SIDED_SHAPES = frozenset({Shape.ROUND, Shape.SQUARE})
 TRADE_CM_PER_INCH = 2.5
 
 # Inclusive upper bounds in ascending order; a larger area is SizeBand.OVERSIZE.
+# RugVariant.size_band_bit is generated from them, so a change needs a migration.
 MAX_AREA_CM2_BY_SIZE_BAND = {
     SizeBand.SMALL: 120 * 180,
     SizeBand.MEDIUM: 180 * 270,
     SizeBand.LARGE: 270 * 360,
 }
 
-# These values are stored in Rug.size_band_mask.
+# These values are stored in Rug.size_band_mask and RugVariant.size_band_bit.
 BIT_BY_SIZE_BAND = {SizeBand.SMALL: 1, SizeBand.MEDIUM: 2, SizeBand.LARGE: 4, SizeBand.OVERSIZE: 8}
 
 _EXACT_CM_PER_INCH = 2.54

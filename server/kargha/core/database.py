@@ -27,6 +27,13 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column
 from kargha.core.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 3
+PLANNER_SETTINGS = {
+    # Compiling a plan or starting parallel workers takes longer than the shop's queries.
+    "jit": "off",
+    "max_parallel_workers_per_gather": "0",
+    # The default of 4 assumes a spinning disk, and prefers table scans to the covering indexes.
+    "random_page_cost": "1.1",
+}
 
 PrimaryKey = Annotated[int, mapped_column(BigInteger, Identity(), primary_key=True)]
 CreatedAt = Annotated[datetime, mapped_column(server_default=func.now())]
@@ -89,8 +96,7 @@ def init_database(app: Flask, settings: Settings) -> None:
         "hide_parameters": True,
         "connect_args": {
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            # Compiling a plan or starting parallel workers takes longer than the shop's queries.
-            "options": "-c jit=off -c max_parallel_workers_per_gather=0",
+            "options": " ".join(f"-c {name}={value}" for name, value in PLANNER_SETTINGS.items()),
         },
     }
     db.init_app(app)

@@ -13,13 +13,12 @@ from sqlalchemy import (
     BindParameter,
     ColumnElement,
     Integer,
-    String,
+    SQLColumnExpression,
     Text,
     all_,
     and_,
     any_,
     bindparam,
-    case,
     func,
     or_,
     select,
@@ -27,26 +26,14 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.types import TypeEngine
 
-from kargha.catalog.enums import SizeBand
 from kargha.catalog.models import Rug, RugVariant
-from kargha.catalog.sizes import BIT_BY_SIZE_BAND, MAX_AREA_CM2_BY_SIZE_BAND
 
 Condition = ColumnElement[bool]
 
 TEXT_ARRAY = ARRAY(Text)
-# The overlap operator needs the exact element type of rugs.materials.
-MATERIAL_ARRAY = ARRAY(String)
 
 NAMED_RUG_IDS = bindparam("named_rug_ids", type_=ARRAY(BigInteger))
 NAMED_CATEGORY_IDS = bindparam("named_category_ids", type_=TEXT_ARRAY)
-
-VARIANT_SIZE_BAND_BIT = case(
-    *(
-        (RugVariant.width_cm * RugVariant.length_cm <= max_area_cm2, BIT_BY_SIZE_BAND[size_band])
-        for size_band, max_area_cm2 in MAX_AREA_CM2_BY_SIZE_BAND.items()
-    ),
-    else_=BIT_BY_SIZE_BAND[SizeBand.OVERSIZE],
-)
 
 
 def build_optional_condition(
@@ -54,6 +41,15 @@ def build_optional_condition(
 ) -> Condition:
     parameter = bindparam(name, type_=sql_type)
     return or_(parameter.is_(None), build(parameter))
+
+
+def _require_any_bit(name: str, column: SQLColumnExpression[int]) -> Condition:
+    return build_optional_condition(name, Integer(), lambda mask: column.bitwise_and(mask) > 0)
+
+
+def _exclude_all_bits(name: str, column: SQLColumnExpression[int]) -> Condition:
+    # PostgreSQL estimates that "= 0" keeps 0.5% of the rows, and then joins by nested loops.
+    return build_optional_condition(name, Integer(), lambda mask: column.bitwise_and(mask) <= 0)
 
 
 def convert_to_tsquery(tsquery: ColumnElement[str]) -> ColumnElement[str]:
@@ -68,7 +64,7 @@ def _match_keywords(tsquery: BindParameter[str]) -> Condition:
     )
 
 
-# The rug conditions that have facet counts, by parameter name.
+# The rug conditions that have facet counts, by facet name.
 FACETED_RUG_CONDITIONS = {
     "colors": build_optional_condition(
         "colors", TEXT_ARRAY, lambda colors: Rug.color_family == any_(colors)
@@ -76,7 +72,7 @@ FACETED_RUG_CONDITIONS = {
     "shapes": build_optional_condition(
         "shapes", TEXT_ARRAY, lambda shapes: Rug.shape == any_(shapes)
     ),
-    "materials": build_optional_condition("materials", MATERIAL_ARRAY, Rug.materials.overlap),
+    "materials": _require_any_bit("material_mask", Rug.material_mask),
     "category_ids": build_optional_condition(
         "category_ids", TEXT_ARRAY, Rug.style_category_ids.overlap
     ),
@@ -90,12 +86,8 @@ FIXED_RUG_CONDITION = and_(
     build_optional_condition(
         "excluded_shapes", TEXT_ARRAY, lambda shapes: Rug.shape != all_(shapes)
     ),
-    build_optional_condition(
-        "excluded_materials", MATERIAL_ARRAY, lambda materials: ~Rug.materials.overlap(materials)
-    ),
-    build_optional_condition(
-        "unsuitable_materials", MATERIAL_ARRAY, lambda materials: ~Rug.materials.overlap(materials)
-    ),
+    _exclude_all_bits("excluded_material_mask", Rug.material_mask),
+    _exclude_all_bits("unsuitable_material_mask", Rug.material_mask),
     build_optional_condition(
         "excluded_category_ids", TEXT_ARRAY, lambda ids: ~Rug.style_category_ids.overlap(ids)
     ),
@@ -105,18 +97,14 @@ FIXED_RUG_CONDITION = and_(
     build_optional_condition("keyword_tsquery", Text(), _match_keywords),
 )
 
-SIZE_BAND_MASK_CONDITION = build_optional_condition(
-    "size_band_mask", Integer(), lambda mask: Rug.size_band_mask.bitwise_and(mask) > 0
-)
+SIZE_BAND_MASK_CONDITION = _require_any_bit("size_band_mask", Rug.size_band_mask)
 
 RUG_CONDITION = and_(
     FIXED_RUG_CONDITION, SIZE_BAND_MASK_CONDITION, *FACETED_RUG_CONDITIONS.values()
 )
 
 SIZE_CONDITION = and_(
-    build_optional_condition(
-        "size_band_mask", Integer(), lambda mask: VARIANT_SIZE_BAND_BIT.bitwise_and(mask) > 0
-    ),
+    _require_any_bit("size_band_mask", RugVariant.size_band_bit),
     build_optional_condition("width_cm", Integer(), lambda cm: RugVariant.width_cm == cm),
     build_optional_condition("length_cm", Integer(), lambda cm: RugVariant.length_cm == cm),
 )
@@ -124,11 +112,7 @@ SIZE_CONDITION = and_(
 FIXED_VARIANT_CONDITION = and_(
     RugVariant.active,
     build_optional_condition("min_stock", Integer(), lambda stock: RugVariant.stock >= stock),
-    build_optional_condition(
-        "excluded_size_band_mask",
-        Integer(),
-        lambda mask: VARIANT_SIZE_BAND_BIT.bitwise_and(mask) == 0,
-    ),
+    _exclude_all_bits("excluded_size_band_mask", RugVariant.size_band_bit),
     build_optional_condition(
         "min_price_cents", Integer(), lambda cents: RugVariant.price_cents >= cents
     ),

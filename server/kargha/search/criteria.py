@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
 from kargha.catalog.enums import Material, RoomType, Shape, SizeBand
+from kargha.catalog.materials import compute_material_mask
 from kargha.catalog.sizes import BIT_BY_SIZE_BAND
 from kargha.search.schemas import RugListQuery
 from kargha.search.terms import Need, ParsedQuery, TermKind
@@ -33,15 +34,15 @@ class Filters:
 
     colors: Values = None
     shapes: Values = None
-    materials: Values = None
+    material_mask: int | None = None
     category_ids: Values = None
     size_band_mask: int | None = None
     excluded_colors: Values = None
     excluded_shapes: Values = None
-    excluded_materials: Values = None
+    excluded_material_mask: int | None = None
     excluded_category_ids: Values = None
     excluded_size_band_mask: int | None = None
-    unsuitable_materials: Values = None
+    unsuitable_material_mask: int | None = None
     width_cm: int | None = None
     length_cm: int | None = None
     min_price_cents: int | None = None
@@ -77,7 +78,7 @@ class Filters:
 class Ranking:
     ranking_tsquery: str | None = None
     room_shapes: Values = None
-    room_materials: Values = None
+    room_material_mask: int | None = None
     # These also satisfy the keyword filter.
     named_rug_ids: list[int] | None = None
     named_category_ids: Values = None
@@ -86,9 +87,9 @@ class Ranking:
 # The Filters fields that each kind of term sets.
 FIELDS_BY_KIND = {
     TermKind.KEYWORD: ("keyword_tsquery",),
-    TermKind.NEED: ("unsuitable_materials",),
+    TermKind.NEED: ("unsuitable_material_mask",),
     TermKind.CATEGORY: ("category_ids",),
-    TermKind.MATERIAL: ("materials",),
+    TermKind.MATERIAL: ("material_mask",),
     TermKind.COLOR: ("colors",),
     TermKind.IN_STOCK: ("min_stock",),
     TermKind.SIZE_BAND: ("size_band_mask", "width_cm", "length_cm"),
@@ -102,7 +103,7 @@ def build_chosen_filters(query: RugListQuery) -> Filters:
     return Filters(
         colors=[*query.color] or None,
         shapes=[*query.shape] or None,
-        materials=[*query.material] or None,
+        material_mask=_combine_materials(query.material),
         category_ids=query.category_id or None,
         size_band_mask=_combine_size_bands(query.size_band),
         min_price_cents=query.min_price_cents,
@@ -120,17 +121,19 @@ def build_parsed_filters(parsed_query: ParsedQuery) -> Filters:
     return Filters(
         colors=get_values(TermKind.COLOR),
         shapes=get_values(TermKind.SHAPE),
-        materials=get_values(TermKind.MATERIAL),
+        material_mask=_combine_materials(get_values(TermKind.MATERIAL)),
         category_ids=get_values(TermKind.CATEGORY),
         size_band_mask=_combine_size_bands(get_values(TermKind.SIZE_BAND)),
         excluded_colors=get_values(TermKind.COLOR, is_negated=True),
         excluded_shapes=get_values(TermKind.SHAPE, is_negated=True),
-        excluded_materials=get_values(TermKind.MATERIAL, is_negated=True),
+        excluded_material_mask=_combine_materials(get_values(TermKind.MATERIAL, is_negated=True)),
         excluded_category_ids=get_values(TermKind.CATEGORY, is_negated=True),
         excluded_size_band_mask=_combine_size_bands(
             get_values(TermKind.SIZE_BAND, is_negated=True)
         ),
-        unsuitable_materials=[_UNSUITABLE_MATERIAL_BY_NEED[need] for need in needs] or None,
+        unsuitable_material_mask=_combine_materials(
+            [_UNSUITABLE_MATERIAL_BY_NEED[need] for need in needs]
+        ),
         width_cm=parsed_query.width_cm,
         length_cm=parsed_query.length_cm,
         min_price_cents=parsed_query.min_price_cents,
@@ -144,7 +147,9 @@ def build_ranking(parsed_query: ParsedQuery) -> Ranking:
     ranking = Ranking(ranking_tsquery=build_tsquery(parsed_query))
     if rooms := parsed_query.get_values(TermKind.ROOM):
         shapes, materials = _SUITABLE_SHAPES_AND_MATERIALS_BY_ROOM[rooms[0]]
-        return replace(ranking, room_shapes=shapes, room_materials=materials)
+        return replace(
+            ranking, room_shapes=shapes, room_material_mask=compute_material_mask(materials)
+        )
     return ranking
 
 
@@ -169,6 +174,10 @@ def copy_kinds(target: Filters, source: Filters, kinds: list[TermKind]) -> Filte
     """Return `target` with the fields of `kinds` taken from `source`."""
     fields = {field for kind in kinds for field in FIELDS_BY_KIND[kind]}
     return replace(target, **{field: getattr(source, field) for field in fields})
+
+
+def _combine_materials(materials: Sequence[str] | None) -> int | None:
+    return compute_material_mask(materials or ()) or None
 
 
 def _combine_size_bands(size_bands: Sequence[str] | None) -> int | None:

@@ -4,14 +4,10 @@ from functools import cache
 from typing import Any
 
 from sqlalchemy import (
-    ColumnElement,
     Row,
     Select,
-    Text,
-    any_,
     asc,
     bindparam,
-    case,
     desc,
     func,
     select,
@@ -24,13 +20,8 @@ from kargha.core.database import db
 from kargha.core.pagination import PageQuery
 from kargha.search import conditions
 from kargha.search.criteria import Filters, Ranking, build_chosen_filters, build_parameters
+from kargha.search.relevance import RELEVANCE_SCORE
 from kargha.search.schemas import MatchedVariant, RugListItem, RugListPage, RugListQuery, SortOrder
-
-# ts_rank is about 0.6 for a word in the name and 0.06 for one in the description.
-NAMED_RUG_SCORE = 10.0
-NAMED_CATEGORY_SCORE = 0.3
-ROOM_SHAPE_SCORE = 0.04
-ROOM_MATERIAL_SCORE = 0.01
 
 _VARIANT_COLUMNS = {
     "variant_id": RugVariant.id,
@@ -95,7 +86,7 @@ def _build_page_statement(
     direction = desc if sort in (SortOrder.PRICE_DESC, SortOrder.NEWEST) else asc
     order = [(direction, "sort_key"), (direction, "id")]
     if is_ranked and sort == SortOrder.RELEVANCE:
-        matches = _add_score(matches)
+        matches = matches.add_columns(RELEVANCE_SCORE.label("score"))
         order.insert(0, (desc, "score"))
     page = (
         matches.order_by(*(sort_by(matches.selected_columns[name]) for sort_by, name in order))
@@ -130,27 +121,4 @@ def _select_cheapest_variant() -> Select[*tuple[Any, ...]]:
         .where(RugVariant.rug_id == Rug.id, conditions.VARIANT_CONDITION)
         .order_by(RugVariant.price_cents, RugVariant.id)
         .limit(1)
-    )
-
-
-def _add_score(matches: Select[*tuple[Any, ...]]) -> Select[*tuple[Any, ...]]:
-    tsquery = conditions.convert_to_tsquery(bindparam("ranking_tsquery", type_=Text))
-    # The full-text index finds the rugs that have a rank, so no other wide row is read.
-    text_ranks = (
-        select(Rug.id, func.ts_rank(Rug.search_vector, tsquery).label("rank"))
-        .where(Rug.search_vector.bool_op("@@")(tsquery), conditions.RUG_CONDITION)
-        .subquery()
-    )
-    room_shapes = bindparam("room_shapes", type_=conditions.TEXT_ARRAY)
-    room_materials = bindparam("room_materials", type_=conditions.MATERIAL_ARRAY)
-    score: ColumnElement[float] = func.coalesce(text_ranks.c.rank, 0.0)
-    for condition, points in (
-        (Rug.id == any_(conditions.NAMED_RUG_IDS), NAMED_RUG_SCORE),
-        (Rug.style_category_ids.overlap(conditions.NAMED_CATEGORY_IDS), NAMED_CATEGORY_SCORE),
-        (Rug.shape == any_(room_shapes), ROOM_SHAPE_SCORE),
-        (Rug.materials.contained_by(room_materials), ROOM_MATERIAL_SCORE),
-    ):
-        score += case((condition, points), else_=0.0)
-    return matches.add_columns(score.label("score")).outerjoin_from(
-        Rug, text_ranks, text_ranks.c.id == Rug.id
     )

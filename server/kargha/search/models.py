@@ -16,21 +16,21 @@ Index(
     postgresql_ops={"name": "gin_trgm_ops"},
 )
 Index("ix_rug_variants_lowercase_sku", LOWERCASE_SKU)
-Index("ix_rug_variants_size", RugVariant.length_cm, RugVariant.width_cm)
 
 # Covering indexes: rug rows are wide, and facets read these columns for most of the catalog.
+# Each is in the order of rug ids, so that PostgreSQL joins them without sorting or hashing.
 Index(
     "ix_rugs_filters",
-    Rug.color_family,
+    Rug.id,
     postgresql_include=[
-        "id",
-        "shape",
-        "materials",
-        "style_category_ids",
-        "size_band_mask",
         "from_price_cents",
+        "size_band_mask",
+        "material_mask",
         "featured_rank",
         "published_at",
+        "color_family",
+        "shape",
+        "style_category_ids",
     ],
     postgresql_where=text("active"),
 )
@@ -39,6 +39,14 @@ Index(
     RugVariant.rug_id,
     RugVariant.price_cents,
     RugVariant.id,
-    postgresql_include=["width_cm", "length_cm", "stock"],
+    postgresql_include=["width_cm", "length_cm", "stock", "size_band_bit"],
+    postgresql_where=text("active"),
+)
+Index(
+    "ix_rug_variants_size",
+    RugVariant.length_cm,
+    RugVariant.width_cm,
+    RugVariant.rug_id,
+    postgresql_include=["price_cents", "stock", "size_band_bit"],
     postgresql_where=text("active"),
 )

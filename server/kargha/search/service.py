@@ -5,12 +5,11 @@ from dataclasses import replace
 from kargha.catalog.categories import list_category_tiles
 from kargha.catalog.schemas import CategoryTile
 from kargha.search import criteria
-from kargha.search.criteria import Filters, Ranking
 from kargha.search.facets import build_facets
+from kargha.search.interpretation import interpret_text
 from kargha.search.listing import list_items
-from kargha.search.lookup import NameMatches, find_name_matches, find_nearest_size
-from kargha.search.normalization import clean_text
-from kargha.search.parser import parse_as_keywords, parse_query, remove_term
+from kargha.search.nearest_size import find_nearest_size
+from kargha.search.parser import remove_term
 from kargha.search.relaxation import Match, find_match
 from kargha.search.schemas import (
     QueryInterpretation,
@@ -26,8 +25,8 @@ MAX_NEARBY_CATEGORY_COUNT = 4
 
 
 def search_catalog(query: SearchQuery) -> SearchResults:
-    parsed_query, filters, ranking = _interpret_text(query.q)
-    nearest_size = None if query.size_band else find_nearest_size(filters)
+    parsed_query, filters, ranking, is_size_unsold = interpret_text(query.q)
+    nearest_size = find_nearest_size(filters) if is_size_unsold and not query.size_band else None
     if nearest_size:
         filters = replace(filters, width_cm=nearest_size.width_cm, length_cm=nearest_size.length_cm)
 
@@ -51,26 +50,6 @@ def search_catalog(query: SearchQuery) -> SearchResults:
         nearest_size=nearest_size if match.filters.length_cm else None,
         nearby_categories=[] if match.total_count else _list_nearby_categories(match),
     )
-
-
-def _interpret_text(query_text: str) -> tuple[ParsedQuery, Filters, Ranking]:
-    text = clean_text(query_text)
-    parsed_query = parse_query(query_text)
-    # "blue" means the color even if a rug has that name.
-    is_filter_name = any(
-        term.value == text and term.kind != TermKind.KEYWORD for term in parsed_query.terms
-    )
-    names = find_name_matches(text, parsed_query) if text and not is_filter_name else NameMatches()
-    if names.variant_id:
-        return ParsedQuery(text), Filters(variant_id=names.variant_id), Ranking()
-    if names.exact_rug_ids:
-        parsed_query = parse_as_keywords(text)
-    ranking = replace(
-        criteria.build_ranking(parsed_query),
-        named_rug_ids=names.exact_rug_ids or names.similar_rug_ids or None,
-        named_category_ids=names.category_ids or None,
-    )
-    return parsed_query, criteria.build_parsed_filters(parsed_query), ranking
 
 
 def _describe_query(

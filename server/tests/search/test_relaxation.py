@@ -1,6 +1,6 @@
 import pytest
 
-from tests.factories.catalog import create_category, create_rug
+from tests.factories.catalog import build_variant, create_category, create_rug
 from tests.search.helpers import create_sized_rug, get_term_statuses, list_names
 
 
@@ -59,6 +59,19 @@ def test_nearest_size_keeps_the_requested_shape(search):
     create_sized_rug("Round", (240, 240, 90_000), shape="round")
 
     assert list_names(search("7 ft round")) == ["Round"]
+
+
+def test_size_of_an_inactive_variant_is_not_sold(search):
+    create_rug([build_variant(), build_variant(width_cm=240, length_cm=300, active=False)])
+
+    assert search("8x10")["nearestSize"] == {"widthCm": 160, "lengthCm": 230}
+
+
+def test_size_of_an_inactive_rug_is_not_sold(search):
+    create_rug()
+    create_sized_rug("Retired", (240, 300, 90_000), active=False)
+
+    assert search("8x10")["nearestSize"] == {"widthCm": 160, "lengthCm": 230}
 
 
 def test_sold_size_reports_no_nearest_size(search):

@@ -74,6 +74,13 @@ def test_room_ranks_suitable_shapes_first(search):
     assert list_names(search("hallway")) == ["Runner", "Rectangle"]
 
 
+def test_room_ranks_a_blend_with_an_unsuitable_material_last(search):
+    create_rug(name="Blend", materials=["wool", "silk"])
+    create_rug(name="Wool", materials=["wool"])
+
+    assert list_names(search("dining room")) == ["Wool", "Blend"]
+
+
 def test_need_excludes_unsuitable_materials(search):
     create_rug(name="Wool")
     create_rug(name="Blend", materials=["wool", "silk"])
@@ -93,6 +100,14 @@ def test_exact_name_comes_first_although_it_contains_another_color(search):
     create_rug(name="Ivory Garden", color_family="green")
 
     assert list_names(search("IVORY garden"))[0] == "Ivory Garden"
+
+
+def test_exact_name_that_contains_an_unsold_size_reports_no_nearest_size(search):
+    create_rug(name="Amer 9x12")
+
+    results = search("Amer 9x12")
+
+    assert (list_names(results), results["nearestSize"]) == (["Amer 9x12"], None)
 
 
 def test_color_name_stays_a_filter_when_a_rug_has_that_name(search):
