@@ -1,5 +1,6 @@
 """One page of rug cards, and the number of rugs that pass the filters."""
 
+from collections.abc import Sequence
 from functools import cache
 from typing import Any
 
@@ -39,11 +40,13 @@ _SORT_KEYS = {
 
 def list_rug_page(query: RugListQuery) -> RugListPage:
     filters = build_chosen_filters(query)
-    count_statement = _build_count_statement(filters.needs_variant_rows)
-    parameters = build_parameters(filters, Ranking())
-    total_count = db.session.connection().execute(count_statement, parameters).scalar_one()
+    statement = _build_counted_page_statement(
+        query.sort, filters.selects_variant, filters.needs_variant_rows
+    )
+    rows = _fetch_rows(statement, filters, Ranking(), query)
+    total_count = rows[0].total_count if rows else _count_rugs(filters)
     return RugListPage(
-        items=list_items(filters, Ranking(), query.sort, query),
+        items=[_build_item(row, filters.selects_variant) for row in rows],
         total_count=total_count,
         next_cursor=query.get_next_cursor(total_count),
     )
@@ -53,11 +56,20 @@ def list_items(
     filters: Filters, ranking: Ranking, sort: SortOrder, page: PageQuery
 ) -> list[RugListItem]:
     statement = _build_page_statement(sort, filters.selects_variant, ranking != Ranking())
+    rows = _fetch_rows(statement, filters, ranking, page)
+    return [_build_item(row, filters.selects_variant) for row in rows]
+
+
+def _fetch_rows(
+    statement: Select[*tuple[Any, ...]], filters: Filters, ranking: Ranking, page: PageQuery
+) -> Sequence[Row[Any]]:
     parameters = build_parameters(filters, ranking) | {"offset": page.offset, "limit": page.limit}
-    return [
-        _build_item(row, filters.selects_variant)
-        for row in db.session.connection().execute(statement, parameters).all()
-    ]
+    return db.session.connection().execute(statement, parameters).all()
+
+
+def _count_rugs(filters: Filters) -> int:
+    statement = _build_count_statement(filters.needs_variant_rows)
+    return db.session.execute(statement, build_parameters(filters, Ranking())).scalar_one()
 
 
 def _build_item(row: Row[Any], has_variant: bool) -> RugListItem:
@@ -74,6 +86,15 @@ def _build_item(row: Row[Any], has_variant: bool) -> RugListItem:
 def _build_count_statement(needs_variant_rows: bool) -> Select[int]:
     statement = select(func.count()).select_from(Rug).where(conditions.RUG_CONDITION)
     return statement.where(conditions.HAS_MATCHING_VARIANT) if needs_variant_rows else statement
+
+
+@cache
+def _build_counted_page_statement(
+    sort: SortOrder, selects_variant: bool, needs_variant_rows: bool
+) -> Select[*tuple[Any, ...]]:
+    """Each row also has the total count, which saves a round trip unless the page is empty."""
+    total_count = _build_count_statement(needs_variant_rows).correlate(None).label("total_count")
+    return _build_page_statement(sort, selects_variant, is_ranked=False).add_columns(total_count)
 
 
 @cache
