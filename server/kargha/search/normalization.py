@@ -3,7 +3,8 @@
 import re
 import unicodedata
 
-from kargha.search.vocabulary import KNOWN_WORDS
+from kargha.search.terms import TermKind
+from kargha.search.vocabulary import KNOWN_WORDS, get_meanings
 
 _SMALL_NUMBER_WORDS = (
     "zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen"
@@ -27,6 +28,11 @@ _SIZE_WITHOUT_SEPARATOR = re.compile(
     r"(?<![\w$.,/'-])(?<!x )([2-9]|1[02])[ /]([3-9]|1[02-5])"
     r"(?![\w.,/'\"]| (?:x|by|inch|pack|piece))"
 )
+_NEGATION_PHRASE = re.compile(
+    r"\b(?:(?:anything|everything|any colou?r) but|(?:other|rather) than|instead of|apart from"
+    r"|nothing(?! but))\b"
+)
+_WORD_BEFORE_FREE = re.compile(r"\b([a-z]+)[ -]free\b(?! (?:ship|deliver|return))")
 
 
 def clean_text(text: str) -> str:
@@ -38,10 +44,17 @@ def clean_text(text: str) -> str:
 def normalize_query(query: str) -> str:
     text = _HALF.sub(".5", query).replace("\u00b4", "'")
     text = clean_text(unicodedata.normalize("NFKC", text))
+    text = _WORD_BEFORE_FREE.sub(_negate_material, _NEGATION_PHRASE.sub("not", text))
     text = _SPELLED_NUMBER.sub(_replace_spelled_number, text)
     text = _WORD_BEFORE_RUG.sub(_separate_known_word, text)
     text = clean_text(_WORD_BESIDE_DIGIT.sub(_separate_known_word, text))
     return _SIZE_WITHOUT_SEPARATOR.sub(_insert_size_separator, text)
+
+
+def _negate_material(match: re.Match[str]) -> str:
+    """Read "wool free" as "no wool", but leave "blue free spirit"."""
+    is_material = any(kind == TermKind.MATERIAL for kind, _ in get_meanings(match[1]))
+    return f"no {match[1]}" if is_material else match[0]
 
 
 def _replace_spelled_number(match: re.Match[str]) -> str:

@@ -1,6 +1,7 @@
 """Compares the parser's output with a labeled, tab-separated query file."""
 
 import csv
+import re
 from collections.abc import Collection, Iterable
 from dataclasses import dataclass
 from decimal import Decimal, InvalidOperation
@@ -16,6 +17,8 @@ _KIND_BY_COLUMN = {
     "shape": TermKind.SHAPE,
     "materials": TermKind.MATERIAL,
 }
+# A label gives 6'7" as 6.58 ft, which as a decimal rounds to a different size.
+_ROUNDED_FEET = re.compile(r"\d+\.\d\d(?=(?:x[\d.]+)? ft)")
 
 
 class InvalidLabelError(ValueError):
@@ -67,10 +70,15 @@ def _read_values(label: str) -> list[str]:
 def _read_size(label: str) -> tuple[int | None, int | None]:
     if not label:
         return None, None
-    size = find_size(label.lower())
+    size = find_size(_ROUNDED_FEET.sub(_format_feet_and_inches, label.lower()))
     if size is None:
         raise InvalidLabelError(f"size label {label!r} is not a size such as '5x7 ft'")
     return size.width_cm, size.length_cm
+
+
+def _format_feet_and_inches(match: re.Match[str]) -> str:
+    feet, inches = divmod(round(float(match[0]) * 12), 12)
+    return f"{feet}'{inches}\""
 
 
 def _read_price_cents(label: str) -> int | None:

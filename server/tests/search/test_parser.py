@@ -131,6 +131,13 @@ def test_price_bounds_are_read_in_cents(query, min_price_cents, max_price_cents)
         ("wool, not silk or jute", ["silk", "jute"], ["wool"]),
         ("don't want any silk", ["silk"], []),
         ("non shedding wool", [], ["wool"]),
+        ("anything but silk", ["silk"], []),
+        ("jute instead of wool", ["wool"], ["jute"]),
+        ("neither silk nor jute", ["silk", "jute"], []),
+        ("nothing with silk", ["silk"], []),
+        ("nothing but wool", [], ["wool"]),
+        ("silk-free wool runner", ["silk"], ["wool"]),
+        ("wool free shipping", [], ["wool"]),
     ],
 )
 def test_negation_applies_to_its_object_only(query, excluded_materials, materials):

@@ -27,6 +27,12 @@ def test_prints_each_mismatch_and_the_score_of_rows_in_scope(run_score):
     ]
 
 
+def test_size_label_in_decimal_feet_is_read_to_the_nearest_inch(run_score):
+    result = run_score(HEADER + "6'7\" x 9'7\"\t\t\t\t6.58x9.58 ft\t\trug\n")
+
+    assert result.output.splitlines() == ["1 of 1 correct (100.0%)"]
+
+
 @pytest.mark.parametrize(
     ("content", "expected_message"),
     [

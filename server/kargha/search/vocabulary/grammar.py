@@ -5,7 +5,9 @@ def _split_words(text: str) -> frozenset[str]:
     return frozenset(text.split())
 
 
-NEGATION_WORDS = _split_words("no not non without except excluding exclude minus avoid never dont")
+NEGATION_WORDS = _split_words(
+    "no not non neither without except excluding exclude minus avoid never dont"
+)
 
 # A negation continues across these: "no silk or jute".
 ALTERNATIVE_WORDS = _split_words("or nor")
@@ -15,7 +17,7 @@ CONNECTIVE_WORDS = _split_words(
 )
 
 # Skipped between a negation and its object: "not too large", "dont want any silk".
-FILLER_WORDS = _split_words("a an any too very really want like made of from in be")
+FILLER_WORDS = _split_words("a an any too very really want like made of from in with be")
 
 STOP_WORDS = (
     CONNECTIVE_WORDS

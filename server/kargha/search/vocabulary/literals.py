@@ -21,7 +21,8 @@ _TEAMS = """
 
 _MOTIFS = """
     black bear, brown bear, golden retriever, black lab, chocolate lab, ice cream, coral reef,
-    wine bottle, wine glass, wine theme, wine themed, olive branch, olive tree, sand dollar
+    wine bottle, wine glass, wine theme, wine themed, olive branch, olive tree, sand dollar,
+    sea coral, coral motif, coral print, orange tree, orange blossom, plum blossom, peach blossom
 """
 
 _OTHER_PHRASES = """
