@@ -5,6 +5,9 @@ from alembic import context
 from kargha.core.database import db
 
 with db.engine.connect() as connection:
-    context.configure(connection=connection, target_metadata=db.metadata)
+    # The server runs during an upgrade. Holding several revisions' locks could deadlock with it.
+    context.configure(
+        connection=connection, target_metadata=db.metadata, transaction_per_migration=True
+    )
     with context.begin_transaction():
         context.run_migrations()

@@ -1,10 +1,16 @@
+from concurrent.futures import ThreadPoolExecutor
+
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 from flask_migrate import downgrade, upgrade
+from sqlalchemy import select
 
+from kargha.catalog.models import Rug
+from kargha.catalog.stock import lock_variants
 from kargha.core.database import db
 from kargha.orders.enums import CancellationReason
 from tests.factories.catalog import build_variant, create_rug, create_variant
+from tests.faults.harness.locks import wait_for_blocked_transaction
 from tests.support.orders import expire_order
 
 
@@ -35,3 +41,22 @@ def test_upgrade_from_the_first_schema_keeps_a_rug_searchable(client):
 
     page = client.get("/rugs?material=silk&sizeBand=large").json
     assert [item["name"] for item in page["items"]] == ["Amer"]
+
+
+def test_upgrade_does_not_deadlock_with_a_checkout(app):
+    def run_upgrade():
+        with app.app_context():
+            upgrade()
+
+    variant_id = create_variant().id
+    db.session.commit()
+    downgrade(revision="0003")
+
+    with ThreadPoolExecutor(1) as executor:
+        lock_variants([variant_id])
+        upgrade_future = executor.submit(run_upgrade)
+        wait_for_blocked_transaction(db.session.connection())
+        db.session.execute(select(Rug.id))
+        db.session.commit()
+
+    assert upgrade_future.exception() is None

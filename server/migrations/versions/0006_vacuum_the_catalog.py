@@ -1,12 +1,12 @@
-"""Vacuum the tables that 0004 rewrote, so that their indexes answer searches without them.
+"""Vacuum the tables that 0004 and 0005 rewrote, which restores their index-only scans.
 
 VACUUM cannot run in a transaction. As its own revision, it can be repeated after an interruption.
 """
 
 from alembic import op
 
-revision = "0005"
-down_revision = "0004"
+revision = "0006"
+down_revision = "0005"
 
 
 def upgrade() -> None:
