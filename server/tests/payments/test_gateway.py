@@ -32,6 +32,13 @@ def test_draft_with_another_subtotal_is_rejected(gateway, session_request):
         gateway.create_session(replace(session_request, total_cents=45_005), Deadline())
 
 
+def test_draft_with_another_subtotal_is_deleted(gateway, session_request, mocks):
+    with pytest.raises(GatewayRejectedError):
+        gateway.create_session(replace(session_request, total_cents=45_005), Deadline())
+
+    assert mocks.shop.store.list_drafts() == []
+
+
 def test_address_error_is_told_apart(gateway, session_request):
     address = {**session_request.address, "phone": "555"}
 

@@ -1,6 +1,7 @@
 """The PaymentGateway on Shopify: a session is a draft order, and a payment is an order."""
 
 from collections.abc import Iterator, Mapping
+from contextlib import suppress
 from datetime import UTC, datetime
 from uuid import UUID
 
@@ -11,6 +12,7 @@ from kargha.payments.errors import (
     AddressRejectedError,
     GatewayRejectedError,
     GatewayUnavailableError,
+    PaymentGatewayError,
 )
 from kargha.payments.gateway import (
     CheckoutSession,
@@ -43,6 +45,9 @@ class ShopifyGateway:
 
         draft = self._wait_until_ready(draft, deadline)
         if draft.subtotal_price_set.cents != request.total_cents:
+            # The draft holds the customer's address, and no order will record its id.
+            with suppress(PaymentGatewayError):
+                self.delete_session(draft.id, deadline)
             raise GatewayRejectedError(
                 f"draft subtotal is {draft.subtotal_price_set.cents} cents, "
                 f"expected {request.total_cents}; the store currency must be USD"
