@@ -47,7 +47,11 @@ _SIDE = (
     r"(?: ?(?:wide|long|w|l)\b)?"
 )
 _START = r"(?<![\w$])(?<!\d[./,])"
-_TWO_SIDES = re.compile(rf"{_START}{_SIDE}{_SEPARATOR}{_SIDE}(?![^\Wx])")
+# "3 ft wide 10 ft long" needs no other separator.
+_LABELED_SIDE_SEPARATOR = r"(?<=wide|long),? (?:and )?(?=\S+(?: [a-z]+)? (?:wide|long)\b)"
+_TWO_SIDES = re.compile(
+    rf"{_START}{_SIDE}(?:{_SEPARATOR}|{_LABELED_SIDE_SEPARATOR}){_SIDE}(?![^\Wx])"
+)
 _ONE_SIDE = re.compile(rf"{_START}{_SIDE}(?!\w)")
 _SHAPE_WORDS = {
     Shape.ROUND: re.compile(r"\b(?:round|circle|circular|diameter|dia)\b|\u00f8"),

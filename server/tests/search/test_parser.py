@@ -70,6 +70,8 @@ def test_words_map_to_term_values(query, kind, expected_values):
         ("round rug 6", 180, 180),
         ("48 inch circle", 120, 120),
         ("runner 10 feet long", None, 300),
+        ("runner 12 ft long and 3 ft wide", 90, 360),
+        ("runner 8 ft long 2 pack", None, 240),
         ("6' round under 400", 180, 180),
         ("2 piece 4x6", 120, 180),
         ("3 piece round set", None, None),

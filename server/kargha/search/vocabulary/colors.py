@@ -25,12 +25,13 @@ COLOR_PHRASES = {
     ColorFamily.RED: """
         red, reddish, burgundy, maroon, crimson, scarlet, ruby, wine, merlot, bordeaux, claret,
         cabernet, garnet, oxblood, cranberry, vermilion, carmine, madder, rojo, roja, brick red,
-        cherry red, blood red, tomato red, rust red, berry red, brick color, cherry color
+        cherry red, blood red, tomato red, rust red, berry red, brick color, cherry color,
+        marron
     """,
     ColorFamily.ORANGE: """
         orange, orangey, rust, rusty, terracotta, terra cotta, terracota, tangerine, copper, amber,
         apricot, persimmon, paprika, sienna, naranja, burnt orange, burnt sienna, pumpkin color,
-        clay color, coral orange, peach orange
+        clay color, coral orange, peach orange, terra cota
     """,
     ColorFamily.YELLOW: """
         yellow, yellowish, gold, golden, mustard, ochre, ocher, saffron, goldenrod, canary, citron,
@@ -48,7 +49,7 @@ COLOR_PHRASES = {
     """,
     ColorFamily.BROWN: """
         brown, brownish, brn, chocolate, mocha, espresso, chestnut, walnut, mahogany, cocoa,
-        caramel, cognac, bronze, umber, sepia, toffee, cinnamon, russet, tobacco, marron,
+        caramel, cognac, bronze, umber, sepia, toffee, cinnamon, russet, tobacco, marrón,
         coffee brown, coffee color, rust brown, golden brown, camel brown, copper brown
     """,
     ColorFamily.BEIGE: """
