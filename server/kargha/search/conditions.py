@@ -48,7 +48,8 @@ def _require_any_bit(name: str, column: SQLColumnExpression[int]) -> Condition:
 
 
 def _exclude_all_bits(name: str, column: SQLColumnExpression[int]) -> Condition:
-    # PostgreSQL estimates that "= 0" keeps 0.5% of the rows, and then joins by nested loops.
+    # A mask is never negative, so this means "= 0", which PostgreSQL would estimate to keep 0.5%
+    # of the rows and then join by nested loops.
     return build_optional_condition(name, Integer(), lambda mask: column.bitwise_and(mask) <= 0)
 
 

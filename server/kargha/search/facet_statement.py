@@ -23,7 +23,11 @@ _FAILURE_BIT_BY_FACET = {name: 1 << index for index, name in enumerate(FACET_NAM
 def build_facet_statement(
     needs_variant_rows: bool, narrows_size_bands: bool
 ) -> Select[*tuple[Any, ...]]:
-    """Select a column for each of FACET_NAMES, of which at most one is not NULL, and a count."""
+    """Select a column for each of FACET_NAMES, and a rug count.
+
+    Each column is its own grouping set, so the others are NULL in its rows. `materials` and
+    `size_bands` hold bit masks, and `category_ids` holds arrays.
+    """
     rugs = _select_rugs(needs_variant_rows, narrows_size_bands)
     failure_mask = rugs.c.failure_mask
     counted_values = (

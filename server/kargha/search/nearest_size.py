@@ -10,7 +10,7 @@ from kargha.search.schemas import SoldSize
 
 _RUG_IDS_OF_SHAPES = select(Rug.id).where(Rug.active, conditions.FACETED_RUG_CONDITIONS["shapes"])
 
-# EXISTS would be planned as a sequential scan, which reads every row when none matches.
+# The order selects ix_rug_variants_size. EXISTS would scan the whole table when no row matches.
 IS_SIZE_UNSOLD = (
     select(RugVariant.rug_id)
     .where(RugVariant.active, conditions.SIZE_CONDITION, RugVariant.rug_id.in_(_RUG_IDS_OF_SHAPES))
@@ -20,6 +20,7 @@ IS_SIZE_UNSOLD = (
     .is_(None)
 )
 
+# In the order of ix_rug_variants_size, DISTINCT needs no hash table.
 _SIZES = (
     select(RugVariant.width_cm, RugVariant.length_cm)
     .where(RugVariant.active)
