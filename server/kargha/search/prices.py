@@ -23,11 +23,12 @@ _AMOUNT = (
     rf"(?:(?:us)?\$ ?|usd ?)?(?<![\w.])(?:{_NUMBER})(?:k\b)?(?: ?{_CURRENCY}|{_NOT_A_PRICE})"
     r"(?: dollars?\b)?"
 )
+_LESS_THAN = r"(?:under|below|(?:less|lower|cheaper) th[ae]n)"
 _BELOW = (
-    r"under|below|(?:less|lower|cheaper) th[ae]n|(?:no|not) (?:more than|over|above)|up ?to|at most"
+    rf"(?<!\bno )(?<!\bnot ){_LESS_THAN}|(?:no|not) (?:more than|over|above)|up ?to|at most"
     r"|within|max|maximum|max price|budget(?: of| is)?"
 )
-_ABOVE = r"over|above|more th[ae]n|at least|from|starting at|min|minimum"
+_ABOVE = rf"over|above|more th[ae]n|(?:no|not) {_LESS_THAN}|at least|from|starting at|min|minimum"
 
 _RANGE = re.compile(
     rf"(?:\b(?:between|from) )?(?P<min>{_AMOUNT})(?: ?[-\u2013] ?| to | and )(?P<max>{_AMOUNT})"

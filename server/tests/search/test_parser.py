@@ -117,6 +117,9 @@ def test_size_is_read_in_trade_centimeters(query, width_cm, length_cm):
         ("under the dining table", None, None),
         ("since 1979", None, None),
         ("for kids under 5 years", None, None),
+        ("nothing over $700", None, 70_000),
+        ("nothing under $700", 70_000, None),
+        ("no less than $200 and no more than $900", 20_000, 90_000),
     ],
 )
 def test_price_bounds_are_read_in_cents(query, min_price_cents, max_price_cents):
